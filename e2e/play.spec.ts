@@ -1,0 +1,91 @@
+import { http, HttpResponse } from 'msw';
+import { VIDEOS } from './stand-ins/catalogue';
+import { ANY_STREAM, PICTURE_BYTES } from './stand-ins/media';
+import { expect, test } from './support/test';
+
+test('a guest plays a song, seeks and pauses, and the audio view fetches no picture', async ({
+  app,
+  page,
+  standIns,
+}) => {
+  await page.goto('/');
+  await expect(app.button('Continue as guest')).toBeVisible();
+  await app.screenshot('welcome');
+  await app.enterAsGuest();
+  await app.screenshot('home');
+  await app.search('music');
+  await app.tapRow(VIDEOS.song.title);
+  await app.expectSound();
+  await app.screenshot('search-results');
+
+  await app.openPlayer();
+  await app.seekTo(0.5);
+  await expect.poll(async () => (await app.media()).time).toBeGreaterThan(89);
+  await app.expectSound();
+  await app.screenshot('player');
+  await app.button('Pause').click();
+  await expect(app.button('Play')).toBeVisible();
+
+  const media = await app.media();
+  expect(media).toMatchObject({ paused: true, pictureWidth: 0 });
+  expect(media.src).toMatch(/\/itag\/234\/playlist\/index\.m3u8$/);
+  expect(standIns.requestsTo(PICTURE_BYTES)).toEqual([]);
+});
+
+test('the video view carries on at the same position, and the sound follows across screens', async ({
+  app,
+  page,
+}) => {
+  await app.enterAsGuest();
+  await app.searchAndPlay(VIDEOS.song.title);
+  await app.openPlayer();
+  await app.seekTo(0.5);
+  await app.button('Pause').click();
+  const { time } = await app.media();
+
+  await page.getByRole('radio', { name: 'Video' }).click();
+  await expect.poll(async () => (await app.media()).pictureWidth).toBe(320);
+  await expect(page.locator('video')).toBeVisible();
+  expect((await app.media()).time).toBeCloseTo(time, 0);
+  expect((await app.media()).paused).toBe(true);
+  await app.button('Play').click();
+  await app.expectSound();
+  await app.screenshot('player-video');
+
+  await app.back();
+  await app.back();
+  await app.button('Settings').click();
+  await app.expectSound();
+  await expect(page.getByRole('region', { name: 'Mini player' })).toContainText(VIDEOS.song.title);
+  await app.screenshot('settings');
+});
+
+test('a plain audio file plays and seeks', async ({ app }) => {
+  await app.enterAsGuest();
+  await app.searchAndPlay(VIDEOS.plainFile.title);
+  await app.openPlayer();
+  await app.seekTo(0.75);
+  await expect.poll(async () => (await app.media()).time).toBeGreaterThan(134);
+  await app.expectSound();
+  expect((await app.media()).src).toContain('itag=140');
+});
+
+test('a refused address is resolved once more', async ({ app, standIns }) => {
+  const lookUps = () => standIns.requestsTo(/\/player/).length;
+  standIns.use(
+    http.get(/seg\.ts$/, () =>
+      lookUps() < 2 ? new HttpResponse(null, { status: 403 }) : undefined,
+    ),
+  );
+  await app.enterAsGuest();
+  await app.searchAndPlay(VIDEOS.song.title);
+  expect(lookUps()).toBe(2);
+});
+
+test('a private video says so', async ({ app, standIns }) => {
+  await app.enterAsGuest();
+  await app.search(VIDEOS.private.title);
+  await app.tapRow(VIDEOS.private.title);
+  await expect(app.text(/This video is private/).first()).toBeVisible();
+  expect(standIns.requestsTo(ANY_STREAM)).toEqual([]);
+});

@@ -1,0 +1,116 @@
+import { createHash } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
+import path from 'node:path';
+import { http, HttpResponse } from 'msw';
+import { generatedMedia } from './generate-media';
+
+// As at YouTube, manifests and media are on different hosts, and the sound is a separate rendition.
+const MANIFESTS = 'https://manifest.googlevideo.com/api/manifest';
+const MEDIA = 'https://rr1---sn-test.googlevideo.com/videoplayback';
+const PICTURE_ITAG = '230';
+
+export const PICTURE_BYTES = new RegExp(`/itag/${PICTURE_ITAG}/`);
+export const ANY_STREAM = /\.googlevideo\.com\//;
+
+export const hlsMasterUrl = (id: string, seconds: number) =>
+  `${MANIFESTS}/hls_variant/id/${id}/dur/${seconds}/file/index.m3u8`;
+export const audioFileUrl = (id: string, seconds: number, itag = 140) =>
+  `${MEDIA}?id=${id}&dur=${seconds}&itag=${itag}`;
+
+const manifest = (body: string) =>
+  new HttpResponse(body, { headers: { 'content-type': 'application/vnd.apple.mpegurl' } });
+
+const renditionFolder = ({ itag, dur }: Record<string, unknown>) =>
+  generatedMedia(itag === PICTURE_ITAG ? 'picture' : 'sound', Number(dur));
+
+async function fileReply(request: Request, file: string, type: string) {
+  const bytes = await readFile(file);
+  const range = /bytes=(\d+)-(\d*)/.exec(request.headers.get('range') ?? '');
+  const start = Number(range?.[1] ?? 0);
+  const end = Math.min(Number(range?.[2] || Infinity), bytes.length - 1);
+  const headers = new Headers({
+    'content-type': type,
+    'accept-ranges': 'bytes',
+    'content-length': String(end - start + 1),
+  });
+  if (range) headers.set('content-range', `bytes ${start}-${end}/${bytes.length}`);
+  return new HttpResponse(bytes.subarray(start, end + 1), { status: range ? 206 : 200, headers });
+}
+
+/** An abstract sleeve that depends only on the name. */
+function sleeve(name: string) {
+  const [hue, turn, x, y] = createHash('sha256').update(name).digest();
+  const colour = (shift: number, light: number) => `hsl(${hue * 1.4 + shift} 55% ${light}%)`;
+  const rings = [150, 112, 78, 46].map(
+    (radius, index) =>
+      `<circle cx="${60 + x * 0.8}" cy="${40 + y * 0.4}" r="${radius}" fill="${colour(index * (12 + (turn % 30)), 30 + index * 13)}"/>`,
+  );
+  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="320" height="180" viewBox="0 0 320 180"><rect width="320" height="180" fill="${colour(-20, 18)}"/>${rings.join('')}</svg>`;
+  return new HttpResponse(svg, { headers: { 'content-type': 'image/svg+xml' } });
+}
+
+export function mediaHandlers() {
+  return [
+    http.get(
+      `${MANIFESTS}/hls_variant/id/:id/dur/:dur/file/index.m3u8`,
+      ({ params: { id, dur } }) => {
+        const rendition = (itag: string) =>
+          `${MANIFESTS}/hls_playlist/id/${id}/dur/${dur}/itag/${itag}/playlist/index.m3u8`;
+        const groups = ['233', '234'];
+        return manifest(
+          [
+            '#EXTM3U',
+            '#EXT-X-INDEPENDENT-SEGMENTS',
+            ...groups.map(
+              (itag) =>
+                `#EXT-X-MEDIA:URI="${rendition(itag)}",TYPE=AUDIO,GROUP-ID="${itag}",NAME="Default",DEFAULT=YES,AUTOSELECT=YES`,
+            ),
+            ...groups.flatMap((itag, index) => [
+              `#EXT-X-STREAM-INF:BANDWIDTH=${200_000 * (index + 1)},CODECS="avc1.64000c,mp4a.40.2",RESOLUTION=320x180,AUDIO="${itag}"`,
+              rendition(PICTURE_ITAG),
+            ]),
+            '',
+          ].join('\n'),
+        );
+      },
+    ),
+    http.get(
+      `${MANIFESTS}/hls_playlist/id/:id/dur/:dur/itag/:itag/playlist/index.m3u8`,
+      async ({ params }) => {
+        const playlist = await readFile(
+          path.join(await renditionFolder(params), 'index.m3u8'),
+          'utf8',
+        );
+        const { id, dur, itag } = params;
+        return manifest(
+          playlist.replace(
+            /^(\d+)\.ts$/gm,
+            `${MEDIA}/id/${id}/dur/${dur}/itag/${itag}/gosq/$1/file/seg.ts`,
+          ),
+        );
+      },
+    ),
+    http.get(
+      `${MEDIA}/id/:id/dur/:dur/itag/:itag/gosq/:segment/file/seg.ts`,
+      async ({ request, params }) =>
+        fileReply(
+          request,
+          path.join(await renditionFolder(params), `${Number(params.segment)}.ts`),
+          'video/mp2t',
+        ),
+    ),
+    http.get(MEDIA, async ({ request }) => {
+      const seconds = Number(new URL(request.url).searchParams.get('dur'));
+      return fileReply(
+        request,
+        path.join(await generatedMedia('file', seconds), 'audio.m4a'),
+        'audio/mp4',
+      );
+    }),
+    http.get('https://i.ytimg.com/vi/:id/:size', ({ params }) => sleeve(String(params.id))),
+    http.get(
+      /^https:\/\/((yt3|lh3)\.(ggpht|googleusercontent)\.com|[\w-]+\.dzcdn\.net)\//,
+      ({ request }) => sleeve(new URL(request.url).pathname.slice(1).split('=')[0]),
+    ),
+  ];
+}

@@ -1,0 +1,150 @@
+import { formatClock } from '@/domain/time';
+import type { StandInCreator, StandInVideo } from './catalogue';
+import { audioFileUrl, hlsMasterUrl } from './media';
+
+// The smallest replies of YouTube's shapes that youtubei.js reads as it does the real ones.
+
+const text = (value: string) => ({ runs: [{ text: value }] });
+
+const channelLink = ({ id }: StandInCreator) => ({
+  commandMetadata: { webCommandMetadata: { webPageType: 'WEB_PAGE_TYPE_CHANNEL' } },
+  browseEndpoint: { browseId: id },
+});
+
+function byline(creators: StandInCreator[]) {
+  if (creators.length === 1)
+    return { runs: [{ text: creators[0].name, navigationEndpoint: channelLink(creators[0]) }] };
+  const listItems = creators.map((creator) => ({
+    listItemViewModel: {
+      title: { content: creator.name },
+      rendererContext: { commandContext: { onTap: { innertubeCommand: channelLink(creator) } } },
+    },
+  }));
+  const inlineContent = { dialogViewModel: { customContent: { listViewModel: { listItems } } } };
+  const navigationEndpoint = { showDialogCommand: { panelLoadingStrategy: { inlineContent } } };
+  return { runs: [{ text: creators.map(({ name }) => name).join(' and '), navigationEndpoint }] };
+}
+
+export function videoRow({ id, title, creators, seconds }: StandInVideo) {
+  const length = seconds
+    ? { lengthText: { simpleText: formatClock(seconds) } }
+    : {
+        badges: [{ metadataBadgeRenderer: { style: 'BADGE_STYLE_TYPE_LIVE_NOW', label: 'LIVE' } }],
+      };
+  return {
+    videoRenderer: {
+      videoId: id,
+      title: text(title),
+      ownerText: byline(creators),
+      thumbnailOverlays: [],
+      ...length,
+    },
+  };
+}
+
+export function searchReply(
+  rows: object[],
+  { token, isFirstPage = true }: { token?: string; isFirstPage?: boolean } = {},
+) {
+  const contents: object[] = [{ itemSectionRenderer: { contents: rows } }];
+  if (token) {
+    const continuationCommand = { token, request: 'CONTINUATION_REQUEST_TYPE_SEARCH' };
+    contents.push({ continuationItemRenderer: { continuationEndpoint: { continuationCommand } } });
+  }
+  return isFirstPage
+    ? {
+        contents: {
+          twoColumnSearchResultsRenderer: {
+            primaryContents: { sectionListRenderer: { contents } },
+          },
+        },
+      }
+    : {
+        onResponseReceivedCommands: [
+          { appendContinuationItemsAction: { continuationItems: contents } },
+        ],
+      };
+}
+
+function songRow({ id, title, creators, seconds }: StandInVideo) {
+  const column = (...runs: object[]) => ({
+    musicResponsiveListItemFlexColumnRenderer: { text: { runs } },
+  });
+  const watchEndpointMusicSupportedConfigs = {
+    watchEndpointMusicConfig: { musicVideoType: 'MUSIC_VIDEO_TYPE_ATV' },
+  };
+  const artist = creators[0].name.replace(' - Topic', '');
+  const cover = {
+    url: `https://yt3.googleusercontent.com/${id}=w120-h120-l90-rj`,
+    width: 120,
+    height: 120,
+  };
+  return {
+    musicResponsiveListItemRenderer: {
+      thumbnail: { musicThumbnailRenderer: { thumbnail: { thumbnails: [cover] } } },
+      flexColumns: [
+        column({
+          text: title.replace(`${artist} - `, '').replace(/ \(Official.*/, ''),
+          navigationEndpoint: {
+            watchEndpoint: { videoId: id, watchEndpointMusicSupportedConfigs },
+          },
+        }),
+        column(
+          { text: artist, navigationEndpoint: channelLink(creators[0]) },
+          { text: ' • ' },
+          { text: formatClock(seconds) },
+        ),
+      ],
+      playlistItemData: { videoId: id },
+    },
+  };
+}
+
+export function songsReply(videos: StandInVideo[]) {
+  const contents = [
+    { musicShelfRenderer: { title: text('Songs'), contents: videos.map(songRow) } },
+  ];
+  const tabRenderer = { selected: true, content: { sectionListRenderer: { contents } } };
+  return { contents: { tabbedSearchResultsRenderer: { tabs: [{ tabRenderer }] } } };
+}
+
+export function playerReply(video: StandInVideo | undefined) {
+  if (!video) return { playabilityStatus: { status: 'ERROR', reason: 'Video unavailable' } };
+  if (video.refusal) return { playabilityStatus: video.refusal };
+  const { id, title, creators, seconds, description = '', filesOnly } = video;
+  const mediaSeconds = seconds || 600;
+  return {
+    playabilityStatus: { status: 'OK' },
+    streamingData: {
+      expiresInSeconds: '21540',
+      adaptiveFormats: [139, 140].map((itag) => ({
+        itag,
+        url: audioFileUrl(id, mediaSeconds, itag),
+        mimeType: 'audio/mp4; codecs="mp4a.40.2"',
+        bitrate: itag === 140 ? 130_000 : 50_000,
+        audioQuality: itag === 140 ? 'AUDIO_QUALITY_MEDIUM' : 'AUDIO_QUALITY_LOW',
+        loudnessDb: 0,
+      })),
+      hlsManifestUrl: filesOnly ? undefined : hlsMasterUrl(id, mediaSeconds),
+    },
+    videoDetails: {
+      videoId: id,
+      title,
+      lengthSeconds: String(seconds),
+      channelId: creators[0].id,
+      author: creators[0].name,
+      shortDescription: description,
+      isLive: seconds === 0,
+    },
+  };
+}
+
+export function sessionReply() {
+  const device = Object.assign(Array(108).fill(null), {
+    0: 'en',
+    1: 'US',
+    13: 'CgtTVEFORElOX19fXw%3D%3D',
+    16: '2.20260630.03.00',
+  });
+  return `)]}'\n${JSON.stringify([['yt.sw.adr', null, [[device], 'STAND_IN']]])}`;
+}

@@ -1,0 +1,55 @@
+import { http, HttpResponse } from 'msw';
+import { ALL_VIDEOS, findVideos } from './catalogue';
+import { playerReply, searchReply, sessionReply, songsReply, videoRow } from './youtube-replies';
+
+export const SESSION_URL = 'https://www.youtube.com/sw.js_data';
+export const SUGGESTIONS_URL = 'https://suggestqueries-clients6.youtube.com/complete/search';
+
+export interface InnertubeBody {
+  query?: string;
+  params?: string;
+  videoId?: string;
+  browseId?: string;
+  playlistId?: string;
+  continuation?: string;
+  context: { client: { clientName: string } };
+}
+
+/** A handler for one of YouTube's own endpoints. `answer` gives JSON, a response, or nothing. */
+export function innertube(endpoint: string, answer: (body: InnertubeBody) => unknown) {
+  return http.post(`https://www.youtube.com/youtubei/v1/${endpoint}`, async ({ request }) => {
+    const reply = await answer((await request.clone().json()) as InnertubeBody);
+    return reply === undefined || reply instanceof Response
+      ? reply
+      : HttpResponse.json(reply as object);
+  });
+}
+
+const PAGE_SIZE = 20;
+
+export function youtubeHandlers() {
+  return [
+    http.get(SESSION_URL, () => HttpResponse.text(sessionReply())),
+    http.get(SUGGESTIONS_URL, ({ request }) => {
+      const typed = new URL(request.url).searchParams.get('q') ?? '';
+      const rows = findVideos(typed)
+        .slice(0, 8)
+        .map(({ title }) => [title.toLowerCase().replace(/ - /, ' ').replace(/ \(.*/, ''), 0]);
+      return HttpResponse.text(`window.google.ac.h(${JSON.stringify([typed, rows])})`);
+    }),
+    innertube('search', ({ query = '', continuation, context }) => {
+      if (context.client.clientName === 'WEB_REMIX') {
+        return songsReply(findVideos(query).filter(({ seconds }) => seconds > 0 && seconds < 600));
+      }
+      const [words, start] = continuation ? JSON.parse(continuation) : [query, 0];
+      const found = findVideos(words);
+      const end = start + PAGE_SIZE;
+      const token = end < found.length ? JSON.stringify([words, end]) : undefined;
+      return searchReply(found.slice(start, end).map(videoRow), {
+        token,
+        isFirstPage: start === 0,
+      });
+    }),
+    innertube('player', ({ videoId }) => playerReply(ALL_VIDEOS.find(({ id }) => id === videoId))),
+  ];
+}

@@ -1,0 +1,112 @@
+import { expect, type Page } from '@playwright/test';
+
+/** The steps that most journeys share, as a user would take them. */
+export class App {
+  constructor(readonly page: Page) {}
+
+  button(name: string | RegExp) {
+    return this.page.getByRole('button', { name, exact: true });
+  }
+
+  /** Text on the screen that is showing, not on those under it. */
+  text(text: string | RegExp) {
+    return this.page.getByText(text, { exact: true }).filter({ visible: true });
+  }
+
+  rows() {
+    return this.page.getByTestId('video-row').filter({ visible: true });
+  }
+
+  row(title: string) {
+    return this.rows().filter({ hasText: title });
+  }
+
+  async enterAsGuest() {
+    await this.page.goto('/');
+    await this.button('Continue as guest').click();
+    await expect(this.button('Settings')).toBeVisible();
+  }
+
+  async back() {
+    await this.button('Back').click();
+  }
+
+  /** From Home, or from Search itself. */
+  async search(query: string) {
+    const field = this.page.getByRole('searchbox', { name: 'Search YouTube' });
+    if (!(await field.isVisible())) await this.button('Search').click();
+    await field.fill(query);
+    await field.press('Enter');
+  }
+
+  async tapRow(title: string) {
+    await this.row(title)
+      .first()
+      .getByRole('button', { name: /^Play / })
+      .click();
+  }
+
+  /** Chooses from a row's action sheet. */
+  async act(title: string, action: string | RegExp) {
+    await this.button(`Actions for ${title}`).first().click();
+    await this.page.getByRole('dialog').getByRole('button', { name: action, exact: true }).click();
+  }
+
+  async searchAndPlay(title: string) {
+    await this.search(title);
+    await this.tapRow(title);
+    await this.expectSound();
+  }
+
+  async openPlayer() {
+    await this.button(/^Open player/).click();
+  }
+
+  async seekTo(share: number) {
+    const bar = this.page.getByRole('slider', { name: 'Seek bar' });
+    const { width = 0, height = 0 } = (await bar.boundingBox()) ?? {};
+    await bar.click({ position: { x: width * share, y: height / 2 } });
+  }
+
+  /** The state of the page's real media element. */
+  media() {
+    return this.page
+      .locator('video')
+      .first()
+      .evaluate((element: HTMLVideoElement) => ({
+        src: element.currentSrc,
+        time: element.currentTime,
+        paused: element.paused,
+        muted: element.muted,
+        speed: element.playbackRate,
+        volume: element.volume,
+        pictureWidth: element.videoWidth,
+      }));
+  }
+
+  /** Waits until the media element's time has advanced, unmuted. */
+  async expectSound() {
+    let last = Infinity;
+    await expect
+      .poll(
+        async () => {
+          const { time, paused, muted } = await this.media();
+          const isAdvancing = time > last && !paused && !muted;
+          last = time;
+          return isAdvancing;
+        },
+        { intervals: [150] },
+      )
+      .toBe(true);
+  }
+
+  /** Saves the screen in light and dark where `SCREENSHOTS` names a folder. */
+  async screenshot(name: string) {
+    if (!process.env.SCREENSHOTS) return;
+    for (const colorScheme of ['dark', 'light'] as const) {
+      await this.page.emulateMedia({ colorScheme });
+      await this.page.waitForTimeout(300);
+      await this.page.screenshot({ path: `${process.env.SCREENSHOTS}/${name}-${colorScheme}.png` });
+    }
+  }
+}

@@ -1,0 +1,27 @@
+/** Tests named `*.phones.test.*` run as both phones. The rest are the same on each, and run once. */
+function phone(platform, testMatch) {
+  const preset = require(`jest-expo/${platform}/jest-preset`);
+  const babel = Object.values(preset.transform).find((entry) =>
+    String(entry[0]).includes('babel-jest'),
+  );
+  return {
+    preset: `jest-expo/${platform}`,
+    roots: ['src', 'test', 'server', 'scripts'],
+    testMatch,
+    setupFilesAfterEnv: ['./test/setup.ts'],
+    transform: { '\\.mjs$': babel },
+    // Many packages are published only as ES modules. These large ones are not.
+    transformIgnorePatterns: [
+      '/node_modules/(?:react|react-dom|react-reconciler|scheduler|test-renderer|@babel|core-js|lodash|@jest|jest[^/]*|expect|pretty-format|@testing-library|fast-check|@react-native/babel-preset)/',
+    ],
+    moduleNameMapper: {
+      '^lucide-react-native/icons/(.*)$':
+        '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+    },
+  };
+}
+
+module.exports = {
+  projects: [phone('android', ['**/*.test.{ts,tsx}']), phone('ios', ['**/*.phones.test.{ts,tsx}'])],
+  testTimeout: 60_000,
+};

@@ -1,0 +1,73 @@
+import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
+import { createContext, useContext, type ComponentType } from 'react';
+import type { Unsubscribe } from '@/domain/emitter';
+import type { Video } from '@/domain/video';
+import type { SheetAction } from '@/ui/dialogs';
+import type { Glyph } from '@/ui/Icon';
+import type { RouteName, ScreenProps } from './navigation';
+import type { Session } from './session';
+
+export interface ScreenEntry<Name extends RouteName> {
+  component: ComponentType<ScreenProps<Name>>;
+  /** Its address on the web and in links. */
+  path: string;
+  /** For the browser's tab. */
+  title: string;
+  /** Whether it shows before someone has entered, after (the default), or both. */
+  when?: 'outside' | 'inside' | 'always';
+  options?: NativeStackNavigationOptions;
+}
+
+/** Lower comes first. */
+interface Ordered {
+  order: number;
+}
+
+export interface Slot<Props = object> extends Ordered {
+  component: ComponentType<Props>;
+}
+
+export interface RowMarks {
+  /** Dims the row, and says why in place of the creator. */
+  dimmedBecause?: string;
+  /** How much has been heard, from 0 to 1. */
+  progress?: number;
+  isPlayed?: boolean;
+}
+
+/** What a feature adds to screens that others own. */
+export interface Feature {
+  screens?: { [Name in RouteName]?: ScreenEntry<Name> };
+  /** Keys on Home. */
+  destinations?: (Ordered & { label: string; icon: Glyph; open(): void })[];
+  homeShelves?: Slot[];
+  settingsSections?: Slot[];
+  /** Keys in the Player's tool row. */
+  playerTools?: Slot<{ video: Video }>[];
+  /** Entries in the one action sheet that every video has. */
+  videoActions?(
+    video: Video,
+    session: Session,
+  ): (SheetAction & Ordered)[] | Promise<(SheetAction & Ordered)[]>;
+  /** A hook that every video row calls, so it must be cheap. */
+  useRowMarks?(video: Video): RowMarks;
+  /** Work that runs for as long as a session does, outside React. */
+  start?(session: Session): Unsubscribe;
+}
+
+export const FeaturesContext = createContext<readonly Feature[]>([]);
+
+export function useFeatures(): readonly Feature[] {
+  return useContext(FeaturesContext);
+}
+
+export function inOrder<Item extends Ordered>(items: readonly Item[]): Item[] {
+  return [...items].sort((a, b) => a.order - b.order);
+}
+
+type SlotName = 'destinations' | 'homeShelves' | 'settingsSections' | 'playerTools';
+
+export function useSlot<Name extends SlotName>(name: Name): NonNullable<Feature[Name]> {
+  const entries = useFeatures().flatMap((feature): Ordered[] => feature[name] ?? []);
+  return inOrder(entries) as NonNullable<Feature[Name]>;
+}

@@ -1,0 +1,24 @@
+import { createNavigationContainerRef, StackActions } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+/** Route names and their parameters. Each feature adds its own in its `feature.ts`. */
+export interface Routes {
+  Home: undefined;
+}
+
+export type RouteName = keyof Routes;
+export type RouteParams = { [Name in RouteName]: Routes[Name] };
+export type ScreenProps<Name extends RouteName> = NativeStackScreenProps<RouteParams, Name>;
+
+export const navigationRef = createNavigationContainerRef<RouteParams>();
+
+type Destination<Name extends RouteName> = undefined extends Routes[Name]
+  ? [name: Name, params?: Routes[Name]]
+  : [name: Name, params: Routes[Name]];
+
+/** Opens a screen from anywhere, unless it is the one showing. */
+export function goTo<Name extends RouteName>(...[name, params]: Destination<Name>): void {
+  const current = navigationRef.getCurrentRoute();
+  if (current?.name === name && JSON.stringify(current.params) === JSON.stringify(params)) return;
+  navigationRef.dispatch(StackActions.push(name, params));
+}

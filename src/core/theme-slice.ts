@@ -1,0 +1,23 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import * as v from 'valibot';
+import { defineSetting } from '@/db/settings';
+import { DEFAULT_ACCENT } from '@/ui/palette';
+
+export const themeSetting = defineSetting(
+  'theme',
+  v.picklist(['system', 'light', 'dark']),
+  'system',
+);
+export const accentSetting = defineSetting(
+  'accentColor',
+  v.pipe(v.string(), v.regex(/^#[0-9a-f]{6}$/i)),
+  DEFAULT_ACCENT,
+);
+
+const initialState = { theme: themeSetting.initial, accent: accentSetting.initial };
+
+export const themeSlice = createSlice({
+  name: 'theme',
+  initialState,
+  reducers: { changed: (_state, { payload }: PayloadAction<typeof initialState>) => payload },
+});

@@ -1,0 +1,50 @@
+import { useMemo } from 'react';
+import useSWRInfinite from 'swr/infinite';
+import { toFailure, type Failure } from '@/domain/failure';
+import type { Page } from '@/services/catalogue/catalogue';
+
+export interface Pages<Item> {
+  /** Undefined until the first page has come. */
+  items: Item[] | undefined;
+  failure: Failure | undefined;
+  hasMore: boolean;
+  loadMore(): void;
+  retry(): void;
+}
+
+type PageKey<Item> = [key: unknown, fetchNext: Page<Item>['next']];
+
+/**
+ * A remote list, a page at a time. Replies are filed under `key`, so a slow one for an old key
+ * never shows. `idOf` is a module-level function; it drops rows that YouTube repeats.
+ */
+export function usePages<Item>(
+  key: readonly unknown[],
+  fetchFirst: () => Promise<Page<Item>>,
+  idOf: (item: Item) => string,
+): Pages<Item> {
+  const { data, error, isValidating, setSize } = useSWRInfinite<Page<Item>, unknown>(
+    (_index, previous: Page<Item> | null): PageKey<Item> | null =>
+      previous && !previous.next ? null : [key, previous?.next ?? null],
+    ([, fetchNext]: PageKey<Item>) => (fetchNext ?? fetchFirst)(),
+    { revalidateFirstPage: false },
+  );
+  const items = useMemo(
+    () =>
+      data && [
+        ...new Map(data.flatMap((page) => page.items).map((item) => [idOf(item), item])).values(),
+      ],
+    [data, idOf],
+  );
+  const hasMore = Boolean(data?.at(-1)?.next);
+  const fetchOneMore = (): void => void setSize((data?.length ?? 0) + 1);
+  return {
+    items,
+    failure: error && !isValidating ? toFailure(error) : undefined,
+    hasMore,
+    loadMore: () => {
+      if (hasMore && !isValidating && !error) fetchOneMore();
+    },
+    retry: fetchOneMore,
+  };
+}

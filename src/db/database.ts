@@ -1,0 +1,53 @@
+import { sql, type Kysely } from 'kysely';
+import { Emitter } from '@/domain/emitter';
+import { Failure } from '@/domain/failure';
+import type { Schema } from './schema';
+import { TableTracker } from './table-tracker';
+
+export type Db = Kysely<Schema>;
+
+/** Tables that a foreign key's action changes when another is written. */
+const CASCADES: Partial<Record<string, string[]>> = {
+  folders: ['playlists'],
+};
+
+/** The one connection. Reads and writes take turns, so no read sees half a write. */
+export class Database {
+  /** The names of the tables that each commit wrote. */
+  readonly commits = new Emitter<ReadonlySet<string>>();
+  private readonly db: Db;
+
+  constructor(db: Db) {
+    this.db = db;
+  }
+
+  read<Result>(query: (db: Db) => Promise<Result>, tracker = new TableTracker()): Promise<Result> {
+    return this.db.withPlugin(tracker).connection().execute(query);
+  }
+
+  /** Runs one user action as one transaction. `action` must use only the `db` that it is given. */
+  async write<Result>(action: (db: Db) => Promise<Result>): Promise<Result> {
+    const tracker = new TableTracker();
+    const result = await this.read((db) => inTransaction(db, action), tracker);
+    const written = [...tracker.written].flatMap((table) => [table, ...(CASCADES[table] ?? [])]);
+    if (written.length > 0) this.commits.emit(new Set(written));
+    return result;
+  }
+
+  close(): Promise<void> {
+    return this.db.destroy();
+  }
+}
+
+/** Kysely's own helper hides the cause when SQLite has already rolled back, as on a full disk. */
+async function inTransaction<Result>(db: Db, action: (db: Db) => Promise<Result>): Promise<Result> {
+  await sql`begin`.execute(db);
+  try {
+    const result = await action(db);
+    await sql`commit`.execute(db);
+    return result;
+  } catch (error) {
+    await sql`rollback`.execute(db).catch(() => undefined);
+    throw /disk is full/.test(String(error)) ? new Failure('disk-full', { cause: error }) : error;
+  }
+}

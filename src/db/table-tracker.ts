@@ -1,0 +1,38 @@
+import type { KyselyPlugin, OperationNode, RawNode, RootOperationNode, TableNode } from 'kysely';
+
+/** Notes the tables that statements name, so that queries need not list them by hand. */
+export class TableTracker implements KyselyPlugin {
+  readonly named = new Set<string>();
+  readonly written = new Set<string>();
+
+  transformQuery({ node }: { node: RootOperationNode }): RootOperationNode {
+    collectNames(node, this.named);
+    if (node.kind === 'InsertQueryNode') collectNames(node.into, this.written);
+    else if (node.kind === 'UpdateQueryNode') collectNames(node.table, this.written);
+    else if (node.kind === 'DeleteQueryNode') collectNames(node.from, this.written);
+    else if (node.kind === 'RawNode') {
+      for (const [, table = ''] of node.sqlFragments.join(' ').matchAll(RAW_WRITE)) {
+        this.written.add(table);
+      }
+    }
+    return node;
+  }
+
+  transformResult: KyselyPlugin['transformResult'] = async ({ result }) => result;
+}
+
+const RAW_WRITE = /\b(?:into|update(?: or \w+)?|delete\s+from)\s+"?(\w+)/gi;
+const RAW_READ = /\b(?:from|join)\s+"?(\w+)/gi;
+
+function collectNames(value: unknown, names: Set<string>): void {
+  if (typeof value !== 'object' || value === null) return;
+  const node = value as OperationNode;
+  if (node.kind === 'ValueNode' || node.kind === 'PrimitiveValueListNode') return;
+  if (node.kind === 'TableNode') names.add((node as TableNode).table.identifier.name);
+  if (node.kind === 'RawNode') {
+    for (const [, table = ''] of (node as RawNode).sqlFragments.join(' ').matchAll(RAW_READ)) {
+      names.add(table);
+    }
+  }
+  for (const child of Object.values(value)) collectNames(child, names);
+}

@@ -1,0 +1,15 @@
+import Search from 'lucide-react-native/icons/search';
+import type { Feature } from '@/core/feature';
+import { goTo } from '@/core/navigation';
+import { SearchScreen } from './SearchScreen';
+
+declare module '@/core/navigation' {
+  interface Routes {
+    Search: undefined;
+  }
+}
+
+export const search: Feature = {
+  screens: { Search: { component: SearchScreen, path: 'search', title: 'Search' } },
+  destinations: [{ order: 10, label: 'Search', icon: Search, open: () => goTo('Search') }],
+};

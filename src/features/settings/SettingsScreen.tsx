@@ -1,0 +1,14 @@
+import type { ReactElement } from 'react';
+import { useSlot } from '@/core/feature';
+import { Screen } from '@/ui/Screen';
+
+export function SettingsScreen(): ReactElement {
+  const sections = useSlot('settingsSections');
+  return (
+    <Screen title="Settings" scrolls>
+      {sections.map(({ order, component: Section }) => (
+        <Section key={order} />
+      ))}
+    </Screen>
+  );
+}

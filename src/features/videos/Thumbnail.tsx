@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { formatClock } from '@/domain/time';
+import { artworkUrl, type Video } from '@/domain/video';
+import { Artwork } from '@/ui/Artwork';
+import { Text } from '@/ui/Text';
+import { themedStyles } from '@/ui/theme';
+
+interface Props {
+  video: Video;
+  width: number;
+  progress?: number;
+  isDimmed?: boolean;
+}
+
+export function Thumbnail({ video, width, progress, isDimmed }: Props): ReactElement {
+  const styles = useStyles();
+  const badge = video.isLive
+    ? 'LIVE'
+    : video.durationSec !== null && formatClock(video.durationSec);
+  return (
+    <Artwork
+      url={artworkUrl(video)}
+      style={[{ width, height: (width * 9) / 16 }, isDimmed && styles.dimmed]}
+    >
+      {badge && !isDimmed && (
+        <Text
+          variant="figure"
+          maxFontSizeMultiplier={1.3}
+          style={[styles.badge, video.isLive && styles.live]}
+        >
+          {badge}
+        </Text>
+      )}
+      {progress ? (
+        <View style={styles.track}>
+          <View style={[styles.heard, { width: `${progress * 100}%` }]} />
+        </View>
+      ) : null}
+    </Artwork>
+  );
+}
+
+// Badges sit on pictures, so they are the same in every theme.
+const useStyles = themedStyles((colors) => ({
+  dimmed: { opacity: 0.35 },
+  badge: {
+    position: 'absolute',
+    right: 3,
+    bottom: 4,
+    paddingHorizontal: 4,
+    borderRadius: 2,
+    fontSize: 12,
+    lineHeight: 16,
+    color: '#ffffff',
+    backgroundColor: '#131517',
+  },
+  live: { backgroundColor: '#c4261d' },
+  track: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    height: 3,
+    backgroundColor: colors.scrim,
+  },
+  heard: { height: 3, backgroundColor: colors.accent },
+}));

@@ -1,0 +1,106 @@
+import AudioLines from 'lucide-react-native/icons/audio-lines';
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import { memo, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSession } from '@/core/session';
+import { displayTitle, type Video } from '@/domain/video';
+import { IconButton } from '@/ui/Button';
+import type { SheetAction } from '@/ui/dialogs';
+import { Icon } from '@/ui/Icon';
+import { Text } from '@/ui/Text';
+import { space } from '@/ui/theme';
+import { Touchable } from '@/ui/Touchable';
+import { Thumbnail } from './Thumbnail';
+import { useRowMarks } from './use-row-marks';
+import { useVideoMenu } from './use-video-menu';
+
+interface Props {
+  video: Video;
+  /** Follows the creator's name. */
+  detail?: string;
+  /** By default a tap plays the video. */
+  onPress?(): void;
+  /** By default a long press opens the action sheet. */
+  onLongPress?(): void;
+  /** Added to the action sheet. */
+  actions?(): readonly SheetAction[];
+  /** For a list that can hold one video twice. */
+  isCurrent?: boolean;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+}
+
+export const VideoRow = memo(function VideoRow({
+  video,
+  detail,
+  onPress,
+  onLongPress,
+  actions,
+  isCurrent,
+  leading,
+  trailing,
+}: Props): ReactElement {
+  const { playback } = useSession();
+  const openMenu = useVideoMenu();
+  const { isPlaying, dimmedBecause, progress, isPlayed } = useRowMarks(video);
+  const isLit = isCurrent ?? isPlaying;
+  const title = displayTitle(video);
+  const details = [dimmedBecause ?? video.creatorName, detail, isPlayed && 'Played']
+    .filter(Boolean)
+    .join(' · ');
+  const play = onPress ?? ((): void => playback.playNow(video));
+  const showMenu = (): void => openMenu(video, { play, extra: actions?.() });
+
+  return (
+    <View testID="video-row" style={styles.row}>
+      {leading}
+      <Touchable
+        aria-label={[`Play ${title}`, details].filter(Boolean).join(', ')}
+        onPress={play}
+        onLongPress={onLongPress ?? showMenu}
+        style={styles.main}
+      >
+        <Thumbnail video={video} width={96} progress={progress} isDimmed={Boolean(dimmedBecause)} />
+        <View style={styles.texts}>
+          <Text
+            variant="title"
+            numberOfLines={2}
+            tone={isLit ? 'accentText' : dimmedBecause ? 'muted' : 'text'}
+          >
+            {title}
+          </Text>
+          <View style={styles.details}>
+            {isLit && <Icon glyph={AudioLines} size={14} tone="accentText" />}
+            <Text variant="detail" tone="muted" numberOfLines={1} style={styles.detail}>
+              {details}
+            </Text>
+          </View>
+        </View>
+      </Touchable>
+      <IconButton
+        label={`Actions for ${title}`}
+        icon={EllipsisVertical}
+        size={19}
+        tone="muted"
+        onPress={showMenu}
+      />
+      {trailing}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  main: {
+    flex: 1,
+    minHeight: 70,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingLeft: space.lg,
+    paddingVertical: space.xs,
+  },
+  texts: { flex: 1, gap: 1 },
+  details: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  detail: { flexShrink: 1 },
+});

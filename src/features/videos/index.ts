@@ -1,0 +1,4 @@
+export { useVideoMenu } from './use-video-menu';
+export { VideoCard, VideoShelf } from './VideoShelf';
+export { VideoPages } from './VideoPages';
+export { VideoRow } from './VideoRow';

@@ -1,0 +1,34 @@
+import Play from 'lucide-react-native/icons/play';
+import { inOrder, useFeatures } from '@/core/feature';
+import { useSession } from '@/core/session';
+import { displayTitle, type Video } from '@/domain/video';
+import { showActions, type SheetAction } from '@/ui/dialogs';
+import { attempt } from '@/ui/Toast';
+
+interface MenuOptions {
+  /** Without it the sheet has no Play. */
+  play?(): void;
+  /** Actions of the list that the video is in, such as removing it. */
+  extra?: readonly SheetAction[];
+}
+
+/** Opens the one action sheet, with what every feature offers for the video. */
+export function useVideoMenu(): (video: Video, options?: MenuOptions) => void {
+  const session = useSession();
+  const features = useFeatures();
+  return (video, { play, extra = [] } = {}) =>
+    attempt(async () => {
+      const offered = await Promise.all(
+        features.map((feature) => feature.videoActions?.(video, session) ?? []),
+      );
+      showActions({
+        title: displayTitle(video),
+        subtitle: video.creatorName,
+        actions: [
+          ...(play ? [{ label: 'Play', icon: Play, run: play }] : []),
+          ...extra,
+          ...inOrder(offered.flat()),
+        ],
+      });
+    });
+}

@@ -1,0 +1,60 @@
+import type { Unsubscribe } from '@/domain/emitter';
+import type { Failure } from '@/domain/failure';
+import type { Video } from '@/domain/video';
+import type { VideoDetails } from '@/services/catalogue/streams';
+
+export type PlayerView = 'audio' | 'video';
+
+export interface EngineCapabilities {
+  route: 'direct' | 'official';
+  audioView: boolean;
+  background: boolean;
+  volume: boolean;
+  maxSpeed: number;
+}
+
+export interface LoadRequest {
+  video: Video;
+  startSec: number;
+  speed: number;
+  view: PlayerView;
+  play: boolean;
+}
+
+export type EngineStatus = 'buffering' | 'playing' | 'paused';
+
+/** Events always describe the latest `load`. After `ended` or `failed`, only a new `load` plays. */
+export type EngineEvent =
+  /** Comes before the first sound, so a listener can still set the speed. */
+  | { type: 'details'; details: VideoDetails }
+  /** Also reports a pause or play from outside, such as a call or the lock screen. */
+  | { type: 'status'; status: EngineStatus }
+  /** From the player's own clock, so it keeps coming with the screen off. */
+  | { type: 'time'; positionSec: number; durationSec: number | null; bufferedSec: number }
+  /** The speed really in use. */
+  | { type: 'speed'; speed: number }
+  | { type: 'capabilities'; capabilities: EngineCapabilities }
+  | { type: 'ended' }
+  | { type: 'failed'; failure: Failure; positionSec: number };
+
+/** Plays one video at a time. It knows nothing of the queue. */
+export interface Engine {
+  readonly capabilities: EngineCapabilities;
+  subscribe(listener: (event: EngineEvent) => void): Unsubscribe;
+  load(request: LoadRequest): void;
+  /** Does ahead of time whatever would delay a later `load` of this video. */
+  prepare(video: Video): void;
+  play(): void;
+  pause(): void;
+  seek(positionSec: number): void;
+  setSpeed(speed: number): void;
+  /** 0 to 1. It holds across loads. */
+  setVolume(volume: number): void;
+  /** Carries on at the same position. */
+  setView(view: PlayerView): void;
+  setTickInterval(seconds: number): void;
+  /** Unloads the video and goes silent. */
+  stop(): void;
+}
+
+export const DEFAULT_TICK_SEC = 0.25;

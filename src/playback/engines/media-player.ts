@@ -1,0 +1,7 @@
+import type { VideoPlayer } from 'expo-video';
+
+/** expo-video's player, with what this platform can do. */
+export interface MediaPlayer {
+  player: VideoPlayer;
+  playsHls: boolean;
+}

@@ -1,0 +1,84 @@
+import * as v from 'valibot';
+import { Failure } from '@/domain/failure';
+
+export interface HttpRequest {
+  method?: string;
+  headers?: Record<string, string>;
+  body?: string;
+}
+
+export interface HttpReply {
+  status: number;
+  headers: Pick<Headers, 'get'>;
+  text: string;
+}
+
+/** How this platform reaches other hosts: directly on a phone, through the relay on the web. */
+export interface Transport {
+  fetch(
+    url: string,
+    request: HttpRequest & { signal: AbortSignal },
+  ): Promise<Pick<Response, 'status' | 'headers' | 'text'>>;
+  /** The address to give an image or a player for this URL. */
+  address(url: string): string;
+}
+
+type Options = HttpRequest & { timeoutMs?: number };
+
+const DEFAULT_TIMEOUT_MS = 15_000;
+
+/** Every call to an outside service goes through here, and fails only with a `Failure`. */
+export class Http {
+  private readonly transport: Transport;
+
+  constructor(transport: Transport) {
+    this.transport = transport;
+  }
+
+  address(url: string): string {
+    return this.transport.address(url);
+  }
+
+  /** The reply, whatever its status. With the screen off on Android the time-out cannot fire. */
+  async send(
+    url: string,
+    { timeoutMs = DEFAULT_TIMEOUT_MS, ...request }: Options = {},
+  ): Promise<HttpReply> {
+    const abort = new AbortController();
+    const timer = setTimeout(() => abort.abort(), timeoutMs);
+    try {
+      const response = await this.transport.fetch(url, { ...request, signal: abort.signal });
+      return { status: response.status, headers: response.headers, text: await response.text() };
+    } catch {
+      // The cause is dropped because it can quote the address, which may hold a key or a search.
+      throw new Failure(abort.signal.aborted ? 'timeout' : 'offline');
+    } finally {
+      clearTimeout(timer);
+    }
+  }
+
+  async text(url: string, options?: Options): Promise<string> {
+    return successText(await this.send(url, options));
+  }
+
+  async json<Value>(
+    url: string,
+    schema: v.GenericSchema<unknown, Value>,
+    options?: Options,
+  ): Promise<Value> {
+    return parseReply(await this.text(url, options), schema);
+  }
+}
+
+export function successText({ status, text }: HttpReply): string {
+  if (status < 300) return text;
+  if (status === 429) throw new Failure('throttled');
+  if (status === 404 || status === 410) throw new Failure('gone');
+  throw new Failure(status === 401 || status === 403 ? 'refused' : 'server');
+}
+
+export function parseReply<Value>(text: string, schema: v.GenericSchema<unknown, Value>): Value {
+  const result = v.safeParse(v.pipe(v.string(), v.parseJson(), schema), text);
+  if (!result.success) throw new Failure('unreadable');
+  return result.output;
+}

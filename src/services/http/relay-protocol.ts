@@ -1,0 +1,12 @@
+export const RELAY_PATH = '/relay/';
+
+/** Marks a reply that the relay made itself because the host could not be reached. */
+export const RELAY_UNREACHABLE_HEADER = 'x-relay-unreachable';
+
+/** A page cannot set `User-Agent`, so it names the one to send here. */
+export const RELAY_USER_AGENT_HEADER = 'x-relay-user-agent';
+
+/** The path stays at the end, since browsers tell HLS by its `.m3u8`. */
+export function relayAddress(url: string): string {
+  return url.replace(/^https:\/\//, RELAY_PATH);
+}

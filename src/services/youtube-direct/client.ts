@@ -1,0 +1,41 @@
+import { Innertube, Log } from 'youtubei.js';
+import type { Catalogue } from '@/services/catalogue/catalogue';
+import type { StreamResolver } from '@/services/catalogue/streams';
+import type { Http } from '@/services/http/http';
+import { lookUp, resolve } from './player';
+import { searchSongs, searchVideos } from './search';
+
+export type DirectClient = Omit<Catalogue, 'capabilities' | 'warmUp'> & StreamResolver;
+
+export async function connectClient(http: Http): Promise<DirectClient> {
+  Log.setLevel(Log.Level.NONE);
+  const youtube = await Innertube.create({
+    retrieve_player: false,
+    retrieve_innertube_config: false,
+    // Dates and counts arrive as text.
+    lang: 'en',
+    fail_fast: true,
+    fetch: fetchThrough(http),
+  });
+  return {
+    searchVideos: (query, scope) =>
+      (scope === 'songs' ? searchSongs : searchVideos)(youtube, query),
+    suggest: (query) => youtube.getSearchSuggestions(query),
+    lookUp: (videoIds) => lookUp(youtube, videoIds),
+    resolve: (videoId) => resolve(youtube, http, videoId),
+  };
+}
+
+/** The library passes a `Request` for the address and method, with the rest in `init`. */
+function fetchThrough(http: Http): typeof fetch {
+  return async (input, init) => {
+    const { url, method } =
+      input instanceof Request ? input : { url: String(input), method: 'GET' };
+    const headers: Record<string, string> = {};
+    new Headers(init?.headers).forEach((value, name) => {
+      if (name !== 'cookie') headers[name] = value;
+    });
+    const body = typeof init?.body === 'string' ? init.body : undefined;
+    return new Response(await http.text(url, { method, headers, body }));
+  };
+}

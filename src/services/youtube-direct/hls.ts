@@ -1,0 +1,43 @@
+import { Parser } from 'm3u8-parser';
+import { RELAY_PATH } from '@/services/http/relay-protocol';
+
+interface Wanted {
+  quality: 'high' | 'low';
+  /** The video's original language, where it has dubs. */
+  language: string | null;
+}
+
+interface Rendition {
+  uri?: string;
+  language?: string;
+  default?: boolean;
+}
+
+/** The address of the sound alone in an HLS master playlist, or null where it is not separate. */
+export function audioRendition(master: string, masterUrl: string, wanted: Wanted): string | null {
+  const parser = new Parser();
+  parser.push(master);
+  parser.end();
+  const { playlists = [], mediaGroups } = parser.manifest;
+
+  // Audio groups state no bit rate, but the better ones go with the better pictures.
+  const variants = playlists
+    .map(({ attributes }) => attributes as { AUDIO?: string; BANDWIDTH?: number })
+    .filter((variant) => variant.AUDIO)
+    .sort((a, b) => (a.BANDWIDTH ?? 0) - (b.BANDWIDTH ?? 0));
+  const groupId = variants.at(wanted.quality === 'high' ? -1 : 0)?.AUDIO ?? '';
+  const groups = (mediaGroups?.AUDIO ?? {}) as Record<string, Record<string, Rendition>>;
+  const renditions = Object.entries(groups[groupId] ?? {});
+
+  const chosen =
+    renditions.find(([name]) => /original/i.test(name)) ??
+    renditions.find(([, rendition]) => rendition.language === wanted.language) ??
+    renditions.find(([, rendition]) => rendition.default) ??
+    renditions[0];
+  const uri = chosen?.[1].uri;
+  if (!uri) return null;
+  // On the web the relay has already rewritten the address.
+  return uri.startsWith(RELAY_PATH)
+    ? uri.replace(RELAY_PATH, 'https://')
+    : new URL(uri, masterUrl).href;
+}

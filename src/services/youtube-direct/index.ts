@@ -1,0 +1,40 @@
+import { toFailure } from '@/domain/failure';
+import type { Catalogue } from '@/services/catalogue/catalogue';
+import type { StreamResolver } from '@/services/catalogue/streams';
+import type { Http } from '@/services/http/http';
+import type { DirectClient } from './client';
+
+/** The direct route. youtubei.js is large, so it is loaded at the first call. */
+export function createDirectRoute(http: Http): Catalogue & StreamResolver {
+  let connecting: Promise<DirectClient> | null = null;
+
+  function connect(): Promise<DirectClient> {
+    connecting ??= import('./client')
+      .then(
+        ({ connectClient }) => connectClient(http),
+        (error: unknown) => Promise.reject(toFailure(error, 'offline')),
+      )
+      .catch((error: unknown) => {
+        connecting = null;
+        throw error;
+      });
+    return connecting;
+  }
+
+  /** Whatever the library throws while parsing means that YouTube's reply was not as expected. */
+  function call<Result>(use: (client: DirectClient) => Promise<Result>): Promise<Result> {
+    return connect()
+      .then(use)
+      .catch((error: unknown) => Promise.reject(toFailure(error, 'unreadable')));
+  }
+
+  return {
+    capabilities: { route: 'direct', suggestions: true, idsPerRequest: 1 },
+    // A failure shows when the real call is made.
+    warmUp: () => void connect().catch(() => undefined),
+    searchVideos: (query, scope) => call((client) => client.searchVideos(query, scope)),
+    suggest: (query) => call((client) => client.suggest(query)),
+    lookUp: (videoIds) => call((client) => client.lookUp(videoIds)),
+    resolve: (videoId) => call((client) => client.resolve(videoId)),
+  };
+}

@@ -1,0 +1,114 @@
+import type { Innertube, Misc, YT } from 'youtubei.js';
+import { Failure, isUnplayable, type FailureKind } from '@/domain/failure';
+import { createVideo, type Video } from '@/domain/video';
+import type { Lookup } from '@/services/catalogue/catalogue';
+import type { ResolvedVideo, Stream, StreamChoice } from '@/services/catalogue/streams';
+import type { Http } from '@/services/http/http';
+import { audioRendition } from './hls';
+import { creatorIdsAmong } from './rows';
+
+/** The client whose replies hold plain addresses. After a refusal no other is tried. */
+const STREAM_CLIENT = 'VISIONOS';
+
+/** YouTube gives its reason only as text. The first match wins. */
+const REASONS: [RegExp, FailureKind][] = [
+  [/not a bot|try again later|this app|this device/i, 'refused'],
+  [/private/i, 'private'],
+  [/your age|age.restricted|inappropriate for some/i, 'age-restricted'],
+  [/premium/i, 'premium-only'],
+  [/members|join this channel/i, 'members-only'],
+  [/country|region/i, 'blocked'],
+  [/will begin|premieres? in/i, 'not-started'],
+  [/removed|terminated|deleted|no longer available|copyright/i, 'removed'],
+];
+
+function failureOf({ status, reason }: { status?: string; reason?: string }): Failure {
+  const known = REASONS.find(([pattern]) => pattern.test(reason ?? ''));
+  if (known) return new Failure(known[1]);
+  if (status === 'LIVE_STREAM_OFFLINE') return new Failure('not-started');
+  return new Failure(status === 'ERROR' ? 'removed' : 'refused');
+}
+
+async function playerReply(youtube: Innertube, videoId: string): Promise<YT.VideoInfo> {
+  const reply = await youtube
+    .getBasicInfo(videoId, { client: STREAM_CLIENT })
+    .catch((error: unknown) => {
+      // The library throws for the status ERROR alone.
+      const status = (error as { info?: { status?: string } }).info;
+      throw status?.status ? failureOf(status) : error;
+    });
+  if (!reply.playability_status) throw new Failure('unreadable');
+  if (reply.playability_status.status !== 'OK') throw failureOf(reply.playability_status);
+  return reply;
+}
+
+function videoOf(videoId: string, { basic_info: info }: YT.VideoInfo): Video {
+  return createVideo({
+    videoId,
+    title: info.title,
+    creatorIds: creatorIdsAmong([info.channel_id]),
+    creatorName: info.author,
+    durationSec: info.is_live ? null : info.duration,
+    isLive: info.is_live,
+  });
+}
+
+export async function lookUp(
+  youtube: Innertube,
+  videoIds: readonly string[],
+): Promise<Map<string, Lookup>> {
+  const found = new Map<string, Lookup>();
+  for (const videoId of videoIds) {
+    try {
+      found.set(videoId, { video: videoOf(videoId, await playerReply(youtube, videoId)) });
+    } catch (error) {
+      if (!(error instanceof Failure && isUnplayable(error.kind))) throw error;
+      found.set(videoId, { unplayable: error.kind });
+    }
+  }
+  return found;
+}
+
+/** AAC, which every platform plays, in the original language, best first. */
+function audioFiles(formats: Misc.Format[]): Misc.Format[] {
+  const files = formats.filter((format) => format.url && format.mime_type.startsWith('audio/mp4'));
+  const originals = files.filter((format) => format.is_original);
+  return (originals.length > 0 ? originals : files).sort((a, b) => b.bitrate - a.bitrate);
+}
+
+export async function resolve(
+  youtube: Innertube,
+  http: Http,
+  videoId: string,
+): Promise<ResolvedVideo> {
+  const reply = await playerReply(youtube, videoId);
+  const data = reply.streaming_data;
+  if (!data) throw new Failure('refused');
+  const video = videoOf(videoId, reply);
+  const master = data.hls_manifest_url;
+  // A live stream's "files" are single segments.
+  const files = video.isLive ? [] : audioFiles(data.adaptive_formats);
+  const muxedUrl = data.formats.find((format) => format.url)?.url;
+  const language = files[0]?.language ?? null;
+  const [bestAudioUrl, smallestAudioUrl] = [files[0]?.url, files.at(-1)?.url];
+
+  async function stream({ picture, quality, hls }: StreamChoice): Promise<Stream> {
+    const audioUrl = quality === 'high' ? bestAudioUrl : smallestAudioUrl;
+    if (master && hls) {
+      if (picture) return { url: master, container: 'hls' };
+      const rendition = audioRendition(await http.text(master), master, { quality, language });
+      if (rendition || !audioUrl) return { url: rendition ?? master, container: 'hls' };
+    }
+    const url = picture ? (muxedUrl ?? audioUrl) : (audioUrl ?? muxedUrl);
+    if (!url) throw new Failure('refused');
+    return { url, container: 'file' };
+  }
+
+  return {
+    video,
+    description: reply.basic_info.short_description ?? '',
+    loudnessDb: files[0]?.loudness_db ?? null,
+    expiresInSec: (data.expires.getTime() - Date.now()) / 1000,
+    stream,
+  };
+}

@@ -1,0 +1,43 @@
+import { useState, type ReactElement } from 'react';
+import { KeyboardAvoidingView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useRedux } from '@/core/redux';
+import { MiniPlayer } from '@/features/player';
+import { OverlayHost } from '@/ui/Overlay';
+import { COLUMN_WIDTH, themedStyles } from '@/ui/theme';
+import { ToastHost } from '@/ui/Toast';
+import { Navigator } from './Navigator';
+
+/** The screens, with what stays in place while they change. */
+export function Layout({ isInside }: { isInside: boolean }): ReactElement {
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  const [isOnPlayer, setOnPlayer] = useState(false);
+  const hasVideo = useRedux((state) => state.playback.video !== null);
+  const showsMiniPlayer = isInside && hasVideo && !isOnPlayer;
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.window}>
+      <View style={styles.column}>
+        <OverlayHost>
+          <View role="main" style={styles.fill}>
+            <Navigator
+              isInside={isInside}
+              onRouteChange={(name) => setOnPlayer(name === 'Player')}
+            />
+            <ToastHost />
+          </View>
+          <View style={[{ paddingBottom: bottom }, showsMiniPlayer && styles.dock]}>
+            {showsMiniPlayer && <MiniPlayer />}
+          </View>
+        </OverlayHost>
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  window: { flex: 1, backgroundColor: colors.ground },
+  column: { flex: 1, width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' },
+  fill: { flex: 1 },
+  dock: { backgroundColor: colors.panel },
+}));

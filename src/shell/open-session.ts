@@ -1,0 +1,46 @@
+import type { Device, Session } from '@/core/session';
+import { accentSetting, themeSetting, themeSlice } from '@/core/theme-slice';
+import { Settings } from '@/db/settings';
+import { UserStore } from '@/db/user-store';
+import { createDirectRoute } from '@/services/youtube-direct';
+import { createCatalogue } from './create-catalogue';
+import { createEngine } from './create-engine';
+import { createPlayback } from './create-playback';
+import { FEATURES } from './features';
+import type { Wiring } from './wiring';
+
+export interface OpenSession {
+  session: Session;
+  close(): void;
+}
+
+export async function openSession(device: Device, userId: string): Promise<OpenSession> {
+  const store = new UserStore(device.database, userId, device.clock);
+  const settings = await Settings.load(store);
+  const wiring: Wiring = { ...device, store, settings };
+
+  const publishTheme = (): unknown =>
+    device.redux.dispatch(
+      themeSlice.actions.changed({
+        theme: settings.get(themeSetting),
+        accent: settings.get(accentSetting),
+      }),
+    );
+  settings.subscribe(publishTheme);
+  publishTheme();
+
+  const direct = createDirectRoute(device.http);
+  const catalogue = createCatalogue(wiring, direct);
+  const playback = createPlayback(wiring, createEngine(wiring, direct));
+  const session: Session = { ...wiring, catalogue, playback };
+  const stops = FEATURES.map((feature) => feature.start?.(session));
+
+  return {
+    session,
+    close() {
+      for (const stop of stops) stop?.();
+      playback.close();
+      settings.close();
+    },
+  };
+}

@@ -1,0 +1,56 @@
+import { createReduxStore } from '@/core/redux';
+import type { Device, Session } from '@/core/session';
+import { openDatabase } from '@/db/open';
+import { activeUserId, setActiveUser } from '@/db/users';
+import { Observable } from '@/domain/emitter';
+import { Http } from '@/services/http/http';
+import { transport } from '@/services/http/transport';
+import { watchConnection } from '@/services/network/network';
+import { loadFonts } from '@/ui/fonts';
+import { closeOverlays } from '@/ui/Overlay';
+import { hideToast } from '@/ui/Toast';
+import { openSession, type OpenSession } from './open-session';
+
+export interface RunningApp {
+  device: Device;
+  session: Observable<Session | null>;
+  stop(): Promise<void>;
+}
+
+/** Opens the database and the last user's session. Nothing here waits for the network. */
+export async function startApp(): Promise<RunningApp> {
+  const [database] = await Promise.all([openDatabase(), loadFonts()]);
+  const session = new Observable<Session | null>(null);
+  let open: OpenSession | null = null;
+
+  async function enter(userId: string | null): Promise<void> {
+    closeOverlays();
+    hideToast();
+    open?.close();
+    open = userId === null ? null : await openSession(device, userId);
+    session.set(open?.session ?? null);
+  }
+
+  const device: Device = {
+    database,
+    http: new Http(transport),
+    connection: watchConnection(),
+    clock: () => Date.now(),
+    redux: createReduxStore(),
+    async switchUser(userId) {
+      await database.write((db) => setActiveUser(db, userId));
+      await enter(userId);
+    },
+  };
+
+  await enter(await database.read(activeUserId));
+  return {
+    device,
+    session,
+    async stop() {
+      await enter(null);
+      await database.read(async () => undefined);
+      await database.close();
+    },
+  };
+}

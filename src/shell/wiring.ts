@@ -1,0 +1,9 @@
+import type { Settings } from '@/db/settings';
+import type { UserStore } from '@/db/user-store';
+import type { Device } from '@/core/session';
+
+/** What the catalogue, the engine and the controller are built from. */
+export interface Wiring extends Device {
+  store: UserStore;
+  settings: Settings;
+}

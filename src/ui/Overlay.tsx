@@ -1,0 +1,145 @@
+import {
+  useRef,
+  useSyncExternalStore,
+  type ComponentRef,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Observable } from '@/domain/emitter';
+import { beforeOverlay, useOverlayKeys } from './dismiss';
+import { Text } from './Text';
+import { radius, space, themedStyles } from './theme';
+
+interface OverlayOptions<Result> {
+  title: string;
+  subtitle?: string;
+  /** A sheet rises from the foot of the screen. A dialog sits in the middle. */
+  kind?: 'sheet' | 'dialog';
+  /** False where a stray tap outside would lose typed text. */
+  closesOnScrim?: boolean;
+  render(close: (result?: Result) => void): ReactNode;
+}
+
+interface Shown extends Omit<OverlayOptions<never>, 'render'> {
+  id: number;
+  content: ReactNode;
+  dismiss(): void;
+}
+
+const stack = new Observable<Shown[]>([]);
+let lastId = 0;
+
+/** Resolves with what `close` was given, or undefined if the user dismissed it. */
+export function openOverlay<Result = void>({
+  render,
+  ...options
+}: OverlayOptions<Result>): Promise<Result | undefined> {
+  return new Promise((resolve) => {
+    const id = ++lastId;
+    function close(result?: Result): void {
+      stack.set(stack.get().filter((shown) => shown.id !== id));
+      resolve(result);
+    }
+    beforeOverlay();
+    stack.set([...stack.get(), { ...options, id, content: render(close), dismiss: () => close() }]);
+  });
+}
+
+export function closeOverlays(): void {
+  for (const shown of stack.get()) shown.dismiss();
+}
+
+/**
+ * Draws sheets and dialogs over its children. They are not native modals, which would cover
+ * YouTube's embedded player.
+ */
+export function OverlayHost({ children }: { children: ReactNode }): ReactElement {
+  const styles = useStyles();
+  const top = useSyncExternalStore(stack.subscribe, stack.get).at(-1);
+  const isCovered = top !== undefined;
+  return (
+    <View style={styles.fill}>
+      <View
+        style={styles.fill}
+        aria-hidden={isCovered}
+        {...(Platform.OS === 'web' ? { inert: isCovered } : null)}
+      >
+        {children}
+      </View>
+      {top && <Frame key={top.id} {...top} />}
+    </View>
+  );
+}
+
+function Frame({
+  title,
+  subtitle,
+  kind = 'sheet',
+  closesOnScrim = true,
+  content,
+  dismiss,
+}: Shown): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const frame = useRef<ComponentRef<typeof View>>(null);
+  useOverlayKeys(frame, dismiss);
+  const isSheet = kind === 'sheet';
+  return (
+    <View
+      style={[styles.layer, { paddingTop: insets.top + space.xl }, !isSheet && styles.dialogLayer]}
+    >
+      <Pressable
+        role="button"
+        aria-label="Close"
+        disabled={!closesOnScrim}
+        onPress={dismiss}
+        style={styles.scrim}
+      />
+      <View
+        ref={frame}
+        role="dialog"
+        aria-label={title}
+        tabIndex={-1}
+        onAccessibilityEscape={dismiss}
+        style={[
+          styles.frame,
+          isSheet ? [styles.sheet, { paddingBottom: insets.bottom }] : styles.dialog,
+        ]}
+      >
+        <View style={[styles.header, isSheet && styles.ruled]}>
+          <Text role="heading" variant="heading" numberOfLines={isSheet ? 2 : 4}>
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text variant="detail" tone="muted" numberOfLines={2}>
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          {content}
+        </ScrollView>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  fill: { flex: 1 },
+  layer: { ...StyleSheet.absoluteFill, justifyContent: 'flex-end' },
+  dialogLayer: { justifyContent: 'center', alignItems: 'center', padding: space.xl },
+  scrim: { ...StyleSheet.absoluteFill, backgroundColor: colors.scrim },
+  frame: {
+    maxHeight: '100%',
+    backgroundColor: colors.panel,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  sheet: { borderTopLeftRadius: radius.sheet, borderTopRightRadius: radius.sheet },
+  dialog: { width: '100%', maxWidth: 400, borderRadius: radius.sheet },
+  header: { padding: space.lg, paddingBottom: 0, gap: 2 },
+  ruled: { paddingBottom: space.md, borderBottomWidth: 1, borderColor: colors.line },
+  content: { paddingTop: space.sm, paddingBottom: space.md },
+}));

@@ -1,0 +1,120 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { Icon, type Glyph } from './Icon';
+import { Text, type Tone } from './Text';
+import { radius, space, themedStyles } from './theme';
+import { Touchable, type TouchableProps } from './Touchable';
+
+export interface RowProps extends Omit<TouchableProps, 'children'> {
+  title: string;
+  detail?: string;
+  icon?: Glyph;
+  /** Stands where the icon would. */
+  leading?: ReactNode;
+  tone?: Tone;
+  /** Inside the touch target, such as a value or a chevron. */
+  accessory?: ReactNode;
+  /** Outside the touch target, for buttons of its own. */
+  trailing?: ReactNode;
+  /** Cuts the title and the detail to this many lines each. */
+  lines?: number;
+}
+
+/** Any row that is not a video: a setting, an action, a playlist, a creator. */
+export function Row({
+  title,
+  detail,
+  icon,
+  leading,
+  tone,
+  accessory,
+  trailing,
+  lines,
+  ...rest
+}: RowProps): ReactElement {
+  const styles = useStyles();
+  const content = (
+    <>
+      {leading ?? (icon && <Icon glyph={icon} tone={tone ?? 'muted'} />)}
+      <View style={styles.texts}>
+        <Text variant="title" tone={tone} numberOfLines={lines}>
+          {title}
+        </Text>
+        {detail ? (
+          <Text variant="detail" tone="muted" numberOfLines={lines}>
+            {detail}
+          </Text>
+        ) : null}
+      </View>
+      {accessory}
+    </>
+  );
+  return (
+    <View style={styles.row}>
+      {rest.onPress ? (
+        <Touchable style={styles.main} {...rest}>
+          {content}
+        </Touchable>
+      ) : (
+        <View style={styles.main}>{content}</View>
+      )}
+      {trailing}
+    </View>
+  );
+}
+
+interface SwitchRowProps extends Pick<
+  RowProps,
+  'title' | 'detail' | 'icon' | 'leading' | 'disabled'
+> {
+  value: boolean;
+  onChange(value: boolean): void;
+}
+
+export function SwitchRow({ value, onChange, ...rest }: SwitchRowProps): ReactElement {
+  const styles = useStyles();
+  const toggle = (
+    <View style={[styles.track, value && styles.trackOn]}>
+      <View style={[styles.thumb, value && styles.thumbOn]} />
+    </View>
+  );
+  return (
+    <Row
+      role="switch"
+      aria-label={rest.title}
+      aria-checked={value}
+      onPress={() => onChange(!value)}
+      accessory={toggle}
+      {...rest}
+    />
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  main: {
+    flex: 1,
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.lg,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+  },
+  texts: { flex: 1, gap: 1 },
+  track: {
+    width: 46,
+    padding: 3,
+    borderRadius: radius.key,
+    borderWidth: 1,
+    borderColor: colors.muted,
+    backgroundColor: colors.well,
+  },
+  trackOn: {
+    alignItems: 'flex-end',
+    borderColor: colors.accentText,
+    backgroundColor: colors.accent,
+  },
+  thumb: { width: 18, height: 18, borderRadius: radius.artwork, backgroundColor: colors.muted },
+  thumbOn: { backgroundColor: colors.onAccent },
+}));

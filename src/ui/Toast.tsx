@@ -1,0 +1,102 @@
+import { useEffect, useSyncExternalStore, type ReactElement } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { Observable } from '@/domain/emitter';
+import { toFailure } from '@/domain/failure';
+import { Text } from './Text';
+import { radius, space, themedStyles, TOUCH_TARGET } from './theme';
+import { Touchable } from './Touchable';
+
+interface ToastAction {
+  label: string;
+  run(): unknown;
+}
+
+const shown = new Observable<{ message: string; action?: ToastAction } | null>(null);
+
+export function showToast(message: string, action?: ToastAction): void {
+  shown.set({ message, action });
+}
+
+export function hideToast(): void {
+  shown.set(null);
+}
+
+/** Runs what a tap asked for, and tells the user if it fails. */
+export function attempt(action: () => unknown): void {
+  (async () => action())().catch((error: unknown) => {
+    const failure = toFailure(error);
+    if (failure.kind === 'unexpected') console.error(error);
+    showToast(failure.message);
+  });
+}
+
+/** Shows the latest toast at the foot of its parent. */
+export function ToastHost(): ReactElement {
+  const styles = useStyles();
+  const toast = useSyncExternalStore(shown.subscribe, shown.get);
+
+  useEffect(() => {
+    if (!toast) return undefined;
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timer = setTimeout(hideToast, toast.action ? 8000 : 4000);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  const action = toast?.action;
+  return (
+    <View role="status" style={styles.host}>
+      {toast && (
+        <View style={styles.toast}>
+          <Text variant="title" tone="ground" numberOfLines={3} style={styles.message}>
+            {toast.message}
+          </Text>
+          {action && (
+            <Touchable
+              aria-label={action.label}
+              style={styles.action}
+              onPress={() => {
+                hideToast();
+                attempt(action.run);
+              }}
+            >
+              <Text variant="legend" tone="ground" style={styles.actionLabel}>
+                {action.label}
+              </Text>
+            </Touchable>
+          )}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  host: {
+    position: 'absolute',
+    left: space.md,
+    right: space.md,
+    bottom: space.md,
+    pointerEvents: 'box-none',
+  },
+  toast: {
+    minHeight: TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: radius.key,
+    backgroundColor: colors.text,
+    pointerEvents: 'box-none',
+  },
+  message: {
+    flex: 1,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    pointerEvents: 'none',
+  },
+  action: {
+    maxWidth: '50%',
+    minHeight: TOUCH_TARGET,
+    justifyContent: 'center',
+    paddingHorizontal: space.lg,
+  },
+  actionLabel: { textDecorationLine: 'underline' },
+}));

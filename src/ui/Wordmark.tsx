@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Text } from './Text';
+import { radius, space, themedStyles } from './theme';
+
+export function Wordmark(): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.mark}>
+      <View style={styles.lamp} />
+      <Text role="heading" variant="legend" style={styles.name}>
+        Ad Free Youtube Music
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  mark: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  lamp: {
+    width: 10,
+    height: 10,
+    borderRadius: radius.round,
+    backgroundColor: colors.accent,
+    boxShadow: `0 0 10px ${colors.accent}`,
+  },
+  name: { flexShrink: 1, fontSize: 16, letterSpacing: 2 },
+}));

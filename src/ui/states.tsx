@@ -1,0 +1,130 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import type { FailureKind } from '@/domain/failure';
+import { Button } from './Button';
+import { Icon, type Glyph } from './Icon';
+import { Text } from './Text';
+import { radius, space, themedStyles } from './theme';
+
+interface EmptyProps {
+  icon: Glyph;
+  title: string;
+  hint?: string;
+  /** Buttons for what to do next. */
+  children?: ReactNode;
+}
+
+export function EmptyState({ icon, title, hint, children }: EmptyProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.state}>
+      <View style={styles.knob}>
+        <Icon glyph={icon} size={30} tone="muted" />
+      </View>
+      <Text variant="heading" style={styles.centred}>
+        {title}
+      </Text>
+      {hint ? (
+        <Text tone="muted" style={styles.centred}>
+          {hint}
+        </Text>
+      ) : null}
+      {children ? <View style={styles.actions}>{children}</View> : null}
+    </View>
+  );
+}
+
+interface FailureProps {
+  failure: { kind: FailureKind; message: string };
+  onRetry?(): void;
+  children?: ReactNode;
+}
+
+export function FailureState({ failure, onRetry, children }: FailureProps): ReactElement {
+  const isOffline = failure.kind === 'offline';
+  return (
+    <View role="alert">
+      <EmptyState
+        icon={isOffline ? WifiOff : TriangleAlert}
+        title={failure.message}
+        hint={isOffline ? 'Your library still works without one.' : undefined}
+      >
+        {onRetry && <Button label="Retry" kind="primary" onPress={onRetry} />}
+        {children}
+      </EmptyState>
+    </View>
+  );
+}
+
+/** A failure above or below content that is still good. */
+export function FailureBanner({ failure, onRetry }: FailureProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View role="alert" style={styles.banner}>
+      <Icon glyph={failure.kind === 'offline' ? WifiOff : TriangleAlert} size={19} tone="danger" />
+      <Text variant="title" style={styles.bannerText}>
+        {failure.message}
+      </Text>
+      {onRetry && <Button label="Retry" kind="plain" onPress={onRetry} />}
+    </View>
+  );
+}
+
+export function SkeletonRows({ count = 8 }: { count?: number }): ReactElement {
+  const styles = useStyles();
+  return (
+    <View role="progressbar" aria-label="Loading">
+      {Array.from({ length: count }, (_, index) => (
+        <View key={index} style={styles.skeleton}>
+          <View style={[styles.bone, styles.picture]} />
+          <View style={styles.lines}>
+            <View style={[styles.bone, { width: `${85 - (index % 3) * 15}%` }]} />
+            <View style={[styles.bone, styles.short]} />
+          </View>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  state: { alignItems: 'center', gap: space.sm, padding: space.xxl },
+  knob: {
+    width: 76,
+    height: 76,
+    marginVertical: space.md,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.round,
+    borderWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.panel,
+  },
+  centred: { textAlign: 'center', maxWidth: 320 },
+  actions: { marginTop: space.md, gap: space.sm, minWidth: 180 },
+  banner: {
+    minHeight: 48,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    marginHorizontal: space.lg,
+    marginVertical: space.sm,
+    paddingLeft: space.md,
+    borderRadius: radius.key,
+    backgroundColor: colors.well,
+  },
+  bannerText: { flex: 1, paddingVertical: space.sm },
+  skeleton: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+  },
+  bone: { height: 12, borderRadius: radius.artwork, backgroundColor: colors.well },
+  picture: { width: 96, height: 54 },
+  lines: { flex: 1, gap: space.sm },
+  short: { width: '40%' },
+}));

@@ -1,0 +1,112 @@
+import { Platform, View } from 'react-native';
+
+type Listener = (payload: never) => void;
+
+/**
+ * expo-video's native player, as its Kotlin and Swift source behave. It uses no timer: tests move
+ * it on with `advance`. A stand-in stream's length is in its address.
+ */
+export class FakeVideoPlayer {
+  source: { uri: string; metadata?: Record<string, string> } | null = null;
+  status = 'idle';
+  playing = false;
+  muted = false;
+  volume = 1;
+  currentTime = 0;
+  duration = 0;
+  timeUpdateEventInterval = 0;
+  preservesPitch = Platform.OS === 'ios';
+  /** Streams for which this is true fail to load. */
+  refuses: (uri: string) => boolean = () => false;
+
+  private rate = 1;
+  private playWhenReady = false;
+  private realDuration = 0;
+  private readonly listeners = new Map<string, Set<Listener>>();
+
+  addListener(name: string, listener: Listener) {
+    const listeners = this.listeners.get(name) ?? new Set();
+    this.listeners.set(name, listeners.add(listener));
+    return { remove: () => listeners.delete(listener) };
+  }
+
+  get playbackRate() {
+    return this.rate;
+  }
+
+  set playbackRate(rate: number) {
+    this.rate = rate;
+    // AVPlayer plays whenever its rate is not zero.
+    if (Platform.OS === 'ios') this.play();
+  }
+
+  play() {
+    this.playWhenReady = true;
+    this.updatePlaying();
+  }
+
+  pause() {
+    this.playWhenReady = false;
+    this.updatePlaying();
+  }
+
+  async replaceAsync(source: FakeVideoPlayer['source']) {
+    this.source = source;
+    this.currentTime = 0;
+    this.realDuration = Number(/\bdur[=/](\d+)/.exec(source?.uri ?? '')?.[1] ?? 0);
+    // AVPlayer takes YouTube's audio files for twice their length.
+    const isDoubled = Platform.OS === 'ios' && !source?.uri.endsWith('.m3u8');
+    this.duration = this.realDuration * (isDoubled ? 2 : 1);
+    this.setStatus(source ? 'loading' : 'idle');
+    if (source) void this.finishLoading(source);
+  }
+
+  /** Lets `seconds` of real time pass, with the ticks that the native clock would send. */
+  advance(seconds: number) {
+    const { source } = this;
+    for (let left = seconds; left > 1e-9 && this.source === source;) {
+      const step = Math.min(left, this.timeUpdateEventInterval || left);
+      left -= step;
+      if (this.playing)
+        this.currentTime = Math.min(this.duration, this.currentTime + step * this.rate);
+      // Android's clock ticks while paused too.
+      if (this.timeUpdateEventInterval && (this.playing || Platform.OS === 'android')) {
+        this.emit('timeUpdate', { currentTime: this.currentTime, bufferedPosition: this.duration });
+      }
+      if (this.playing && this.currentTime >= this.duration) {
+        this.emit('playToEnd');
+        if (Platform.OS === 'ios') this.pause();
+        else this.setStatus('idle');
+      }
+    }
+  }
+
+  /** The stream breaks, or runs dry, or has enough again. */
+  setStatus(status: 'idle' | 'loading' | 'readyToPlay' | 'error') {
+    const oldStatus = this.status;
+    this.status = status;
+    if (status !== oldStatus) this.emit('statusChange', { status, oldStatus });
+    this.updatePlaying();
+  }
+
+  private async finishLoading(source: NonNullable<FakeVideoPlayer['source']>) {
+    // Loading ends after `replaceAsync` has resolved.
+    for (let turn = 0; turn < 10; turn++) await Promise.resolve();
+    if (this.source === source) this.setStatus(this.refuses(source.uri) ? 'error' : 'readyToPlay');
+  }
+
+  private updatePlaying() {
+    const isPlaying = this.playWhenReady && this.status === 'readyToPlay';
+    if (isPlaying === this.playing) return;
+    this.playing = isPlaying;
+    this.emit('playingChange', { isPlaying, oldIsPlaying: !isPlaying });
+  }
+
+  private emit(name: string, payload?: object) {
+    for (const listener of [...(this.listeners.get(name) ?? [])]) listener(payload as never);
+  }
+}
+
+export const createVideoPlayer = () => new FakeVideoPlayer();
+export const isPictureInPictureSupported = () => true;
+export const VideoView = View;

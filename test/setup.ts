@@ -1,0 +1,32 @@
+import { readdirSync } from 'node:fs';
+import path from 'node:path';
+import { standIns } from './stand-ins';
+
+// Only native modules and HTTP are faked.
+for (const file of readdirSync(path.join(__dirname, 'fakes'))) {
+  // A fake is named after its package, with + for the slash.
+  jest.doMock(path.parse(file).name.replace('+', '/'), () => require(`./fakes/${file}`));
+}
+jest.mock('expo/fetch', () => ({ fetch: require('./stand-ins').standInFetch }));
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+// A list needs sizes, which nothing measures here.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const size = (height: number) => () => ({ x: 0, y: 0, width: 390, height });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: size(844),
+    measureFirstChildLayout: size(844),
+    measureItemLayout: size(70),
+  };
+});
+
+globalThis.fetch = (input, init) => require('./stand-ins').standInFetch(input, init);
+
+afterEach(async () => {
+  await require('./cleanup').runCleanups();
+  standIns.reset();
+});
