@@ -1,10 +1,25 @@
 import { getResponse, type RequestHandler } from 'msw';
+import { dataApiHandlers } from './data-api';
+import { deezerHandlers } from './deezer';
+import { embedHandlers } from './embed';
+import { lrclibHandlers } from './lrclib';
+import { sponsorblockHandlers } from './sponsorblock';
+import { youtubeBrowseHandlers } from './youtube-browse';
 import { mediaHandlers } from './media';
 import { youtubeHandlers } from './youtube';
 
 /** Every outside service, answered in this process. A request that no handler takes fails. */
 export function createStandIns() {
-  const defaults = [...youtubeHandlers(), ...mediaHandlers()];
+  const defaults = [
+    ...youtubeBrowseHandlers(),
+    ...dataApiHandlers(),
+    ...embedHandlers(),
+    ...sponsorblockHandlers(),
+    ...deezerHandlers(),
+    ...lrclibHandlers(),
+    ...youtubeHandlers(),
+    ...mediaHandlers(),
+  ];
   let overrides: RequestHandler[] = [];
 
   const standIns = {

@@ -1,8 +1,56 @@
 import type { Feature } from '@/core/feature';
+import { about } from '@/features/about/feature';
 import { account } from '@/features/account/feature';
+import { apiKey } from '@/features/api-key/feature';
+import { backup } from '@/features/backup/feature';
+import { bans } from '@/features/bans/feature';
+import { bookmarks } from '@/features/bookmarks/feature';
+import { duplicates } from '@/features/duplicates/feature';
+import { favorites } from '@/features/favorites/feature';
+import { following } from '@/features/following/feature';
 import { home } from '@/features/home/feature';
+import { importing } from '@/features/import/feature';
+import { library } from '@/features/library/feature';
+import { links } from '@/features/links/feature';
+import { lyrics } from '@/features/lyrics/feature';
 import { player } from '@/features/player/feature';
+import { queue } from '@/features/queue/feature';
+import { radio } from '@/features/radio/feature';
+import { recentlyPlayed } from '@/features/recently-played/feature';
+import { recommendations } from '@/features/recommendations/feature';
+import { route } from '@/features/route/feature';
 import { search } from '@/features/search/feature';
 import { settings } from '@/features/settings/feature';
+import { sleepTimer } from '@/features/sleep-timer/feature';
+import { speed } from '@/features/speed/feature';
+import { sponsor } from '@/features/sponsor/feature';
+import { systemControls } from '@/features/system-controls/feature';
 
-export const FEATURES: readonly Feature[] = [home, account, search, player, settings];
+export const FEATURES: readonly Feature[] = [
+  home,
+  account,
+  search,
+  player,
+  settings,
+  queue,
+  speed,
+  sleepTimer,
+  sponsor,
+  bookmarks,
+  route,
+  apiKey,
+  links,
+  library,
+  favorites,
+  duplicates,
+  recommendations,
+  radio,
+  following,
+  bans,
+  recentlyPlayed,
+  lyrics,
+  importing,
+  about,
+  backup,
+  systemControls,
+];

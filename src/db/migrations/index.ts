@@ -1,4 +1,18 @@
 import { library } from './001-library';
+import { listening } from './002-listening';
+import { playlists } from './003-playlists';
+import { following } from './004-following';
+import { discovery } from './005-discovery';
+import { imports } from './006-imports';
+import { accounts } from './007-accounts';
 
 /** The schema's version is the number of these that have run. A released one never changes. */
-export const MIGRATIONS: readonly string[] = [library];
+export const MIGRATIONS: readonly string[] = [
+  library,
+  listening,
+  playlists,
+  following,
+  discovery,
+  imports,
+  accounts,
+];

@@ -1,0 +1,12 @@
+import { spawnSync } from 'node:child_process';
+import path from 'node:path';
+
+const [command = '', file] = process.argv.slice(2);
+if (!['pairs', 'import'].includes(command) || !file) {
+  console.error('Usage: npm run -s inspect -- pairs|import FILE');
+  process.exit(2);
+}
+const target = path.resolve(process.env.INIT_CWD ?? '.', file);
+process.exit(
+  spawnSync('tsx', [`scripts/inspect-${command}.ts`, target], { stdio: 'inherit' }).status ?? 1,
+);
