@@ -8,6 +8,7 @@ export interface PlayerState {
   status: EngineStatus;
   view: PlayerView;
   speed: number;
+  hasNext: boolean;
   failure: { kind: FailureKind; message: string } | null;
   capabilities: EngineCapabilities | null;
 }
@@ -24,6 +25,7 @@ export const IDLE_PLAYER: PlayerState = {
   status: 'paused',
   view: 'audio',
   speed: 1,
+  hasNext: false,
   failure: null,
   capabilities: null,
 };
