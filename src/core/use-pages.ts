@@ -6,7 +6,10 @@ import type { Page } from '@/services/catalogue/catalogue';
 export interface Pages<Item> {
   /** Undefined until the first page has come. */
   items: Item[] | undefined;
+  /** The index in `items` at which each page begins. */
+  pageStarts: number[];
   failure: Failure | undefined;
+  isFetching: boolean;
   hasMore: boolean;
   loadMore(): void;
   retry(): void;
@@ -29,17 +32,21 @@ export function usePages<Item>(
     ([, fetchNext]: PageKey<Item>) => (fetchNext ?? fetchFirst)(),
     { revalidateFirstPage: false },
   );
-  const items = useMemo(
-    () =>
-      data && [
-        ...new Map(data.flatMap((page) => page.items).map((item) => [idOf(item), item])).values(),
-      ],
-    [data, idOf],
-  );
+  const { items, pageStarts } = useMemo(() => {
+    const byId = new Map<string, Item>();
+    const pageStarts: number[] = [];
+    for (const page of data ?? []) {
+      pageStarts.push(byId.size);
+      for (const item of page.items) byId.set(idOf(item), item);
+    }
+    return { items: data && [...byId.values()], pageStarts };
+  }, [data, idOf]);
   const hasMore = Boolean(data?.at(-1)?.next);
   const fetchOneMore = (): void => void setSize((data?.length ?? 0) + 1);
   return {
     items,
+    pageStarts,
+    isFetching: isValidating,
     failure: error && !isValidating ? toFailure(error) : undefined,
     hasMore,
     loadMore: () => {

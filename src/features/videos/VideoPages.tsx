@@ -1,39 +1,65 @@
 import { FlashList } from '@shopify/flash-list';
+import Ban from 'lucide-react-native/icons/ban';
 import type { ReactElement } from 'react';
 import type { Pages } from '@/core/use-pages';
 import type { Video } from '@/domain/video';
-import { FailureBanner, FailureState, SkeletonRows } from '@/ui/states';
+import { Button } from '@/ui/Button';
+import { Inset } from '@/ui/Section';
+import { EmptyState, FailureBanner, FailureState, SkeletonRows } from '@/ui/states';
+import { useAllowedPages } from './use-allowed-pages';
 import { VideoRow } from './VideoRow';
 
-interface Props {
-  pages: Pages<Video>;
+interface Props<Item> {
+  pages: Pages<Item>;
   header?: ReactElement;
   empty: ReactElement;
+  /** By default a plain `VideoRow`. */
+  renderRow?(video: Item): ReactElement;
 }
 
-/** A remote list of videos, which loads more as it is scrolled. */
-export function VideoPages({ pages, header, empty }: Props): ReactElement {
-  const { items, failure, hasMore, loadMore, retry } = pages;
+const plainRow = (video: Video): ReactElement => <VideoRow video={video} />;
+
+/** A remote list of videos without those of banned creators. It loads more as it is scrolled. */
+export function VideoPages<Item extends Video>({
+  pages,
+  header,
+  empty,
+  renderRow = plainRow,
+}: Props<Item>): ReactElement {
+  const { items, failure, hasMore, isFetching, loadMore, retry } = pages;
+  const { videos, hasGivenUp } = useAllowedPages(pages);
   if (!items)
     return failure ? <FailureState failure={failure} onRetry={retry} /> : <SkeletonRows />;
+
+  function footer(): ReactElement | null {
+    if (failure) return <FailureBanner failure={failure} onRetry={retry} />;
+    if (!hasMore) return null;
+    if (!hasGivenUp) return <SkeletonRows count={2} />;
+    return (
+      <Inset>
+        <Button label="Look further" busy={isFetching} onPress={loadMore} />
+      </Inset>
+    );
+  }
+
+  const nothing =
+    items.length > 0 ? (
+      <EmptyState icon={Ban} title="Nothing to show" hint="These are all from banned creators." />
+    ) : (
+      empty
+    );
   return (
     <FlashList
-      data={items}
+      data={videos}
       keyExtractor={(video) => video.videoId}
-      renderItem={({ item }) => <VideoRow video={item} />}
+      renderItem={({ item }) => renderRow(item)}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      onEndReached={loadMore}
+      onEndReached={hasGivenUp ? undefined : loadMore}
       onEndReachedThreshold={0.5}
       ListHeaderComponent={header}
-      ListEmptyComponent={hasMore ? null : empty}
-      ListFooterComponent={
-        failure ? (
-          <FailureBanner failure={failure} onRetry={retry} />
-        ) : hasMore ? (
-          <SkeletonRows count={2} />
-        ) : null
-      }
+      ListEmptyComponent={hasMore && !hasGivenUp ? null : nothing}
+      ListFooterComponent={footer()}
     />
   );
 }

@@ -1,3 +1,4 @@
+export { useBannedIds } from './use-banned-ids';
 export { useVideoMenu } from './use-video-menu';
 export { VideoCard, VideoShelf } from './VideoShelf';
 export { VideoPages } from './VideoPages';
