@@ -1,0 +1,2 @@
+/** A browser makes no copies of shared or picked files. */
+export function removeLeftovers(): void {}

@@ -1,0 +1,13 @@
+import { safeFileName, type OutgoingFile } from './files';
+
+/** Safari reads the address some time after the click. */
+const KEEP_ADDRESS_MS = 60_000;
+
+/** Downloads the text as a file. */
+export async function shareFile({ name, mimeType, text }: OutgoingFile): Promise<void> {
+  const link = document.createElement('a');
+  link.href = URL.createObjectURL(new Blob([text], { type: mimeType }));
+  link.download = safeFileName(name);
+  link.click();
+  setTimeout(() => URL.revokeObjectURL(link.href), KEEP_ADDRESS_MS);
+}
