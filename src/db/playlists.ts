@@ -1,0 +1,117 @@
+import { sql, type RawBuilder, type Selectable } from 'kysely';
+import { Failure } from '@/domain/failure';
+import { fitName } from '@/domain/library-names';
+import type { Video } from '@/domain/video';
+import { newId } from './ids';
+import type { Schema } from './schema';
+import type { Scope } from './user-store';
+import { saveVideos } from './videos';
+
+declare module './schema' {
+  interface Schema {
+    /** Kept by triggers. A query on it must also name `playlist_items` and `videos` to stay live. */
+    playlist_totals: { playlist_id: string; item_count: number; duration_sec: number };
+  }
+}
+
+/** The room between neighbours. Items are in order of position, then id. */
+export const POSITION_STEP = 2 ** 20;
+
+export type RemovedItem = Omit<Selectable<Schema['playlist_items']>, 'user_id'>;
+
+/** Any number of values as one parameter, for the right side of `in`. */
+export function anyOf<Value extends string | number>(values: readonly Value[]): RawBuilder<Value> {
+  return sql`(select value from json_each(${JSON.stringify(values)}))`;
+}
+
+/** Returns its id. A name that is too long is cut, and an empty one is replaced. */
+export async function createPlaylist(
+  { db, userId, now }: Scope,
+  { name, folderId = null }: { name: string; folderId?: string | null },
+): Promise<string> {
+  const id = newId();
+  await db
+    .insertInto('playlists')
+    .values({
+      id,
+      user_id: userId,
+      folder_id: folderId,
+      name: fitName('playlist', name),
+      created_at: now,
+      updated_at: now,
+    })
+    .execute();
+  return id;
+}
+
+/** Marks playlists as changed, and returns how many of them exist. */
+async function touch({ db, userId, now }: Scope, ids: readonly string[]): Promise<number> {
+  const { numUpdatedRows } = await db
+    .updateTable('playlists')
+    .set({ updated_at: now })
+    .where('user_id', '=', userId)
+    .where('id', 'in', anyOf([...new Set(ids)]))
+    .executeTakeFirstOrThrow();
+  return Number(numUpdatedRows);
+}
+
+/** Stores the videos and adds them at the end, in order, whether or not they are there already. */
+export async function appendToPlaylist(
+  scope: Scope,
+  playlistId: string,
+  videos: readonly Video[],
+): Promise<void> {
+  if ((await touch(scope, [playlistId])) === 0) {
+    throw new Failure('gone', { message: 'This playlist no longer exists' });
+  }
+  await saveVideos(scope, videos);
+  const { last } = await scope.db
+    .selectFrom('playlist_items')
+    .select(({ fn }) => fn.max<number | null>('position').as('last'))
+    .where('playlist_id', '=', playlistId)
+    .executeTakeFirstOrThrow();
+  await sql`
+    insert into playlist_items (user_id, playlist_id, video_id, position, added_at)
+    select ${scope.userId}, ${playlistId}, value, ${last ?? 0} + (key + 1) * ${POSITION_STEP},
+      ${scope.now}
+    from json_each(${JSON.stringify(videos.map(({ videoId }) => videoId))})
+  `.execute(scope.db);
+}
+
+/** Returns what `restoreItems` needs to undo it. */
+export async function removeItems(
+  scope: Scope,
+  itemIds: readonly number[],
+): Promise<RemovedItem[]> {
+  // The plus keeps SQLite on the primary key, away from the index of all the user's items.
+  const { rows } = await sql<RemovedItem>`
+    delete from playlist_items where id in ${anyOf(itemIds)} and +user_id = ${scope.userId}
+    returning id, playlist_id, video_id, position, added_at
+  `.execute(scope.db);
+  await touch(
+    scope,
+    rows.map((row) => row.playlist_id),
+  );
+  return rows;
+}
+
+/** Puts items back where they were, in those of their playlists that still exist. */
+export async function restoreItems(
+  { db, userId }: Scope,
+  removed: readonly RemovedItem[],
+): Promise<void> {
+  const rows = removed.map((row) => [
+    row.id,
+    row.playlist_id,
+    row.video_id,
+    row.position,
+    row.added_at,
+  ]);
+  await sql`
+    insert into playlist_items (id, user_id, playlist_id, video_id, position, added_at)
+    select value ->> 0, ${userId}, value ->> 1, value ->> 2, value ->> 3, value ->> 4
+    from json_each(${JSON.stringify(rows)})
+    where value ->> 1 in (select id from playlists where user_id = ${userId})
+    on conflict do nothing
+  `.execute(db);
+}
