@@ -1,0 +1,3 @@
+export { obtainConsent } from './consent';
+export { OfferOfficialRoute } from './OfferOfficialRoute';
+export { RouteNotice } from './RouteNotice';
