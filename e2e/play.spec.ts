@@ -45,7 +45,7 @@ test('the video view carries on at the same position, and the sound follows acro
 
   await page.getByRole('radio', { name: 'Video' }).click();
   await expect.poll(async () => (await app.media()).pictureWidth).toBe(320);
-  await expect(page.locator('video')).toBeVisible();
+  await expect(page.locator('video').first()).toBeVisible();
   expect((await app.media()).time).toBeCloseTo(time, 0);
   expect((await app.media()).paused).toBe(true);
   await app.button('Play').click();

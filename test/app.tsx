@@ -7,6 +7,7 @@ import { startApp } from '@/shell/start';
 import { afterThisTest } from './cleanup';
 import type { FakeVideoPlayer } from './fakes/expo-video';
 
+/** The player in use. It changes from song to song, so ask again each time. */
 export const nativePlayer = () => devicePlayer().player as unknown as FakeVideoPlayer;
 
 /** Starts the real app on this test's database, with no screens. `stop` allows a restart. */

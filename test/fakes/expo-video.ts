@@ -1,4 +1,7 @@
 import { Platform, View } from 'react-native';
+import { afterThisTest } from '../cleanup';
+
+let refuses: (uri: string) => boolean = () => false;
 
 type Listener = (payload: never) => void;
 
@@ -7,7 +10,7 @@ type Listener = (payload: never) => void;
  * it on with `advance`. A stand-in stream's length is in its address.
  */
 export class FakeVideoPlayer {
-  source: { uri: string; metadata?: Record<string, string> } | null = null;
+  source: { uri: string } | null = null;
   status = 'idle';
   playing = false;
   muted = false;
@@ -16,8 +19,12 @@ export class FakeVideoPlayer {
   duration = 0;
   timeUpdateEventInterval = 0;
   preservesPitch = Platform.OS === 'ios';
-  /** Streams for which this is true fail to load. */
-  refuses: (uri: string) => boolean = () => false;
+
+  /** Streams for which this is true fail to load, in every player, until the test ends. */
+  set refuses(test: typeof refuses) {
+    refuses = test;
+    afterThisTest(() => (refuses = () => false));
+  }
 
   private rate = 1;
   private playWhenReady = false;
@@ -92,7 +99,7 @@ export class FakeVideoPlayer {
   private async finishLoading(source: NonNullable<FakeVideoPlayer['source']>) {
     // Loading ends after `replaceAsync` has resolved.
     for (let turn = 0; turn < 10; turn++) await Promise.resolve();
-    if (this.source === source) this.setStatus(this.refuses(source.uri) ? 'error' : 'readyToPlay');
+    if (this.source === source) this.setStatus(refuses(source.uri) ? 'error' : 'readyToPlay');
   }
 
   private updatePlaying() {

@@ -1,44 +1,84 @@
 import { createVideoPlayer, type VideoPlayer } from 'expo-video';
-import { useLayoutEffect, useRef, type ReactElement } from 'react';
-import type { MediaPlayer } from './media-player';
+import type Hls from 'hls.js';
+import { useLayoutEffect, useRef, useSyncExternalStore, type ReactElement } from 'react';
+import { Decks, type Deck } from './media-player';
 
 type WebPlayer = VideoPlayer & { mountVideoView(element: HTMLVideoElement): void };
+type WebDeck = Deck & { element: HTMLVideoElement };
 
-let shared: (MediaPlayer & { element: HTMLVideoElement; parking: HTMLElement }) | undefined;
+const parking = document.createElement('div');
 
 /**
  * On the web expo-video plays only through mounted elements, and its view reloads the source when
- * it renders again. So one element lives outside React, and screens borrow it.
+ * it renders again. So the elements live outside React, and screens borrow them.
  */
-export function devicePlayer(): NonNullable<typeof shared> {
-  if (shared) return shared;
+function createDeck(): WebDeck {
   const element = document.createElement('video');
   element.playsInline = true;
+  element.preload = 'auto';
   element.style.cssText = 'width:100%;height:100%;object-fit:contain';
   // expo-video drops this promise, which rejects when a load is replaced or fails.
   const play = element.play.bind(element);
   element.play = () => play().catch(() => undefined);
-
-  const parking = document.createElement('div');
-  parking.hidden = true;
   parking.append(element);
-  document.body.append(parking);
 
   const player = createVideoPlayer(null) as WebPlayer;
   player.mountVideoView(element);
-  const playsHls = element.canPlayType('application/vnd.apple.mpegurl') !== '';
-  shared = { player, playsHls, element, parking };
-  return shared;
+  let hls: Hls | undefined;
+  let latest = 0;
+
+  const replace: Deck['replace'] = async (source) => {
+    const turn = ++latest;
+    hls?.destroy();
+    hls = undefined;
+    // Firefox has no HLS, and Chromium's fails to seek when picture and sound are separate.
+    const needsLibrary =
+      source?.contentType === 'hls' &&
+      (source.hasPicture || !element.canPlayType('application/vnd.apple.mpegurl'));
+    if (!needsLibrary) return player.replaceAsync(source?.uri ?? null);
+
+    await player.replaceAsync(null);
+    const { default: Library } = await import('hls.js');
+    if (turn !== latest) return;
+    hls = new Library({ startPosition: source.startSec || -1, backBufferLength: 60 });
+    hls.on(Library.Events.ERROR, (_name, { fatal }) => {
+      if (fatal) element.dispatchEvent(new Event('error'));
+    });
+    hls.loadSource(source.uri);
+    hls.attachMedia(element);
+  };
+  return { player, element, replace };
+}
+
+let decks: Decks<WebDeck> | undefined;
+
+export function devicePlayer(): Decks<WebDeck> {
+  if (decks) return decks;
+  parking.hidden = true;
+  document.body.append(parking);
+  decks = new Decks(createDeck);
+  // Extensions and assistive tools take the page's first media element for the one that plays.
+  decks.active.subscribe(({ element }) => parking.prepend(element));
+  return decks;
 }
 
 /** Shows the picture, filling its parent. */
 export function VideoSurface(): ReactElement {
   const frame = useRef<HTMLDivElement>(null);
+  const { active } = devicePlayer();
+  const { element } = useSyncExternalStore(active.subscribe, active.get);
   // An element that is moved within one task keeps playing.
   useLayoutEffect(() => {
-    const { element, parking } = devicePlayer();
     frame.current?.append(element);
-    return () => parking.append(element);
-  }, []);
+    return () => parking.prepend(element);
+  }, [element]);
   return <div ref={frame} style={{ position: 'absolute', inset: 0 }} />;
+}
+
+export function canFloatPicture(): boolean {
+  return document.pictureInPictureEnabled && devicePlayer().active.get().element.videoWidth > 0;
+}
+
+export async function floatPicture(): Promise<void> {
+  await devicePlayer().active.get().element.requestPictureInPicture();
 }

@@ -2,9 +2,10 @@ import type { TimeUpdateEventPayload, VideoPlayer } from 'expo-video';
 import { Emitter } from '@/domain/emitter';
 import { Failure, toFailure } from '@/domain/failure';
 import type { Clock } from '@/domain/time';
-import { artworkUrl, displayTitle, type Video } from '@/domain/video';
+import type { Video } from '@/domain/video';
 import type { StreamChoice, StreamResolver } from '@/services/catalogue/streams';
 import type { Http } from '@/services/http/http';
+import type { Connection } from '@/services/network/network';
 import {
   DEFAULT_TICK_SEC,
   type Engine,
@@ -14,11 +15,14 @@ import {
   type LoadRequest,
   type PlayerView,
 } from '../engine';
-import type { MediaPlayer } from './media-player';
+import { DeckLoader } from './deck-loader';
+import type { Decks } from './media-player';
+import { loudnessGain, wantedQuality, type Preferences } from './preferences';
 import { StreamCache, type Playable } from './stream-cache';
 
 interface Dependencies {
-  media: MediaPlayer;
+  media: Decks;
+  preferences?: Preferences;
   resolver: StreamResolver;
   http: Http;
   clock: Clock;
@@ -36,6 +40,8 @@ interface Current {
   isSounding: boolean;
   /** Where the address was last resolved again. */
   retriedAtSec: number | null;
+  /** The network that the address was resolved on. It is signed for that one alone. */
+  connection?: Connection;
 }
 
 /** Playing this long on a fresh address shows that it was good, and earns another retry. */
@@ -55,25 +61,31 @@ export class DirectEngine implements Engine {
   private readonly events = new Emitter<EngineEvent>();
   readonly subscribe = this.events.subscribe;
 
-  private readonly player: VideoPlayer;
-  private readonly playsHls: boolean;
+  private readonly decks: Decks;
+  private readonly loader: DeckLoader;
+  private readonly preferences?: Preferences;
   private readonly http: Http;
   private readonly streams: StreamCache;
   private playerListeners: { remove(): void }[] = [];
   private current: Current | null = null;
   private attempt = 0;
   private status: EngineStatus | null = null;
+  private volume = 1;
+  private tickSec = DEFAULT_TICK_SEC;
+  private upcoming: Video | null = null;
 
-  constructor({ media, resolver, http, clock }: Dependencies) {
-    this.player = media.player;
-    this.playsHls = media.playsHls;
+  constructor({ media, resolver, http, clock, preferences }: Dependencies) {
+    this.decks = media;
+    this.loader = new DeckLoader(media, http);
+    this.preferences = preferences;
+    preferences?.settings.subscribe(() => this.applyVolume());
     this.http = http;
     this.streams = new StreamCache(resolver, clock);
   }
 
   load({ video, startSec, speed, view, play }: LoadRequest): void {
-    if (this.playerListeners.length === 0) this.takePlayer();
     this.status = null;
+    if (this.upcoming?.videoId === video.videoId) this.upcoming = null;
     this.current = {
       video,
       positionSec: startSec,
@@ -88,9 +100,11 @@ export class DirectEngine implements Engine {
   }
 
   prepare(video: Video): void {
-    // A failure shows when the video is loaded.
+    this.upcoming = video;
     this.streams
       .get(video.videoId, this.choice(this.current?.view ?? 'audio'))
+      .then((playable) => (this.upcoming === video ? this.loader.buffer(playable) : undefined))
+      // A failure shows when the video is loaded.
       .catch(() => undefined);
   }
 
@@ -117,7 +131,8 @@ export class DirectEngine implements Engine {
   }
 
   setVolume(volume: number): void {
-    this.player.volume = volume;
+    this.volume = volume;
+    this.applyVolume();
   }
 
   setView(view: PlayerView): void {
@@ -129,27 +144,37 @@ export class DirectEngine implements Engine {
   }
 
   setTickInterval(seconds: number): void {
-    if (this.player.timeUpdateEventInterval !== seconds)
-      this.player.timeUpdateEventInterval = seconds;
+    if (seconds === this.tickSec) return;
+    this.tickSec = seconds;
+    if (this.current?.attached) this.player.timeUpdateEventInterval = seconds;
   }
 
   stop(): void {
     this.finish();
-    if (this.playerListeners.length === 0) return;
-    for (const listener of this.playerListeners.splice(0)) listener.remove();
+    this.upcoming = null;
+    this.stopListening();
     this.player.timeUpdateEventInterval = 0;
-    this.player.pause();
-    void this.player.replaceAsync(null);
+    this.loader.empty();
   }
 
-  private takePlayer(): void {
-    const { player } = this;
-    // Android's default is false, whatever the documentation says.
-    player.preservesPitch = true;
-    player.audioMixingMode = 'doNotMix';
-    player.staysActiveInBackground = true;
-    player.showNowPlayingNotification = true;
-    player.timeUpdateEventInterval = DEFAULT_TICK_SEC;
+  private get player(): VideoPlayer {
+    return this.decks.player;
+  }
+
+  private applyVolume(): void {
+    const loudnessDb = this.current?.attached?.details.loudnessDb;
+    if (loudnessDb === undefined) return;
+    this.player.volume =
+      this.volume * (this.preferences ? loudnessGain(this.preferences, loudnessDb) : 1);
+  }
+
+  private stopListening(): void {
+    for (const listener of this.playerListeners.splice(0)) listener.remove();
+  }
+
+  private listenTo(player: VideoPlayer): void {
+    this.stopListening();
+    player.timeUpdateEventInterval = this.tickSec;
     this.playerListeners = [
       player.addListener('timeUpdate', (time) => this.onTime(time)),
       player.addListener('playingChange', ({ isPlaying }) => this.onPlayingChange(isPlaying)),
@@ -162,39 +187,34 @@ export class DirectEngine implements Engine {
   }
 
   private choice(view: PlayerView): StreamChoice {
-    return { picture: view === 'video', quality: 'high', hls: this.playsHls };
+    return {
+      picture: view === 'video',
+      quality: this.preferences ? wantedQuality(this.preferences) : 'high',
+    };
   }
 
   private async attach(current: Current): Promise<void> {
     const attempt = ++this.attempt;
-    const { player } = this;
+    const choice = this.choice(current.view);
+    current.connection = this.preferences?.connection.get();
     current.attached = null;
     current.isSounding = false;
-    // Muted, not paused: a pause would end Android's foreground service.
-    player.muted = true;
+    // Muted, not paused: iOS suspends a background app that has stopped playing.
+    this.player.muted = true;
     this.reportStatus(false);
     try {
-      const playable = await this.streams.get(current.video.videoId, this.choice(current.view));
+      const playable = await this.streams.get(current.video.videoId, choice);
       if (attempt !== this.attempt) return;
       this.events.emit({ type: 'details', details: playable.details });
       if (attempt !== this.attempt) return;
-
-      const { video } = current;
-      await player.replaceAsync({
-        uri: this.http.address(playable.stream.url),
-        contentType: playable.stream.container === 'hls' ? 'hls' : 'progressive',
-        metadata: {
-          title: displayTitle(video.title ? video : playable.details.video),
-          artist: video.creatorName || playable.details.video.creatorName,
-          artwork: artworkUrl(video, 'large'),
-        },
-      });
+      if (playable.details.video.isLive) current.positionSec = 0;
+      const player = await this.loader.load(playable, choice, current.positionSec);
       if (attempt !== this.attempt) return;
 
+      this.listenTo(player);
       current.attached = playable;
-      if (current.positionSec > 0 && !playable.details.video.isLive)
-        player.currentTime = current.positionSec;
-      player.keepScreenOnWhilePlaying = current.view === 'video';
+      if (current.positionSec > 0) player.currentTime = current.positionSec;
+      this.applyVolume();
       player.muted = false;
       this.setWantsPlay(current.wantsPlay);
       this.events.emit({ type: 'speed', speed: current.speed });
@@ -231,9 +251,8 @@ export class DirectEngine implements Engine {
     // The player also stops to buffer and at the end. Any other stop came from outside.
     const isAtEnd = player.duration > 0 && player.currentTime >= player.duration - END_MARGIN_SEC;
     if (!isPlaying && isAtEnd) return;
-    if (isPlaying && player.playing !== false) current.wantsPlay = true;
-    else if (!isPlaying && current.isSounding && player.status === 'readyToPlay')
-      current.wantsPlay = false;
+    if (isPlaying) current.wantsPlay = true;
+    else if (current.isSounding && player.status === 'readyToPlay') current.wantsPlay = false;
     current.isSounding = isPlaying;
     this.reportStatus();
   }
@@ -259,7 +278,9 @@ export class DirectEngine implements Engine {
       stream.container === 'file' &&
       durationSec !== null &&
       currentTime >= durationSec + END_MARGIN_SEC;
-    if (isPastEnd && current === this.current) this.onEnd();
+    if (!isPastEnd || current !== this.current) return;
+    this.onEnd();
+    if (!this.current) this.player.pause();
   }
 
   private onEnd(): void {
@@ -283,7 +304,8 @@ export class DirectEngine implements Engine {
     if (attempt === this.attempt) this.retryOrFail(current, failure);
   }
 
-  private mayRetry({ retriedAtSec, positionSec }: Current): boolean {
+  private mayRetry({ retriedAtSec, positionSec, connection }: Current): boolean {
+    if (connection !== this.preferences?.connection.get()) return true;
     return retriedAtSec === null || positionSec - retriedAtSec > RETRY_AGAIN_AFTER_SEC;
   }
 

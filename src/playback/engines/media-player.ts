@@ -1,7 +1,36 @@
 import type { VideoPlayer } from 'expo-video';
+import { Observable } from '@/domain/emitter';
 
-/** expo-video's player, with what this platform can do. */
-export interface MediaPlayer {
+export interface MediaSource {
+  uri: string;
+  contentType: 'hls' | 'progressive';
+  hasPicture: boolean;
+  startSec: number;
+}
+
+/** One of expo-video's players, with this platform's way of loading it. */
+export interface Deck {
   player: VideoPlayer;
-  playsHls: boolean;
+  replace(source: MediaSource | null): Promise<void>;
+}
+
+/** Two decks: one plays while the other buffers the next song. */
+export class Decks<One extends Deck = Deck> {
+  readonly active: Observable<One>;
+  spare: One;
+
+  constructor(create: () => One) {
+    this.active = new Observable(create());
+    this.spare = create();
+  }
+
+  get player(): VideoPlayer {
+    return this.active.get().player;
+  }
+
+  swap(): void {
+    const next = this.spare;
+    this.spare = this.active.get();
+    this.active.set(next);
+  }
 }

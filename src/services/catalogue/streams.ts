@@ -3,13 +3,12 @@ import type { Video } from '@/domain/video';
 export interface Stream {
   url: string;
   container: 'hls' | 'file';
+  hasPicture: boolean;
 }
 
 export interface StreamChoice {
   picture: boolean;
   quality: 'high' | 'low';
-  /** False in a browser that cannot play HLS. */
-  hls: boolean;
 }
 
 /** What a player reply says about a video, beyond what a list row does. */

@@ -92,16 +92,17 @@ export async function resolve(
   const language = files[0]?.language ?? null;
   const [bestAudioUrl, smallestAudioUrl] = [files[0]?.url, files.at(-1)?.url];
 
-  async function stream({ picture, quality, hls }: StreamChoice): Promise<Stream> {
+  async function stream({ picture, quality }: StreamChoice): Promise<Stream> {
     const audioUrl = quality === 'high' ? bestAudioUrl : smallestAudioUrl;
-    if (master && hls) {
-      if (picture) return { url: master, container: 'hls' };
-      const rendition = audioRendition(await http.text(master), master, { quality, language });
-      if (rendition || !audioUrl) return { url: rendition ?? master, container: 'hls' };
+    if (master) {
+      const sound =
+        !picture && audioRendition(await http.text(master), master, { quality, language });
+      if (sound) return { url: sound, container: 'hls', hasPicture: false };
+      if (picture || !audioUrl) return { url: master, container: 'hls', hasPicture: true };
     }
     const url = picture ? (muxedUrl ?? audioUrl) : (audioUrl ?? muxedUrl);
     if (!url) throw new Failure('refused');
-    return { url, container: 'file' };
+    return { url, container: 'file', hasPicture: url === muxedUrl };
   }
 
   return {

@@ -1,0 +1,77 @@
+import type { VideoPlayer } from 'expo-video';
+import type { StreamChoice } from '@/services/catalogue/streams';
+import type { Http } from '@/services/http/http';
+import type { Decks, MediaSource } from './media-player';
+import type { Playable } from './stream-cache';
+
+/** Sound is small enough to carry a song through a tunnel. The next song needs only its start. */
+const BUFFER_AHEAD_SEC = { sound: 600, picture: 90, next: 20 };
+const MAX_PICTURE = { high: { width: 1920, height: 1080 }, low: { width: 640, height: 360 } };
+
+/** Puts streams on the decks, using the spare one's buffer where it holds the right stream. */
+export class DeckLoader {
+  private readonly decks: Decks;
+  private readonly http: Http;
+  private spareUrl: string | null = null;
+
+  constructor(decks: Decks, http: Http) {
+    this.decks = decks;
+    this.http = http;
+  }
+
+  /** Resolves with the player that now holds the stream. */
+  async load(playable: Playable, choice: StreamChoice, startSec: number): Promise<VideoPlayer> {
+    const { decks } = this;
+    const isBuffered =
+      this.spareUrl === playable.stream.url && decks.spare.player.status !== 'error';
+    if (isBuffered) {
+      decks.swap();
+      this.emptySpare();
+    }
+    const { player, replace } = decks.active.get();
+    player.bufferOptions = {
+      preferredForwardBufferDuration: BUFFER_AHEAD_SEC[choice.picture ? 'picture' : 'sound'],
+    };
+    player.maxResolution = MAX_PICTURE[choice.picture ? choice.quality : 'low'];
+    player.keepScreenOnWhilePlaying = choice.picture;
+    if (!isBuffered) await replace(this.sourceOf(playable, startSec));
+    return player;
+  }
+
+  async buffer(playable: Playable): Promise<void> {
+    const { stream } = playable;
+    if (this.spareUrl === stream.url || stream.hasPicture || playable.details.video.isLive) return;
+    const { player, replace } = this.decks.spare;
+    this.spareUrl = null;
+    player.muted = true;
+    player.bufferOptions = { preferredForwardBufferDuration: BUFFER_AHEAD_SEC.next };
+    await replace(this.sourceOf(playable, 0));
+    // On the web a new source starts playing.
+    player.pause();
+    this.spareUrl = stream.url;
+  }
+
+  empty(): void {
+    this.emptySpare();
+    this.decks.player.pause();
+    void this.decks.active.get().replace(null);
+  }
+
+  private emptySpare(): void {
+    const { player, replace } = this.decks.spare;
+    this.spareUrl = null;
+    player.timeUpdateEventInterval = 0;
+    player.pause();
+    void replace(null);
+  }
+
+  private sourceOf({ stream }: Playable, startSec: number): MediaSource {
+    const contentType = stream.container === 'hls' ? 'hls' : 'progressive';
+    return {
+      uri: this.http.address(stream.url),
+      contentType,
+      hasPicture: stream.hasPicture,
+      startSec,
+    };
+  }
+}

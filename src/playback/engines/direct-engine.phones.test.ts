@@ -1,0 +1,181 @@
+import { VIDEOS, type StandInVideo } from '@e2e/stand-ins/catalogue';
+import { innertube } from '@e2e/stand-ins/youtube';
+import { playerReply } from '@e2e/stand-ins/youtube-replies';
+import { ENGINE_CONTRACT, type EngineRig } from '@test/engine-contract';
+import { createVideoPlayer, type FakeVideoPlayer } from '@test/fakes/expo-video';
+import { standIns } from '@test/stand-ins';
+import { openStore } from '@test/store';
+import { Settings } from '@/db/settings';
+import { Observable } from '@/domain/emitter';
+import { createVideo } from '@/domain/video';
+import { Http } from '@/services/http/http';
+import { transport } from '@/services/http/transport';
+import type { Connection } from '@/services/network/network';
+import { createDirectRoute } from '@/services/youtube-direct';
+import type { EngineEvent, LoadRequest } from '../engine';
+import { DirectEngine } from './direct-engine';
+import { Decks } from './media-player';
+import { levelLoudnessSetting } from './preferences';
+
+const toVideo = ({ id, seconds }: StandInVideo) =>
+  createVideo({ videoId: id, durationSec: seconds });
+const lookUps = () => standIns.requestsTo(/\/player/).length;
+
+async function setUp() {
+  const http = new Http(transport);
+  const resolver = createDirectRoute(http);
+  await resolver.suggest('connect');
+  const media = new Decks(() => {
+    const player = createVideoPlayer();
+    return { player, replace: (source) => player.replaceAsync(source) };
+  });
+  const time = { now: 0 };
+  const preferences = {
+    settings: await Settings.load(await openStore()),
+    connection: new Observable<Connection>('unmetered'),
+  };
+  const engine = new DirectEngine({ media, resolver, http, clock: () => time.now, preferences });
+  const events: EngineEvent[] = [];
+  engine.subscribe((event) => events.push(event));
+  const player = () => media.player as FakeVideoPlayer;
+  const settle = async () => {
+    for (let turn = 0; turn < 30; turn++) await new Promise((resolve) => setImmediate(resolve));
+  };
+  async function load(video: StandInVideo, request: Partial<LoadRequest> = {}) {
+    engine.load({
+      video: toVideo(video),
+      startSec: 0,
+      speed: 1,
+      view: 'audio',
+      play: true,
+      ...request,
+    });
+    await settle();
+  }
+  const last = (type: string) => events.findLast((event) => event.type === type);
+  return { engine, events, player, settle, load, last, time, ...preferences };
+}
+
+describe.each([
+  ['HLS', VIDEOS.song],
+  ['a plain file', VIDEOS.plainFile],
+])('the engine contract, on %s', (_name, first) => {
+  test.each(Object.entries(ENGINE_CONTRACT))('%s', async (_title, check) => {
+    const { engine, events, player, settle } = await setUp();
+    const rig: EngineRig = {
+      videos: {
+        first: toVideo(first),
+        second: toVideo(VIDEOS.secondSong),
+        unplayable: toVideo(VIDEOS.private),
+      },
+      send: (name, ...args) => engine[name](...args),
+      events: () => events,
+      tick: () => settle().then(() => player().advance(0.25)),
+      async output() {
+        const { playing, muted, currentTime, playbackRate, volume } = player();
+        return {
+          isAudible: playing && !muted,
+          positionSec: currentTime,
+          speed: playbackRate,
+          volume,
+        };
+      },
+    };
+    await check(rig);
+  });
+});
+
+test('a stream that breaks is resolved once more and carries on where it was', async () => {
+  const { load, player, settle, last } = await setUp();
+  await load(VIDEOS.song);
+  player().advance(40);
+  player().setStatus('error');
+  await settle();
+  expect(lookUps()).toBe(2);
+  expect(player()).toMatchObject({ playing: true, currentTime: 40 });
+
+  player().setStatus('error');
+  while (!last('failed')) await settle();
+  expect(lookUps()).toBe(2);
+  expect(last('failed')).toMatchObject({ failure: { kind: 'refused' }, positionSec: 40 });
+});
+
+test.each([1, 2])('losing the signal at break %i is not a refusal', async (breaks) => {
+  const { load, player, settle, last } = await setUp();
+  await load(VIDEOS.song);
+  for (let count = 1; count <= breaks; count++) {
+    standIns.offline = count === breaks;
+    player().setStatus('error');
+    await settle();
+  }
+  expect(last('failed')).toMatchObject({ failure: { kind: 'offline' } });
+});
+
+test('a change of network is not a refusal, even just after another', async () => {
+  const { load, player, settle, last, connection } = await setUp();
+  await load(VIDEOS.song);
+  for (const network of ['mobile', 'unmetered', 'mobile'] as const) {
+    connection.set(network);
+    player().setStatus('error');
+    await settle();
+  }
+  expect(last('failed')).toBeUndefined();
+  expect(player().playing).toBe(true);
+});
+
+test('a prepared song starts from the spare player with no request', async () => {
+  const { engine, load, player, settle } = await setUp();
+  await load(VIDEOS.song);
+  const first = player();
+  engine.prepare(toVideo(VIDEOS.secondSong));
+  await settle();
+  standIns.requests = [];
+  await load(VIDEOS.secondSong);
+  expect(standIns.requests).toEqual([]);
+  expect(player()).not.toBe(first);
+  expect(player()).toMatchObject({ playing: true, muted: false });
+  expect(first).toMatchObject({ playing: false, source: null });
+});
+
+test('an address that has expired is not used', async () => {
+  const { load, time } = await setUp();
+  await load(VIDEOS.song);
+  await load(VIDEOS.song);
+  expect(lookUps()).toBe(1);
+  time.now += 6 * 3600_000;
+  await load(VIDEOS.song);
+  expect(lookUps()).toBe(2);
+});
+
+test('a pause from outside is reported, and running out of buffer is not a pause', async () => {
+  const { load, player, last } = await setUp();
+  await load(VIDEOS.song);
+  player().setStatus('loading');
+  expect(last('status')).toMatchObject({ status: 'buffering' });
+  player().setStatus('readyToPlay');
+  expect(last('status')).toMatchObject({ status: 'playing' });
+  player().pause();
+  expect(last('status')).toMatchObject({ status: 'paused' });
+});
+
+test('mobile data has its own quality', async () => {
+  const { load, player, connection } = await setUp();
+  await load(VIDEOS.song);
+  expect(player().source?.uri).toContain('/itag/234/');
+  connection.set('mobile');
+  await load(VIDEOS.secondSong);
+  expect(player().source?.uri).toContain('/itag/233/');
+});
+
+test('a loud video is turned down by its own figure, unless that is switched off', async () => {
+  const reply = playerReply(VIDEOS.song);
+  for (const format of reply.streamingData.adaptiveFormats) format.loudnessDb = 6;
+  standIns.use(innertube('player', () => reply));
+  const { engine, load, player, settings } = await setUp();
+  await load(VIDEOS.song);
+  expect(player().volume).toBeCloseTo(0.5, 2);
+  engine.setVolume(0.5);
+  expect(player().volume).toBeCloseTo(0.25, 2);
+  await settings.set(levelLoudnessSetting, false);
+  expect(player().volume).toBe(0.5);
+});
