@@ -81,12 +81,99 @@ const BACK_CATALOGUE = MOODS.flatMap((mood, row) =>
 
 export const ALL_VIDEOS = [...Object.values(VIDEOS), ...BACK_CATALOGUE];
 
-/** The videos that hold every word, or all of them, so that any search in the demo finds some. */
-export function findVideos(query: string) {
+/** The items that hold every word, or all of them, so that any search in the demo finds some. */
+function matching<Item>(items: Item[], query: string, textOf: (item: Item) => string) {
   const words = query.toLowerCase().split(/\s+/);
-  const found = ALL_VIDEOS.filter(({ title, creators }) => {
-    const text = `${title} ${creators.map(({ name }) => name).join(' ')}`.toLowerCase();
-    return words.every((word) => text.includes(word));
-  });
-  return found.length > 0 ? found : ALL_VIDEOS;
+  const found = items.filter((item) =>
+    words.every((word) => textOf(item).toLowerCase().includes(word)),
+  );
+  return found.length > 0 ? found : items;
+}
+
+export function findVideos(query: string) {
+  return matching(
+    ALL_VIDEOS,
+    query,
+    ({ title, creators }) => `${title} ${creators.map(({ name }) => name).join(' ')}`,
+  );
+}
+
+export const ALL_CREATORS = Object.values(CREATORS);
+
+/** What a list shows: private videos are left out. */
+const PUBLIC_VIDEOS = ALL_VIDEOS.filter(({ refusal }) => !refusal);
+
+/** Made for children, as the Data API tells. */
+export const KIDS_VIDEO = VIDEOS.jingle;
+
+export function handleOf({ name }: StandInCreator) {
+  return `@${name.toLowerCase().replace(/\W/g, '')}`;
+}
+
+export function avatarOf({ id }: StandInCreator) {
+  return `https://yt3.googleusercontent.com/${id}=s176-c`;
+}
+
+/** Each video is a day older than the one before it in `ALL_VIDEOS`. */
+export function ageInDays(of: StandInVideo) {
+  return Math.max(0, ALL_VIDEOS.indexOf(of)) + 1;
+}
+
+/** Newest first. */
+export function uploadsOf(creatorId: string) {
+  return PUBLIC_VIDEOS.filter(({ creators }) => creators[0].id === creatorId);
+}
+
+export interface StandInPlaylist {
+  id: string;
+  title: string;
+  owner: StandInCreator;
+  videos: StandInVideo[];
+}
+
+export function playlist(
+  title: string,
+  owner: StandInCreator,
+  videos: StandInVideo[],
+  prefix = 'PL',
+): StandInPlaylist {
+  return { id: `${prefix}${idFrom(title, 32)}`, title, owner, videos };
+}
+
+export const PLAYLISTS = {
+  album: playlist(
+    'Signal and Noise',
+    sine,
+    [VIDEOS.song, VIDEOS.secondSong, VIDEOS.thirdSong],
+    'OLAK5uy_',
+  ),
+  long: playlist('Slow evenings', lowPass, BACK_CATALOGUE),
+  talks: playlist('Radio, explained', talk, [VIDEOS.sponsored, VIDEOS.private, VIDEOS.podcast]),
+};
+
+/** YouTube Music's id for the page of `PLAYLISTS.album`. */
+export const ALBUM_PAGE_ID = `MPREb_${idFrom('album', 11)}`;
+
+/** A playlist by its id, a creator's uploads included. */
+export function findPlaylist(id: string): StandInPlaylist | undefined {
+  const owner = ALL_CREATORS.find((each) => each.id.replace('UC', 'UU') === id);
+  if (owner) return { id, title: `Uploads from ${owner.name}`, owner, videos: uploadsOf(owner.id) };
+  return Object.values(PLAYLISTS).find((each) => each.id === id);
+}
+
+export function findCreators(query: string) {
+  return matching(ALL_CREATORS, query, ({ name }) => name);
+}
+
+export function findPlaylists(query: string) {
+  return matching(Object.values(PLAYLISTS), query, ({ title, owner }) => `${title} ${owner.name}`);
+}
+
+/** The seed, then the 24 songs that follow it in a circle. */
+export function mixOf(seed: StandInVideo) {
+  const songs = PUBLIC_VIDEOS.filter(({ seconds }) => seconds >= 60 && seconds < 600).filter(
+    ({ creators }) => creators[0] !== talk,
+  );
+  const at = songs.indexOf(seed);
+  return [seed, ...[...songs.slice(at + 1), ...songs.slice(0, Math.max(0, at))].slice(0, 24)];
 }

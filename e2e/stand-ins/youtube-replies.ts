@@ -4,14 +4,14 @@ import { audioFileUrl, hlsMasterUrl } from './media';
 
 // The smallest replies of YouTube's shapes that youtubei.js reads as it does the real ones.
 
-const text = (value: string) => ({ runs: [{ text: value }] });
+export const text = (value: string) => ({ runs: [{ text: value }] });
 
-const channelLink = ({ id }: StandInCreator) => ({
+export const channelLink = ({ id }: StandInCreator) => ({
   commandMetadata: { webCommandMetadata: { webPageType: 'WEB_PAGE_TYPE_CHANNEL' } },
   browseEndpoint: { browseId: id },
 });
 
-function byline(creators: StandInCreator[]) {
+export function byline(creators: StandInCreator[]) {
   if (creators.length === 1)
     return { runs: [{ text: creators[0].name, navigationEndpoint: channelLink(creators[0]) }] };
   const listItems = creators.map((creator) => ({
@@ -42,15 +42,19 @@ export function videoRow({ id, title, creators, seconds }: StandInVideo) {
   };
 }
 
+/** The last row of a page that has another after it. */
+export function moreRow(token: string | undefined, endpoint: 'SEARCH' | 'BROWSE') {
+  const continuationCommand = { token, request: `CONTINUATION_REQUEST_TYPE_${endpoint}` };
+  return token
+    ? [{ continuationItemRenderer: { continuationEndpoint: { continuationCommand } } }]
+    : [];
+}
+
 export function searchReply(
   rows: object[],
   { token, isFirstPage = true }: { token?: string; isFirstPage?: boolean } = {},
 ) {
-  const contents: object[] = [{ itemSectionRenderer: { contents: rows } }];
-  if (token) {
-    const continuationCommand = { token, request: 'CONTINUATION_REQUEST_TYPE_SEARCH' };
-    contents.push({ continuationItemRenderer: { continuationEndpoint: { continuationCommand } } });
-  }
+  const contents = [{ itemSectionRenderer: { contents: rows } }, ...moreRow(token, 'SEARCH')];
   return isFirstPage
     ? {
         contents: {
@@ -60,6 +64,7 @@ export function searchReply(
         },
       }
     : {
+        header: { searchHeaderRenderer: {} },
         onResponseReceivedCommands: [
           { appendContinuationItemsAction: { continuationItems: contents } },
         ],

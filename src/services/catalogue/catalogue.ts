@@ -1,5 +1,5 @@
 import type { UnplayableReason } from '@/domain/failure';
-import type { Video } from '@/domain/video';
+import type { Creator, Video } from '@/domain/video';
 
 export interface Page<Item> {
   items: Item[];
@@ -11,9 +11,37 @@ export type SearchScope = 'all' | 'songs';
 
 export type Lookup = { video: Video } | { unplayable: UnplayableReason };
 
+export interface Upload {
+  video: Video;
+  publishedAt: number | null;
+  /** False for a date worked out from words such as "8 days ago". */
+  isExactDate: boolean;
+}
+
+export interface CreatorVideos {
+  creator: Creator;
+  /** Newest first. */
+  page: Page<Upload>;
+}
+
+export interface RemotePlaylist {
+  title: string;
+  page: Page<Video>;
+}
+
+export interface PlaylistSummary {
+  playlistId: string;
+  title: string;
+  creatorIds: string[];
+  creatorName: string;
+  thumbnailUrl: string | null;
+  videoCount: number | null;
+}
+
 export interface CatalogueCapabilities {
   route: 'direct' | 'official';
   suggestions: boolean;
+  radio: boolean;
   /** How many ids `lookUp` takes in one request. */
   idsPerRequest: number;
 }
@@ -24,7 +52,20 @@ export interface Catalogue {
   /** Starts any slow set-up, because a call is likely soon. */
   warmUp(): void;
   searchVideos(query: string, scope: SearchScope): Promise<Page<Video>>;
+  searchCreators(query: string): Promise<Page<Creator>>;
+  searchPlaylists(query: string): Promise<Page<PlaylistSummary>>;
+  /** Empty without the capability. */
   suggest(query: string): Promise<string[]>;
   /** An answer for every id. */
   lookUp(videoIds: readonly string[]): Promise<Map<string, Lookup>>;
+  /** Fails with `gone` for a removed creator. */
+  creatorVideos(creatorId: string): Promise<CreatorVideos>;
+  /** The creator id for the `handle` of a link, or `gone`. */
+  resolveHandle(handle: string): Promise<string>;
+  /** A playlist or an album, without its deleted and private items, or `gone`. */
+  playlist(playlistId: string): Promise<RemotePlaylist>;
+  /** Songs like this one, which is not among them. Empty without the capability. */
+  radio(videoId: string): Promise<Video[]>;
+  /** Only the official route is told this. The direct route answers false. */
+  isMadeForKids(videoId: string): Promise<boolean>;
 }

@@ -2,10 +2,14 @@ import { Innertube, Log } from 'youtubei.js';
 import type { Catalogue } from '@/services/catalogue/catalogue';
 import type { StreamResolver } from '@/services/catalogue/streams';
 import type { Http } from '@/services/http/http';
+import { creatorVideos, playlist, resolveHandle } from './browse';
 import { lookUp, resolve } from './player';
-import { searchSongs, searchVideos } from './search';
+import { radio } from './radio';
+import { toCreator, toPlaylistSummary, toVideo } from './rows';
+import { search, searchSongs } from './search';
 
-export type DirectClient = Omit<Catalogue, 'capabilities' | 'warmUp'> & StreamResolver;
+export type DirectClient = Omit<Catalogue, 'capabilities' | 'warmUp' | 'isMadeForKids'> &
+  StreamResolver;
 
 export async function connectClient(http: Http): Promise<DirectClient> {
   Log.setLevel(Log.Level.NONE);
@@ -19,7 +23,13 @@ export async function connectClient(http: Http): Promise<DirectClient> {
   });
   return {
     searchVideos: (query, scope) =>
-      (scope === 'songs' ? searchSongs : searchVideos)(youtube, query),
+      scope === 'songs' ? searchSongs(youtube, query) : search(youtube, query, 'video', toVideo),
+    searchCreators: (query) => search(youtube, query, 'channel', toCreator),
+    searchPlaylists: (query) => search(youtube, query, 'playlist', toPlaylistSummary),
+    creatorVideos: (creatorId) => creatorVideos(youtube, creatorId),
+    resolveHandle: (handle) => resolveHandle(youtube, handle),
+    playlist: (playlistId) => playlist(youtube, playlistId),
+    radio: (videoId) => radio(youtube, videoId),
     suggest: (query) => youtube.getSearchSuggestions(query),
     lookUp: (videoIds) => lookUp(youtube, videoIds),
     resolve: (videoId) => resolve(youtube, http, videoId),

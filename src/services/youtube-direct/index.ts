@@ -29,10 +29,17 @@ export function createDirectRoute(http: Http): Catalogue & StreamResolver {
   }
 
   return {
-    capabilities: { route: 'direct', suggestions: true, idsPerRequest: 1 },
+    capabilities: { route: 'direct', suggestions: true, radio: true, idsPerRequest: 1 },
     // A failure shows when the real call is made.
     warmUp: () => void connect().catch(() => undefined),
     searchVideos: (query, scope) => call((client) => client.searchVideos(query, scope)),
+    searchCreators: (query) => call((client) => client.searchCreators(query)),
+    searchPlaylists: (query) => call((client) => client.searchPlaylists(query)),
+    creatorVideos: (creatorId) => call((client) => client.creatorVideos(creatorId)),
+    resolveHandle: (handle) => call((client) => client.resolveHandle(handle)),
+    playlist: (playlistId) => call((client) => client.playlist(playlistId)),
+    radio: (videoId) => call((client) => client.radio(videoId)),
+    isMadeForKids: async () => false,
     suggest: (query) => call((client) => client.suggest(query)),
     lookUp: (videoIds) => call((client) => client.lookUp(videoIds)),
     resolve: (videoId) => call((client) => client.resolve(videoId)),

@@ -1,7 +1,8 @@
 import { YTNodes, type Helpers, type Misc } from 'youtubei.js';
-import { Failure } from '@/domain/failure';
+import { isPlaylistId } from '@/domain/links';
 import { parseClock } from '@/domain/time';
-import { createVideo, isCreatorId, isVideoId, type Video } from '@/domain/video';
+import { createVideo, isCreatorId, isVideoId, type Creator, type Video } from '@/domain/video';
+import type { PlaylistSummary } from '@/services/catalogue/catalogue';
 
 export function creatorIdsAmong(candidates: unknown[]): string[] {
   return [...new Set(candidates)].filter(
@@ -9,14 +10,72 @@ export function creatorIdsAmong(candidates: unknown[]): string[] {
   );
 }
 
-/** A collaboration has no id of its own, only those of its collaborators. */
-function authorIds(author: Misc.Author): string[] {
-  return creatorIdsAmong([
-    author.id,
-    ...author.collaborators.map(
-      (each) => each.renderer_context?.command_context?.on_tap?.payload?.browseId,
-    ),
-  ]);
+/** A collaboration has no id of its own: its link opens a list of the collaborators. */
+function linkedIds(link: YTNodes.NavigationEndpoint | undefined): unknown[] {
+  const dialog = link?.command?.is(YTNodes.ShowDialogCommand) && link.command.inline_content;
+  const list = dialog && dialog.is(YTNodes.DialogView) && dialog.custom_content;
+  if (!list || !list.is(YTNodes.ListView)) return [link?.payload?.browseId];
+  return list.items
+    .filterType(YTNodes.ListItemView)
+    .map((item) => item.renderer_context?.command_context?.on_tap?.payload?.browseId);
+}
+
+type Credit = Pick<Video, 'creatorIds' | 'creatorName'>;
+
+export function creditOf(author: Misc.Author): Credit {
+  return {
+    creatorIds: creatorIdsAmong([author.id, ...linkedIds(author.endpoint)]),
+    creatorName: author.name === 'N/A' ? '' : author.name.replace(/\s+/g, ' '),
+  };
+}
+
+/** The parts of each line under a row's title. */
+function linesOf(row: YTNodes.LockupView): Misc.Text[][] {
+  return (row.metadata?.metadata?.metadata_rows ?? []).map(({ metadata_parts: parts = [] }) =>
+    parts.flatMap(({ text }) => text ?? []),
+  );
+}
+
+function lockupCredit(row: YTNodes.LockupView): Credit {
+  const lines = linesOf(row);
+  const first = lines[0]?.[0];
+  const nameIds = creatorIdsAmong(
+    (first?.runs ?? []).flatMap((run) => ('endpoint' in run ? linkedIds(run.endpoint) : [])),
+  );
+  const avatar = row.metadata?.image;
+  const avatarIds = linkedIds(avatar?.renderer_context?.command_context?.on_tap);
+  // A row with one unlinked line holds only the views and the date, and its avatar has the name.
+  const name =
+    nameIds.length > 0 || lines.length > 1
+      ? first?.text
+      : avatar?.is(YTNodes.DecoratedAvatarView) && avatar.a11y_label?.replace('Go to channel ', '');
+  return {
+    creatorIds: creatorIdsAmong([...nameIds, ...avatarIds]),
+    creatorName: (name || '').replace(/\s+/g, ' '),
+  };
+}
+
+function pictureOf({ content_image: image }: YTNodes.LockupView): YTNodes.ThumbnailView | null {
+  return image && 'primary_thumbnail' in image ? image.primary_thumbnail : image;
+}
+
+function badgesOf(row: YTNodes.LockupView): string[] {
+  return (pictureOf(row)?.overlays ?? []).flatMap((overlay) =>
+    overlay.is(YTNodes.ThumbnailBottomOverlayView, YTNodes.ThumbnailOverlayBadgeView)
+      ? overlay.badges.map(({ text }) => text)
+      : [],
+  );
+}
+
+function fromLockup(row: YTNodes.LockupView): Video | null {
+  if (!['VIDEO', 'MOVIE', 'SHORT'].includes(row.content_type)) return null;
+  return createVideo({
+    videoId: row.content_id ?? '',
+    title: row.metadata?.title?.text,
+    ...lockupCredit(row),
+    durationSec: row.duration.seconds,
+    isLive: badgesOf(row).includes('LIVE'),
+  });
 }
 
 function fromVideoRow(row: YTNodes.Video): Video {
@@ -24,10 +83,27 @@ function fromVideoRow(row: YTNodes.Video): Video {
   return createVideo({
     videoId: row.video_id,
     title: row.title.text,
-    creatorIds: authorIds(row.author),
-    creatorName: row.author.name === 'N/A' ? '' : row.author.name.replace(/\s+/g, ' '),
+    ...creditOf(row.author),
     durationSec,
     isLive: durationSec === null && !row.is_upcoming && row.is_live,
+  });
+}
+
+function fromPlaylistRow(row: YTNodes.PlaylistVideo): Video {
+  return createVideo({
+    videoId: row.id,
+    title: row.title.text,
+    ...creditOf(row.author),
+    durationSec: row.duration.seconds,
+    isLive: row.is_live,
+  });
+}
+
+function fromMixRow(row: YTNodes.PlaylistPanelVideo): Video {
+  return createVideo({
+    videoId: row.video_id,
+    title: row.title.text,
+    durationSec: parseClock(row.duration.text),
   });
 }
 
@@ -45,16 +121,49 @@ function fromSongRow(row: YTNodes.MusicResponsiveListItem): Video {
   });
 }
 
-function toVideo(node: Helpers.YTNode): Video | null {
+function fromAnyRow(node: Helpers.YTNode): Video | null {
   if (node.is(YTNodes.Video)) return fromVideoRow(node);
+  if (node.is(YTNodes.LockupView)) return fromLockup(node);
+  if (node.is(YTNodes.PlaylistVideo)) return fromPlaylistRow(node);
+  if (node.is(YTNodes.PlaylistPanelVideo)) return fromMixRow(node);
   if (node.is(YTNodes.MusicResponsiveListItem)) return fromSongRow(node);
   return null;
 }
 
-/** The videos among a page's rows. Shelves, channels and the like are left out. */
-export function readVideos(nodes: readonly Helpers.YTNode[]): Video[] {
-  const rows = nodes.flatMap((node) => toVideo(node) ?? []);
-  const videos = rows.filter((video) => isVideoId(video.videoId));
-  if (rows.length > 0 && videos.length === 0) throw new Failure('unreadable');
-  return videos;
+export function toVideo(node: Helpers.YTNode): Video | null {
+  const video = fromAnyRow(node);
+  return video?.title && isVideoId(video.videoId ?? '') ? video : null;
+}
+
+/** The words that tell when a video came out, such as "8 days ago". */
+export function ageOf(node: Helpers.YTNode): string {
+  if (node.is(YTNodes.LockupView)) return linesOf(node).at(-1)?.at(-1)?.text ?? '';
+  if (node.is(YTNodes.PlaylistVideo)) return node.video_info.text ?? '';
+  return (node.is(YTNodes.Video) && node.published?.text) || '';
+}
+
+/** Avatars come without a scheme, and at any size that the address asks for. */
+export function avatarUrl(pictures: readonly Misc.Thumbnail[] | undefined): string | null {
+  return pictures?.[0]?.url.replace(/^\/\//, 'https://').replace(/=s\d+/, '=s176') ?? null;
+}
+
+export function toCreator(node: Helpers.YTNode): Creator | null {
+  if (!node.is(YTNodes.Channel) || !isCreatorId(node.id)) return null;
+  const { name, thumbnails } = node.author;
+  return { creatorId: node.id, name, avatarUrl: avatarUrl(thumbnails) };
+}
+
+export function toPlaylistSummary(node: Helpers.YTNode): PlaylistSummary | null {
+  if (!node.is(YTNodes.LockupView)) return null;
+  const { content_id: playlistId = '', metadata } = node;
+  const title = metadata?.title?.text;
+  if (!title || !isPlaylistId(playlistId)) return null;
+  const [count] = /^\d+/.exec(badgesOf(node)[0]?.replaceAll(',', '') ?? '') ?? [];
+  return {
+    playlistId,
+    title,
+    ...lockupCredit(node),
+    thumbnailUrl: pictureOf(node)?.image.at(-1)?.url ?? null,
+    videoCount: count ? Number(count) : null,
+  };
 }

@@ -1,38 +1,37 @@
-import type { Helpers, Innertube } from 'youtubei.js';
-import { toFailure } from '@/domain/failure';
+import { YTNodes, type Helpers, type Innertube, type YT, type YTMusic } from 'youtubei.js';
 import type { Video } from '@/domain/video';
 import type { Page } from '@/services/catalogue/catalogue';
-import { readVideos } from './rows';
+import { fetchPage } from './pages';
+import { toVideo } from './rows';
 
-interface Continuable<Next> {
-  has_continuation: boolean;
-  getContinuation(): Promise<Next>;
+export async function search<Item>(
+  youtube: Innertube,
+  query: string,
+  type: 'video' | 'channel' | 'playlist',
+  read: (node: Helpers.YTNode) => Item | null,
+): Promise<Page<Item>> {
+  const { page } = await fetchPage<YT.Search, YT.Search, Item>(
+    () => youtube.search(query, { type }),
+    (reply) => reply.results,
+    read,
+  );
+  return page;
 }
 
-function toPage<Next extends Continuable<Next>>(
-  reply: Continuable<Next>,
-  rows: readonly Helpers.YTNode[],
-  rowsOf: (next: Next) => readonly Helpers.YTNode[],
-): Page<Video> {
-  async function next(): Promise<Page<Video>> {
-    try {
-      const following = await reply.getContinuation();
-      return toPage(following, rowsOf(following), rowsOf);
-    } catch (error) {
-      // YouTube offers a page past the end, and the library throws on it.
-      if (/No contents found/.test(String(error))) return { items: [], next: null };
-      throw toFailure(error, 'unreadable');
-    }
-  }
-  return { items: readVideos(rows), next: reply.has_continuation ? next : null };
-}
+type MoreSongs = Awaited<ReturnType<YTMusic.Search['getContinuation']>>;
 
-export async function searchVideos(youtube: Innertube, query: string): Promise<Page<Video>> {
-  const reply = await youtube.search(query, { type: 'video' });
-  return toPage(reply, reply.results, (next) => next.results);
+function songRows(reply: YTMusic.Search | MoreSongs): Helpers.YTNode[] {
+  if (!('songs' in reply)) return reply.contents?.contents ?? [];
+  return (reply.contents ?? []).flatMap((section): Helpers.YTNode[] =>
+    section.is(YTNodes.MusicShelf, YTNodes.ItemSection) ? section.contents : [],
+  );
 }
 
 export async function searchSongs(youtube: Innertube, query: string): Promise<Page<Video>> {
-  const reply = await youtube.music.search(query, { type: 'song' });
-  return toPage(reply, reply.songs?.contents ?? [], (next) => next.contents?.contents ?? []);
+  const { page } = await fetchPage<MoreSongs, YTMusic.Search, Video>(
+    () => youtube.music.search(query, { type: 'song' }),
+    songRows,
+    toVideo,
+  );
+  return page;
 }

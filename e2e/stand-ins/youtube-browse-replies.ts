@@ -1,0 +1,141 @@
+import { formatClock } from '@/domain/time';
+import {
+  ageInDays,
+  avatarOf,
+  handleOf,
+  type StandInCreator,
+  type StandInPlaylist,
+  type StandInVideo,
+} from './catalogue';
+import { byline, channelLink, moreRow, text } from './youtube-replies';
+
+const picture = (url: string) => [{ url, width: 176, height: 176 }];
+const plain = (content: string) => ({ text: { content } });
+const badges = (label: string) => [{ thumbnailBadgeViewModel: { text: label } }];
+
+function linkedName(creators: StandInCreator[]) {
+  const [{ text: content, navigationEndpoint: innertubeCommand }] = byline(creators).runs;
+  const commandRuns = [{ startIndex: 0, length: content.length, onTap: { innertubeCommand } }];
+  return { text: { content, commandRuns } };
+}
+
+function lockup(type: string, id: string, title: string, contentImage: object, lines: object[][]) {
+  const metadataRows = lines.map((metadataParts) => ({ metadataParts }));
+  return {
+    lockupViewModel: {
+      contentId: id,
+      contentType: `LOCKUP_CONTENT_TYPE_${type}`,
+      contentImage,
+      metadata: {
+        lockupMetadataViewModel: {
+          title: { content: title },
+          metadata: { contentMetadataViewModel: { metadataRows } },
+        },
+      },
+      rendererContext: {},
+    },
+  };
+}
+
+/** A video in a playlist, or on its creator's page, where it has no name. */
+export function videoLockup(
+  video: StandInVideo,
+  { isNamed = true, age = `${ageInDays(video)} days ago` } = {},
+) {
+  const label = video.seconds ? formatClock(video.seconds) : 'LIVE';
+  const overlays = [{ thumbnailBottomOverlayViewModel: { badges: badges(label) } }];
+  return lockup('VIDEO', video.id, video.title, { thumbnailViewModel: { overlays } }, [
+    ...(isNamed ? [[linkedName(video.creators)]] : []),
+    [plain('1.2k views'), plain(age)],
+  ]);
+}
+
+export function playlistRow({ id, title, owner, videos }: StandInPlaylist) {
+  const thumbnailViewModel = {
+    image: { sources: picture(`https://i.ytimg.com/vi/${videos[0].id}/mqdefault.jpg`) },
+    overlays: [
+      { thumbnailOverlayBadgeViewModel: { thumbnailBadges: badges(`${videos.length} videos`) } },
+    ],
+  };
+  const image = { collectionThumbnailViewModel: { primaryThumbnail: { thumbnailViewModel } } };
+  return lockup('PLAYLIST', id, title, image, [[linkedName([owner]), plain('Playlist')]]);
+}
+
+export function creatorRow(creator: StandInCreator) {
+  return {
+    channelRenderer: {
+      channelId: creator.id,
+      title: { simpleText: creator.name },
+      navigationEndpoint: channelLink(creator),
+      thumbnail: { thumbnails: picture(avatarOf(creator).replace('https:', '')) },
+    },
+  };
+}
+
+function tabbed(url: string, content: object) {
+  const endpoint = { commandMetadata: { webCommandMetadata: { url } }, browseEndpoint: {} };
+  return {
+    twoColumnBrowseResultsRenderer: {
+      tabs: [{ tabRenderer: { selected: true, endpoint, content } }],
+    },
+  };
+}
+
+export const gridRows = (videos: StandInVideo[]) =>
+  videos.map((video) => ({
+    richItemRenderer: { content: videoLockup(video, { isNamed: video.creators.length > 1 }) },
+  }));
+
+/** A creator's Videos tab. With null for `rows`, the home page of a creator who has no such tab. */
+export function channelReply(creator: StandInCreator, rows: object[] | null, token?: string) {
+  const avatar = { thumbnails: picture(avatarOf(creator)) };
+  return {
+    metadata: { channelMetadataRenderer: { title: creator.name, externalId: creator.id, avatar } },
+    contents: rows
+      ? tabbed(`/${handleOf(creator)}/videos`, {
+          richGridRenderer: { contents: [...rows, ...moreRow(token, 'BROWSE')] },
+        })
+      : tabbed(`/${handleOf(creator)}/featured`, { sectionListRenderer: { contents: [] } }),
+  };
+}
+
+export function playlistReply(title: string, rows: object[], token?: string) {
+  const contents = [{ itemSectionRenderer: { contents: [...rows, ...moreRow(token, 'BROWSE')] } }];
+  return {
+    metadata: { playlistMetadataRenderer: { title } },
+    contents: tabbed('/playlist', { sectionListRenderer: { contents } }),
+  };
+}
+
+export function nextPageReply(rows: object[], token?: string) {
+  const continuationItems = [...rows, ...moreRow(token, 'BROWSE')];
+  return { onResponseReceivedActions: [{ appendContinuationItemsAction: { continuationItems } }] };
+}
+
+export function albumPageReply({ id }: StandInPlaylist) {
+  const urlCanonical = `https://music.youtube.com/playlist?list=${id}`;
+  return {
+    contents: {
+      sectionListRenderer: {
+        contents: [{ musicShelfRenderer: { title: text(''), contents: [] } }],
+      },
+    },
+    microformat: { microformatDataRenderer: { urlCanonical } },
+  };
+}
+
+export function alertReply(message: string) {
+  return { alerts: [{ alertRenderer: { type: 'ERROR', text: text(message) } }] };
+}
+
+export function mixReply(videos: StandInVideo[]) {
+  const contents = videos.map(({ id, title, creators, seconds }) => ({
+    playlistPanelVideoRenderer: {
+      videoId: id,
+      title: text(title),
+      longBylineText: byline(creators),
+      lengthText: text(formatClock(seconds)),
+    },
+  }));
+  return { contents: { twoColumnWatchNextResults: { playlist: { playlist: { contents } } } } };
+}

@@ -1,0 +1,1 @@
+export { eraseApiKey } from '@/services/youtube-api/api-key';
