@@ -1,0 +1,101 @@
+import { fold } from './text';
+import { wordsOf } from './title-names';
+
+const setOf = (words: string): Set<string> => new Set(fold(words).split(/\s+/));
+const anyOf = (phrases: string, flags = ''): RegExp =>
+  new RegExp(fold(phrases).split(/\s+/).join('|'), flags);
+
+/** Words that describe the upload, not the recording, and hardly ever end a song's name. */
+const LABELS = setOf(`official oficial offical officiel officielle officiell ufficiale offizielles
+  oficjalny oficiálny oficiální officiële virallinen resmi rəsmi officialvideo video videos videoclip
+  videoklip videosu musicvideo musikvideo musiikkivideo teledysk clip clipe klip mv pv audio lyric
+  lyrics lyrical letra letras paroles testo tekst lirik legendado tradução visualizer visualiser
+  visualizador hd hq uhd 4k 8k 1080p 720p remaster remastered remasterizado remasterizada
+  remasterisé premiere premiera premyera estreno клип кліп видеоклип відеокліп видео відео аудио
+  премьера премєра официальный офіційне حصريا حصري كليب فيديو`);
+
+/** Words that go with labels, but could as well belong to a name. */
+const FILLERS = setOf(`music musik musica musical musiqi full song songs new latest only with con
+  com and the on screen m v visual color colour coded han rom eng sub subs subtitles subtitulado
+  español high quality explicit original stereo mono digital exclusive out now yeni mood animated
+  vertical hit хит хіт текст песни пісні клипа кліпу трека прем єра الكليب الرسمي كلمات جديد`);
+
+/** Words that mark another recording of a song, or something that is not the song. */
+const VERSIONS = setOf(`live vivo directo canlı concert concierto konser tour session sessions
+  unplugged festival fest fes awards meeting rehearsal stage fancam performs tiny acoustic acústico
+  acústica acoustique akustik stripped piano orchestral symphonic instrumental karaoke acapella
+  cappella playback backing remix remixed rmx mix edit bootleg flip rework vip dub mashup medley
+  megamix nonstop extended cover covered tribute parody demo reprise redux rerecorded reimagined
+  version versión versão versione versiyon versi ver slowed sped speed reverb nightcore lofi 8d
+  boosted loop hour hours clean tutorial lesson reaction reacts reacting review teaser trailer
+  preview snippet sampler behind making practice choreography hindi tamil telugu kannada malayalam
+  female male ремикс ремікс кавер версия версія концерт акустика минус караоке живой наживо لايف
+  ريمكس ريميكس حفل حفلة جلسة לייב קאבר רמיקס גרסה`);
+
+/** Scripts that put no spaces between words are searched by phrase. */
+const LABEL_PHRASES = anyOf(
+  `完整版 官方 首播 高清 動態歌詞 动态歌词 歌詞版 歌詞 歌词 字幕 公式 ミュージックビデオ リリックビデオ
+  뮤직비디오 공식 가사 เนื้อเพลง`,
+  'g',
+);
+const VERSION_PHRASES = anyOf(
+  `ライブ ツアー カバー リミックス カラオケ バージョン てみた 弾き語り 歌謡祭 版 現場 现场 翻唱 翻自 演唱會 演唱会
+  伴奏 라이브 커버 리믹스 직캠 콘서트 원곡 버전 방송 แสดงสด คอนเสิร์ต คาราโอเกะ`,
+);
+
+/** Names for the usual recording, which hold a version word all the same. */
+const ORIGINAL =
+  /\b(?:original|album|single|lp|full|video|audio|explicit|remastered|stereo|mono) (?:mix|version|ver)\b|\bversion (?:original|remasterizada)\b/g;
+const OTHER_VERSION =
+  /\b(?:lo fi|first take|re recorded|original by|(?:part|parte|partie|pt|vol|volume|ep|episode|episodio|episodul|chapter|act|no|take|disc) ?(?:\d+|[ivx]+|one|two|three))\b|(?:часть|الحلقة|الجزء) \d|第\d|^(?:\d{1,3}|[ivx]+)$|^(?:ii|iii|iv|vi|vii) /;
+const SOUNDTRACK = /\b(?:ost|soundtrack)\b/;
+const YEAR = /^(?:19|20)\d\d$/;
+
+export type Remark =
+  | { kind: 'label' | 'text' }
+  | { kind: 'version'; words: string[]; /** It holds nothing but stock words. */ isBare: boolean };
+
+const LABEL: Remark = { kind: 'label' };
+const TEXT: Remark = { kind: 'text' };
+
+const isStock = (word: string): boolean => LABELS.has(word) || FILLERS.has(word);
+const isStockOrYear = (word: string): boolean => isStock(word) || YEAR.test(word);
+
+/** What a bracket or a trailing part of a title says: "Official Video", "Live", or anything else. */
+export function readRemark(text: string): Remark {
+  const written = wordsOf(text).join(' ');
+  if (!written) return TEXT;
+  const isPlain = !/[^ -~]/.test(written);
+  const phrase = (isPlain ? written : written.replace(LABEL_PHRASES, ' ')).replace(
+    ORIGINAL,
+    'audio',
+  );
+  const words = phrase.split(' ').filter(Boolean);
+  if (words.every(isStockOrYear)) return YEAR.test(written) ? TEXT : LABEL;
+  const isVersion =
+    words.some((word) => VERSIONS.has(word)) ||
+    (OTHER_VERSION.test(phrase) && !SOUNDTRACK.test(phrase)) ||
+    (!isPlain && VERSION_PHRASES.test(phrase));
+  if (!isVersion) return TEXT;
+  const telling = words.filter((word) => !isStock(word) && word !== 'version' && word !== 'ver');
+  return {
+    kind: 'version',
+    words: telling.length > 0 ? telling : words,
+    isBare: words.every((word) => VERSIONS.has(word) || isStockOrYear(word)),
+  };
+}
+
+/** "Rain Official Video 4K" becomes "Rain". */
+export function withoutTrailingLabel(text: string): string {
+  let cut = text.length;
+  let end = text.length;
+  for (let space = text.lastIndexOf(' '); space > 0; space = text.lastIndexOf(' ', space - 1)) {
+    const word = fold(text.slice(space + 1, end)).replace('/', '');
+    if (!isStockOrYear(word)) break;
+    const leadsLabel =
+      (word === 'music' || word === 'full') && /^ (?:video|audio)/i.test(text.slice(end));
+    if (LABELS.has(word) || leadsLabel) cut = space;
+    end = space;
+  }
+  return text.slice(0, cut);
+}

@@ -1,0 +1,176 @@
+import { keyOf, namesChannel, readChannel, splitNames, wordsOf, type Channel } from './title-names';
+import { splitTitle, type Piece } from './title-pieces';
+import { readRemark, withoutTrailingLabel } from './title-words';
+
+export interface ParsedTitle {
+  /** As credited, such as "A & B". The channel's artist where the title names none. */
+  artist: string;
+  song: string;
+  featured: string[];
+  /** Lower case, such as "live" or "tiesto remix". Empty for the usual recording. */
+  version: string;
+  /** The parts that are neither a label nor any of the above: a translation, a film, a year. */
+  notes: string[];
+  /** Other spellings of the artist that the title gives in brackets. */
+  aliases: string[];
+  /** False where "Song - Artist" is as good a reading as "Artist - Song". */
+  isOrderSure: boolean;
+  channel: Channel;
+}
+
+/** A part that may be the artist or the song, with the brackets that follow it. */
+interface Name extends Piece {
+  asides: Piece[];
+}
+
+interface Findings {
+  names: Name[];
+  featured: string[];
+  version: string[];
+  notes: string[];
+}
+
+const CREDIT = /(?:^| )(?:(feat|ft|featuring)|prod|produced by|dir|directed by)(?:\. ?| )/i;
+const HASHTAGS = /(?: +#[^\s\d#][^\s#]*)+$/;
+/** Version words that are safe to cut from the end of a name, which "Long Live" is not. */
+const TRAILING_VERSION =
+  / (?:remix|acoustic|instrumental|karaoke|slowed|sped up|teaser|trailer|reaction|dance practice|cover (?:by|version)|live (?:at|from|session|performance|version|video|clip|\d{4}))\b/i;
+
+/** Reads a video's title, in any script, as an artist, a song and a version. */
+export function parseTitle(video: { title: string; creatorName: string }): ParsedTitle {
+  const channel = readChannel(video.creatorName);
+  const found = sortPieces(video.title, channel);
+  const { artist, song, isOrderSure } = chooseNames(found.names, channel);
+  const { featured, notes } = found;
+  for (const name of found.names) {
+    if (name !== artist && name !== song) notes.push(name.text);
+    if (name !== artist) for (const aside of name.asides) notes.push(aside.text);
+  }
+  return {
+    artist: artist?.text ?? channel.artist,
+    song: song?.text ?? video.title.trim(),
+    featured,
+    version:
+      found.version.length > 1 ? [...new Set(found.version)].join(' ') : found.version.join(),
+    notes,
+    aliases: artist?.asides.map(({ text }) => text) ?? [],
+    isOrderSure,
+    channel,
+  };
+}
+
+function sortPieces(title: string, channel: Channel): Findings {
+  const found: Findings = { names: [], featured: [], version: [], notes: [] };
+  const { names } = found;
+  const hashtags = title.includes(' #') ? HASHTAGS.exec(title) : null;
+  if (hashtags) found.notes.push(hashtags[0].trim());
+  for (const piece of splitTitle(hashtags ? title.slice(0, hashtags.index) : title)) {
+    const last = names[names.length - 1];
+    const isAside = piece.kind === 'round' || piece.kind === 'square';
+    const hasRoom = names.length < (channel.isTopic ? 1 : 2);
+    if (piece.kind === 'venue' && last) {
+      found.version.push('live', ...wordsOf(piece.text));
+    } else if (hasRoom && (piece.kind === 'plain' || piece.kind === 'quoted')) {
+      addName(piece, found, channel);
+    } else {
+      const text = readAside(piece, found);
+      if (!text) continue;
+      if (last && (isAside || piece.kind === 'rest')) last.asides.push({ text, kind: piece.kind });
+      else if (isAside && !namesChannel(text, channel)) found.notes.push(text);
+      else names.push({ text, kind: piece.kind, asides: [] });
+    }
+  }
+  return found;
+}
+
+/** Records what a remark says, and returns whatever is left of it. */
+function readAside({ text, kind }: Piece, found: Findings): string {
+  const remark = readRemark(text);
+  if (remark.kind === 'label') return '';
+  if (remark.kind === 'version') {
+    found.version.push(...remark.words);
+    return '';
+  }
+  return withoutCredits(kind === 'round' ? text.replace(/^with /i, 'feat. ') : text, found);
+}
+
+function addName(piece: Piece, found: Findings, channel: Channel): void {
+  const { names } = found;
+  const remark = piece.kind === 'quoted' || channel.isTopic ? null : readRemark(piece.text);
+  const isStock = remark?.kind === 'label' || (remark?.kind === 'version' && remark.isBare);
+  // After the artist comes the song, even one called "Video" or "Stage".
+  const isSong = (): boolean =>
+    names.length === 1 &&
+    names[0]?.asides.length === 0 &&
+    !/ /.test(piece.text) &&
+    (remark?.kind === 'version' || namesChannel(names[0].text, channel)) &&
+    !/^(?:live|remix|cover|acoustic|instrumental)$/i.test(piece.text);
+  if (isStock && !isSong()) {
+    readAside(piece, found);
+    return;
+  }
+  let { text } = piece;
+  const tail = remark?.kind === 'version' ? TRAILING_VERSION.exec(text) : null;
+  if (tail) {
+    readAside({ text: text.slice(tail.index), kind: 'rest' }, found);
+    text = text.slice(0, tail.index);
+  }
+  text = withoutCredits(remark ? withoutTrailingLabel(text) : text, found);
+  if (text) names.push({ text, kind: piece.kind, asides: [] });
+}
+
+function withoutCredits(text: string, found: Findings): string {
+  const credit = CREDIT.exec(text);
+  if (!credit) return text;
+  if (credit[1]) {
+    const guests = withoutCredits(text.slice(credit.index + credit[0].length), found);
+    found.featured.push(...splitNames(withoutTrailingLabel(guests)));
+  }
+  return text.slice(0, credit.index).trim();
+}
+
+interface Choice {
+  artist?: Name;
+  song?: Name;
+  isOrderSure: boolean;
+}
+
+function chooseNames(names: Name[], channel: Channel): Choice {
+  const [first, second] = names;
+  if (!first) return { isOrderSure: true };
+  if (channel.isTopic) {
+    const isCredit = second && keyOf(first.text) === channel.key;
+    return {
+      artist: isCredit ? first : undefined,
+      song: isCredit ? second : first,
+      isOrderSure: true,
+    };
+  }
+  if (!second) return splitLoneName(first, names, channel);
+  if (second.kind === 'quoted') return { artist: first, song: second, isOrderSure: true };
+  if (first.kind === 'quoted') return { artist: second, song: first, isOrderSure: true };
+  if (namesChannel(first.text, channel)) return { artist: first, song: second, isOrderSure: true };
+  if (namesChannel(second.text, channel)) return { artist: second, song: first, isOrderSure: true };
+  return { artist: first, song: second, isOrderSure: false };
+}
+
+/** Titles with no separator: "Artist [Song]", "Artist Song" on the artist's channel, or "Song". */
+function splitLoneName(name: Name, names: Name[], channel: Channel): Choice {
+  const square = name.asides.find(({ kind }) => kind === 'square');
+  if (square && namesChannel(name.text, channel)) {
+    const after = name.asides.splice(name.asides.indexOf(square)).slice(1);
+    const song = { ...square, asides: after };
+    names.push(song);
+    return { artist: name, song, isOrderSure: true };
+  }
+  const size = channel.artist.length;
+  const isArtist = (text: string): boolean => text.toLowerCase() === channel.artist.toLowerCase();
+  if (size > 2 && name.text.length > size + 1) {
+    if (/[ :-]/.test(name.text.charAt(size)) && isArtist(name.text.slice(0, size))) {
+      name.text = name.text.slice(size + 1).trim();
+    } else if (isArtist(name.text.slice(-size))) {
+      name.text = name.text.slice(0, -size).replace(/(?: by)?[ -]+$/i, '');
+    }
+  }
+  return { song: name, isOrderSure: true };
+}

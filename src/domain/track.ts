@@ -1,0 +1,98 @@
+import { parseTitle, type ParsedTitle } from './title';
+import { keyOf, nameKeys, withEachScript } from './title-names';
+import type { Video } from './video';
+
+/** A recording as a music service names it. */
+export interface Track {
+  title: string;
+  artist: string;
+  durationSec: number | null;
+}
+
+/** A music video may add an opening scene, but is never much shorter than its track. */
+const LONGEST_EXTRA_SEC = 60;
+const LONGEST_SHORTFALL_SEC = 15;
+const SAME_LENGTH_SEC = 3;
+/** With no length to go by, anything longer is a loop or an album. */
+const LONGEST_SONG_SEC = 900;
+
+export function parseTrack({ title, artist }: Track): ParsedTitle {
+  return parseTitle({ title, creatorName: `${artist} - Topic` });
+}
+
+export function trackKey({ title, artist }: Track): string {
+  return `${keyOf(artist)} ${keyOf(title)}`;
+}
+
+/** Keys for everyone that a title credits. */
+export function artistKeys({ artist, aliases, featured }: ParsedTitle): string[] {
+  const keys = nameKeys(artist);
+  for (const name of aliases) keys.push(...nameKeys(name));
+  for (const name of featured) keys.push(keyOf(name));
+  return keys;
+}
+
+/** Keys for a song's name, and for its translation where the title gives one. */
+export function songKeys({ song, notes }: ParsedTitle): string[] {
+  const key = keyOf(song);
+  const keys = withEachScript(key);
+  const note = notes.length === 1 ? keyOf(notes[0] ?? '') : '';
+  const isLatin = (text: string): boolean => /^[a-z][a-z\d]+$/.test(text);
+  const isOther = (text: string): boolean => /^[^a-z\d]{2,}$/.test(text);
+  if (note && ((isLatin(key) && isOther(note)) || (isOther(key) && isLatin(note)))) keys.push(note);
+  return keys;
+}
+
+export function versionKey({ version }: ParsedTitle): string {
+  return version.includes(' ') ? version.split(' ').sort().join(' ') : version;
+}
+
+/** The same title read as "Song - Artist". */
+export function reversed(title: ParsedTitle): ParsedTitle {
+  return { ...title, artist: title.song, song: title.artist, aliases: [], notes: [] };
+}
+
+const overlap = (a: string[], b: string[]): boolean => a.some((key) => b.includes(key));
+
+/** How well a video stands for a track. Null where it is another recording, or may be. */
+function score(track: Track, wanted: ParsedTitle, video: Video): number | null {
+  const parsed = parseTitle(video);
+  const wantedArtists = artistKeys(wanted);
+  const fits = (reading: ParsedTitle): boolean =>
+    overlap(songKeys(reading), songKeys(wanted)) &&
+    // A credit such as "A & B" on a Topic channel, or the artist's name in another script.
+    (overlap(artistKeys(reading), wantedArtists) ||
+      overlap(nameKeys(reading.channel.artist), wantedArtists));
+  if (video.isLive || versionKey(parsed) !== versionKey(wanted)) return null;
+  if (!fits(parsed) && (parsed.isOrderSure || !fits(reversed(parsed)))) return null;
+
+  const extra =
+    video.durationSec && track.durationSec ? video.durationSec - track.durationSec : null;
+  if (extra === null && (video.durationSec ?? 0) > LONGEST_SONG_SEC) return null;
+  if (extra !== null && (extra > LONGEST_EXTRA_SEC || -extra > LONGEST_SHORTFALL_SEC)) return null;
+
+  const notesAgree = keyOf(parsed.notes.join()) === keyOf(wanted.notes.join());
+  const isSameLength = extra !== null && Math.abs(extra) <= SAME_LENGTH_SEC;
+  if (!notesAgree && parsed.notes.length > 0 && wanted.notes.length > 0 && !isSameLength)
+    return null;
+
+  const isArtistsOwn = wantedArtists.includes(parsed.channel.key);
+  return (
+    (isArtistsOwn ? 20 : 0) +
+    (video.kind === 'song' ? 5 : 0) +
+    (notesAgree ? 10 : 0) -
+    Math.abs(extra ?? LONGEST_SHORTFALL_SEC)
+  );
+}
+
+/** The videos that are this track, the best first. No match is better than a wrong one. */
+export function rankMatches(track: Track, candidates: readonly Video[]): Video[] {
+  const wanted = parseTrack(track);
+  return candidates
+    .flatMap((video) => {
+      const points = score(track, wanted, video);
+      return points === null ? [] : [{ video, points }];
+    })
+    .sort((a, b) => b.points - a.points)
+    .map(({ video }) => video);
+}
