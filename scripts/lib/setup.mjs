@@ -5,7 +5,7 @@ import { fail, onPath, prependToPath, run } from './shell.mjs';
 import { unlessFresh } from './stamps.mjs';
 
 const NODE_MAJOR = 24;
-const TOOLS = path.join(homedir(), '.cache', 'ad-free-music');
+export const TOOLS = path.join(homedir(), '.cache', 'ad-free-music');
 
 /** Puts conda-forge's build of a program on the path. False where micromamba is missing. */
 function useCondaForge(program, spec) {

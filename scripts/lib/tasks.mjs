@@ -5,7 +5,16 @@ import { run } from './shell.mjs';
 /** The production build that the demo and the journeys serve. */
 function buildForStandIns() {
   requireFfmpeg();
-  exportApp('dist/stand-in', ['web']);
+  // The emulator takes any key. A developer's own settings stay out.
+  exportApp('dist/stand-in', ['web'], {
+    EXPO_NO_DOTENV: '1',
+    EXPO_PUBLIC_FIREBASE_API_KEY: 'stand-in',
+  });
+}
+
+/** Done ahead, so that no test spends its time on it. */
+function installAuthEmulator() {
+  run('node', ['e2e/auth-emulator/emulator.mjs', 'install']);
 }
 
 export const tasks = {
@@ -31,6 +40,7 @@ export const tasks = {
     run('playwright', ['test', ...args]);
   },
   test() {
+    installAuthEmulator();
     tasks.lint();
     tasks.unit([]);
     tasks.journeys([]);

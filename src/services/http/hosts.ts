@@ -12,6 +12,8 @@ const HOSTS = [
   'api.deezer.com',
   '*.dzcdn.net',
   'lrclib.net',
+  'identitytoolkit.googleapis.com',
+  'securetoken.googleapis.com',
 ];
 
 export function isKnownAddress({ protocol, host, username, password }: URL): boolean {
