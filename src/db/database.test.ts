@@ -1,0 +1,105 @@
+import { openStore } from '@test/store';
+import { openDatabaseAsync } from 'expo-sqlite';
+import { sql } from 'kysely';
+import { createVideo } from '@/domain/video';
+import { migrate } from './migrate';
+import { UserStore, type Scope } from './user-store';
+import { createGuest } from './users';
+import { saveVideos, toVideo, VIDEO_COLUMNS } from './videos';
+
+const addFolder = ({ db, userId, now }: Scope, name: string) =>
+  db.insertInto('folders').values({ id: name, user_id: userId, name, created_at: now }).execute();
+
+const readVideos = async ({ db, userId }: Scope) =>
+  (await db.selectFrom('videos').select(VIDEO_COLUMNS).where('user_id', '=', userId).execute()).map(
+    toVideo,
+  );
+
+const settled = () => new Promise((resolve) => setImmediate(resolve));
+
+test('an action that fails half way leaves nothing behind', async () => {
+  const store = await openStore();
+  const failing = store.write(async (scope) => {
+    await addFolder(scope, 'First');
+    await addFolder(scope, '');
+  });
+  await expect(failing).rejects.toThrow(/CHECK/);
+  expect(await store.read(({ db }) => db.selectFrom('folders').selectAll().execute())).toEqual([]);
+});
+
+test('foreign keys are on', async () => {
+  const store = await openStore();
+  const orphan = store.write(({ db, userId }) =>
+    db.insertInto('favorites').values({ user_id: userId, video_id: 'none', added_at: 0 }).execute(),
+  );
+  await expect(orphan).rejects.toThrow(/FOREIGN KEY/);
+});
+
+test('a full disk is named, and the old state stays whole', async () => {
+  const store = await openStore();
+  await store.write(addFolder, 'Kept');
+  await store.read(({ db }) => sql`pragma max_page_count = 1`.execute(db));
+  const videos = Array.from({ length: 5000 }, (_, index) =>
+    createVideo({ videoId: String(index), title: 'A long title' }),
+  );
+  await expect(store.write(saveVideos, videos)).rejects.toMatchObject({ kind: 'disk-full' });
+  expect(await store.read(readVideos)).toEqual([]);
+  expect(await store.read(({ db }) => db.selectFrom('folders').select('name').execute())).toEqual([
+    { name: 'Kept' },
+  ]);
+});
+
+test('a live query runs again only after a commit to a table that it read', async () => {
+  const store = await openStore();
+  const query = jest.fn(readVideos);
+  const live = store.live(query);
+  const stop = live.subscribe(() => undefined);
+  expect(store.live(query)).toBe(live);
+  await store.write(addFolder, 'Other table');
+  await store.write(saveVideos, [createVideo({ videoId: 'a' })]);
+  await settled();
+  expect(live.get().data).toMatchObject([{ videoId: 'a' }]);
+  expect(query).toHaveBeenCalledTimes(2);
+
+  stop();
+  await store.write(saveVideos, [createVideo({ videoId: 'b' })]);
+  await settled();
+  expect(query).toHaveBeenCalledTimes(2);
+});
+
+test('fetched details replace stored ones, others only fill gaps, and users do not share them', async () => {
+  const store = await openStore();
+  await store.write(saveVideos, [
+    createVideo({ videoId: 'a', title: 'true', creatorIds: ['A', 'B'] }),
+  ]);
+  await store.write(saveVideos, [
+    createVideo({ videoId: 'a', title: 'From a file', durationSec: 1201 }),
+  ]);
+  expect(await store.read(readVideos)).toMatchObject([
+    { title: 'true', durationSec: 1201, kind: 'longform' },
+  ]);
+  await store.write(
+    saveVideos,
+    [createVideo({ videoId: 'a', title: 'Renamed', creatorIds: ['A'] })],
+    { fetched: true },
+  );
+  expect(await store.read(readVideos)).toMatchObject([
+    { title: 'Renamed', creatorIds: ['A', 'B'], kind: 'longform' },
+  ]);
+
+  const other = new UserStore(
+    store.database,
+    await store.database.write((db) => createGuest(db, 0)),
+    Date.now,
+  );
+  expect(await other.read(readVideos)).toEqual([]);
+});
+
+test('pending migrations run together or not at all', async () => {
+  const sqlite = await openDatabaseAsync(':memory:');
+  const first = 'CREATE TABLE a (x); INSERT INTO a VALUES (1);';
+  await migrate(sqlite, [first]);
+  await expect(migrate(sqlite, [first, 'DELETE FROM a;', 'NOT SQL;'])).rejects.toThrow(/syntax/);
+  expect(await sqlite.getAllAsync('SELECT x FROM a')).toEqual([{ x: 1 }]);
+  expect(await sqlite.getFirstAsync('PRAGMA user_version')).toEqual({ user_version: 1 });
+});
