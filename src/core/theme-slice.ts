@@ -13,11 +13,20 @@ export const accentSetting = defineSetting(
   v.pipe(v.string(), v.regex(/^#[0-9a-f]{6}$/i)),
   DEFAULT_ACCENT,
 );
+export const pureBlackSetting = defineSetting('pureBlack', v.boolean(), false);
 
-const initialState = { theme: themeSetting.initial, accent: accentSetting.initial };
+export const DEFAULT_THEME = {
+  theme: themeSetting.initial,
+  accent: accentSetting.initial,
+  isPureBlack: pureBlackSetting.initial,
+};
 
 export const themeSlice = createSlice({
   name: 'theme',
-  initialState,
-  reducers: { changed: (_state, { payload }: PayloadAction<typeof initialState>) => payload },
+  initialState: DEFAULT_THEME,
+  reducers: {
+    changed(state, { payload }: PayloadAction<Partial<typeof DEFAULT_THEME>>) {
+      Object.assign(state, payload);
+    },
+  },
 });

@@ -1,5 +1,8 @@
+import type { Selectable } from 'kysely';
 import type { Db } from './database';
 import { newId } from './ids';
+import type { Schema } from './schema';
+import type { Scope } from './user-store';
 
 export async function activeUserId(db: Db): Promise<string | null> {
   const user = await db
@@ -21,4 +24,44 @@ export async function createGuest(db: Db, now: number): Promise<string> {
   const id = newId().slice(0, 8);
   await db.insertInto('users').values({ id, is_guest: 1, is_active: 0, created_at: now }).execute();
   return id;
+}
+
+export type User = Selectable<Schema['users']>;
+
+/** Everyone with a library on this device, oldest first. */
+export function listUsers(db: Db): Promise<User[]> {
+  return db
+    .selectFrom('users')
+    .selectAll()
+    .where('id', 'not in', db.selectFrom('retirements').select('retired_id'))
+    .orderBy('created_at')
+    .execute();
+}
+
+export function readUser({ db, userId }: Scope): Promise<User | undefined> {
+  return db.selectFrom('users').selectAll().where('id', '=', userId).executeTakeFirst();
+}
+
+/** A user with no email is a guest. */
+export async function setIdentity(
+  db: Db,
+  userId: string,
+  { uid, email }: { uid: string | null; email: string | null },
+): Promise<void> {
+  await db
+    .updateTable('users')
+    .set({ firebase_uid: uid, email, is_guest: email === null ? 1 : 0 })
+    .where('id', '=', userId)
+    .execute();
+}
+
+/** Whatever refers to a video or a creator saves it first, so these stand for the other tables. */
+const SIGNS_OF_USE = ['videos', 'creators', 'playlists', 'folders', 'search_entries'] as const;
+
+export async function hasLibrary(db: Db, userId: string): Promise<boolean> {
+  for (const table of SIGNS_OF_USE) {
+    const rows = db.selectFrom(table).select('user_id').where('user_id', '=', userId);
+    if (await rows.limit(1).executeTakeFirst()) return true;
+  }
+  return false;
 }

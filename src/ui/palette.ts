@@ -1,6 +1,6 @@
 import { getContrast, mix, toHex } from 'color2k';
 
-export type Scheme = 'light' | 'dark';
+export type Scheme = 'light' | 'dark' | 'black';
 
 export const DEFAULT_ACCENT = '#ffb020';
 
@@ -23,6 +23,15 @@ const NEUTRALS = {
     muted: '#a3aab2',
     danger: '#ff8f85',
   },
+  black: {
+    ground: '#000000',
+    panel: '#111315',
+    well: '#1d2023',
+    line: '#2e3236',
+    text: '#eef0f2',
+    muted: '#a3aab2',
+    danger: '#ff8f85',
+  },
 };
 
 export type Palette = (typeof NEUTRALS)[Scheme] & {
@@ -34,16 +43,48 @@ export type Palette = (typeof NEUTRALS)[Scheme] & {
 };
 
 const AA_CONTRAST = 4.5;
+/** Enough for a lit key to show as a shape. Its label carries the meaning. */
+const FILL_CONTRAST = 1.5;
 
-export function createPalette(scheme: Scheme, accent: string): Palette {
-  const neutrals = NEUTRALS[scheme];
+/** The colour nearest to `color` that has this contrast on every one of the surfaces. */
+function standOut(color: string, scheme: Scheme, surfaces: string[], contrast: number): string {
   const extreme = scheme === 'light' ? '#000000' : '#ffffff';
-  let accentText = accent;
-  // The well is the surface nearest to the text colour.
-  for (let share = 0.02; getContrast(accentText, neutrals.well) < AA_CONTRAST; share += 0.02) {
-    accentText = toHex(mix(accent, extreme, share));
+  const isTooFaint = (moved: string): boolean =>
+    surfaces.some((surface) => getContrast(moved, surface) < contrast);
+  let moved = color;
+  for (let share = 0.02; isTooFaint(moved); share += 0.02) {
+    moved = toHex(mix(color, extreme, share));
   }
-  const onAccent =
-    getContrast(accent, '#000000') >= getContrast(accent, '#ffffff') ? '#000000' : '#ffffff';
-  return { ...neutrals, accent, onAccent, accentText, scrim: 'rgba(0, 0, 0, 0.55)' };
+  return moved;
+}
+
+/** Black or white, whichever reads better on this colour. One of them always reaches AA. */
+export function inkOn(color: string): string {
+  return getContrast(color, '#000000') >= getContrast(color, '#ffffff') ? '#000000' : '#ffffff';
+}
+
+export function groundOf(scheme: Scheme): string {
+  return NEUTRALS[scheme].ground;
+}
+
+export function createPalette(scheme: Scheme, chosenAccent: string): Palette {
+  const neutrals = NEUTRALS[scheme];
+  const { ground, panel, well } = neutrals;
+  const accent = standOut(chosenAccent, scheme, [ground, panel], FILL_CONTRAST);
+  return {
+    ...neutrals,
+    accent,
+    onAccent: inkOn(accent),
+    accentText: standOut(chosenAccent, scheme, [ground, panel, well], AA_CONTRAST),
+    scrim: 'rgba(0, 0, 0, 0.55)',
+  };
+}
+
+/** What the window around the app needs to know. */
+export interface WindowTheme {
+  theme: 'system' | 'light' | 'dark';
+  /** The scheme to use whenever it is dark. */
+  darkScheme: Scheme;
+  /** The scheme showing now. */
+  scheme: Scheme;
 }

@@ -1,6 +1,7 @@
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import type { Feature } from '@/core/feature';
 import { goTo } from '@/core/navigation';
+import { pureBlackSetting, themeSlice } from '@/core/theme-slice';
 import { AppearanceSection } from './AppearanceSection';
 import { SettingsScreen } from './SettingsScreen';
 
@@ -16,4 +17,10 @@ export const settings: Feature = {
     { order: 60, label: 'Settings', icon: SlidersHorizontal, open: () => goTo('Settings') },
   ],
   settingsSections: [{ order: 20, component: AppearanceSection }],
+  start({ settings, redux }) {
+    const publish = (): unknown =>
+      redux.dispatch(themeSlice.actions.changed({ isPureBlack: settings.get(pureBlackSetting) }));
+    publish();
+    return settings.subscribe(publish);
+  },
 };

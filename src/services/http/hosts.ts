@@ -1,5 +1,5 @@
 /** Every host that the app fetches from. The web relay forwards to these and no others. */
-const HOSTS = [
+export const HOSTS = [
   'www.youtube.com',
   'suggestqueries-clients6.youtube.com',
   'youtube.googleapis.com',

@@ -1,0 +1,39 @@
+<!doctype html>
+<html lang="%LANG_ISO_CODE%">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <meta name="theme-color" />
+    <title>%WEB_TITLE%</title>
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        overflow: hidden;
+      }
+      #root {
+        display: flex;
+      }
+    </style>
+    <script>
+      // Paints the last theme before anything loads. src/ui/window-theme.web.ts stores it.
+      {
+        const stored = JSON.parse(localStorage.getItem('window-theme'));
+        const { theme = 'system', dark = '#131517' } = stored ?? {};
+        const isDark =
+          theme === 'system'
+            ? matchMedia('(prefers-color-scheme: dark)').matches
+            : theme === 'dark';
+        document.documentElement.style.backgroundColor = isDark ? dark : '#eceef0';
+        document.documentElement.style.colorScheme = isDark ? 'dark' : 'light';
+      }
+    </script>
+  </head>
+  <body>
+    <noscript>This app needs JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>

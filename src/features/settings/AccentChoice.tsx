@@ -1,0 +1,81 @@
+import Check from 'lucide-react-native/icons/check';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useSetting } from '@/core/hooks';
+import { accentSetting } from '@/core/theme-slice';
+import { DEFAULT_ACCENT, inkOn } from '@/ui/palette';
+import { Row } from '@/ui/Row';
+import { Text } from '@/ui/Text';
+import { radius, space, themedStyles, TOUCH_TARGET } from '@/ui/theme';
+import { Touchable } from '@/ui/Touchable';
+import { openColorPicker } from './ColorPicker';
+
+const PRESETS = {
+  Amber: DEFAULT_ACCENT,
+  Red: '#f0483e',
+  Pink: '#ff6fb5',
+  Violet: '#9d7bff',
+  Blue: '#3d9bff',
+  Green: '#35c46a',
+};
+
+export function AccentChoice(): ReactElement {
+  const styles = useStyles();
+  const [accent, setAccent] = useSetting(accentSetting);
+  return (
+    <>
+      <View role="radiogroup" aria-label="Accent color" style={styles.presets}>
+        {Object.entries(PRESETS).map(([name, color]) => (
+          <Touchable
+            key={name}
+            role="radio"
+            aria-label={name}
+            aria-checked={color === accent}
+            onPress={() => setAccent(color)}
+            style={[styles.preset, { backgroundColor: color }]}
+          >
+            {color === accent && <Check aria-hidden color={inkOn(color)} />}
+          </Touchable>
+        ))}
+      </View>
+      <Row
+        title="Custom color"
+        aria-label="Custom color"
+        onPress={openColorPicker}
+        accessory={
+          <>
+            <Text variant="figure" tone="muted">
+              {accent.toUpperCase()}
+            </Text>
+            <View style={[styles.sample, { backgroundColor: accent }]} />
+          </>
+        }
+      />
+    </>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  presets: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: space.xs,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+  },
+  preset: {
+    flexGrow: 1,
+    width: TOUCH_TARGET,
+    height: TOUCH_TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.key,
+  },
+  sample: {
+    width: 46,
+    height: 26,
+    borderRadius: radius.key,
+    borderWidth: 1,
+    borderColor: colors.muted,
+  },
+}));
