@@ -1,3 +1,49 @@
+import { readFile } from 'node:fs/promises';
+import { http, HttpResponse } from 'msw';
+import { ALL_VIDEOS } from './catalogue';
+import { audioFileUrl } from './media';
+
+export const IFRAME_API = 'https://www.youtube.com/iframe_api';
+/** What the stand-in player asks for at each load. Its `host` is the one it was created with. */
+export const EMBED_LOADS = /\/embed\/[\w-]+\?host=/;
+
+interface Showing {
+  /** An IFrame API error code, in place of playing. */
+  error?: number;
+  /** The length of an ad before the video. */
+  adSeconds?: number;
+}
+
+function showingOf(videoId: string, { error, adSeconds }: Showing = {}) {
+  const video = ALL_VIDEOS.find(({ id }) => id === videoId);
+  if (error || !video || video.refusal) return { error: error ?? 100 };
+  return {
+    picture: `https://i.ytimg.com/vi/${videoId}/hqdefault.jpg`,
+    media: audioFileUrl(`embed-${videoId}`, video.seconds || 3600),
+    ad: adSeconds && audioFileUrl('embed-ad', adSeconds),
+  };
+}
+
+/** Changes how the embed shows one video. */
+export function embedShows(videoId: string, showing: Showing, options?: { once: boolean }) {
+  return http.get(
+    `https://www.youtube.com/embed/${videoId}`,
+    () => HttpResponse.json(showingOf(videoId, showing)),
+    options,
+  );
+}
+
 export function embedHandlers() {
-  return [];
+  return [
+    http.get(
+      IFRAME_API,
+      async () =>
+        new HttpResponse(await readFile('e2e/stand-ins/iframe-api.js', 'utf8'), {
+          headers: { 'content-type': 'text/javascript; charset=utf-8' },
+        }),
+    ),
+    http.get('https://www.youtube.com/embed/:id', ({ params }) =>
+      HttpResponse.json(showingOf(String(params.id))),
+    ),
+  ];
 }

@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useRedux } from '@/core/redux';
 import { MiniPlayer } from '@/features/player';
+import { EmbedDock } from '@/features/route';
 import { OverlayHost } from '@/ui/Overlay';
 import { COLUMN_WIDTH, themedStyles } from '@/ui/theme';
 import { ToastHost } from '@/ui/Toast';
@@ -18,18 +19,20 @@ export function Layout({ isInside }: { isInside: boolean }): ReactElement {
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.window}>
       <View style={styles.column}>
-        <OverlayHost>
-          <View role="main" style={styles.fill}>
-            <Navigator
-              isInside={isInside}
-              onRouteChange={(name) => setOnPlayer(name === 'Player')}
-            />
-            <ToastHost />
-          </View>
-          <View style={[{ paddingBottom: bottom }, showsMiniPlayer && styles.dock]}>
-            {showsMiniPlayer && <MiniPlayer />}
-          </View>
-        </OverlayHost>
+        <EmbedDock>
+          <OverlayHost>
+            <View role="main" style={styles.fill}>
+              <Navigator
+                isInside={isInside}
+                onRouteChange={(name) => setOnPlayer(name === 'Player')}
+              />
+              <ToastHost />
+            </View>
+            <View style={[{ paddingBottom: bottom }, showsMiniPlayer && styles.dock]}>
+              {showsMiniPlayer && <MiniPlayer />}
+            </View>
+          </OverlayHost>
+        </EmbedDock>
       </View>
     </KeyboardAvoidingView>
   );

@@ -1,9 +1,59 @@
+import { AppState, Platform } from 'react-native';
+import { Observable } from '@/domain/emitter';
+import type { Routes } from '@/features/route';
 import type { Engine } from '@/playback/engine';
 import { devicePlayer } from '@/playback/engines/device-player';
 import { DirectEngine } from '@/playback/engines/direct-engine';
+import { EmbedEngine } from '@/playback/engines/embed/embed-engine';
+import { embedFacts } from '@/playback/engines/embed/facts';
+import { fallbackSetting, RoutingEngine } from '@/playback/engines/routing-engine';
+import type { Catalogue } from '@/services/catalogue/catalogue';
+import { chosenRoute, OFFICIAL_ONLY } from '@/services/catalogue/route';
 import type { StreamResolver } from '@/services/catalogue/streams';
 import type { Wiring } from './wiring';
 
-export function createEngine({ http, clock }: Wiring, resolver: StreamResolver): Engine {
-  return new DirectEngine({ media: devicePlayer(), resolver, http, clock });
+interface Engines extends Routes {
+  /** The one that the controller drives. */
+  main: Engine;
+  close(): void;
+}
+
+export function createEngines(
+  { http, clock, connection, settings }: Wiring,
+  catalogue: Catalogue,
+  resolver: StreamResolver,
+): Engines {
+  // iOS is "inactive" under its Control Centre, with the app still in view.
+  const isOnScreen = new Observable(AppState.currentState !== 'background');
+  const appState = AppState.addEventListener('change', (state) =>
+    isOnScreen.set(state !== 'background'),
+  );
+  const embed = new EmbedEngine({
+    isOnScreen,
+    canSetVolume: Platform.OS !== 'ios',
+    factsOf: (video) => embedFacts(catalogue, video),
+  });
+  // An official-only bundle does not hold the direct engine.
+  const routing = OFFICIAL_ONLY
+    ? null
+    : new RoutingEngine({
+        direct: new DirectEngine({ media: devicePlayer(), resolver, http, clock }),
+        embed,
+        choices: {
+          get: () => ({ route: chosenRoute(settings), mayFallBack: settings.get(fallbackSetting) }),
+          subscribe: settings.subscribe,
+        },
+        connection,
+        isOnScreen: isOnScreen.get,
+        clock,
+      });
+  return {
+    main: routing ?? embed,
+    embed,
+    routing,
+    close() {
+      appState.remove();
+      routing?.close();
+    },
+  };
 }

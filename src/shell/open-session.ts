@@ -4,7 +4,7 @@ import { Settings } from '@/db/settings';
 import { UserStore } from '@/db/user-store';
 import { createDirectRoute } from '@/services/youtube-direct';
 import { createCatalogue } from './create-catalogue';
-import { createEngine } from './create-engine';
+import { createEngines } from './create-engine';
 import { createPlayback } from './create-playback';
 import { FEATURES } from './features';
 import type { Wiring } from './wiring';
@@ -31,8 +31,9 @@ export async function openSession(device: Device, userId: string): Promise<OpenS
 
   const direct = createDirectRoute(device.http);
   const catalogue = createCatalogue(wiring, direct);
-  const playback = createPlayback(wiring, createEngine(wiring, direct));
-  const session: Session = { ...wiring, catalogue, playback };
+  const engines = createEngines(wiring, catalogue, direct);
+  const playback = createPlayback(wiring, engines.main);
+  const session: Session = { ...wiring, catalogue, playback, routes: engines };
   const stops = FEATURES.map((feature) => feature.start?.(session));
 
   return {
@@ -40,6 +41,7 @@ export async function openSession(device: Device, userId: string): Promise<OpenS
     close() {
       for (const stop of stops) stop?.();
       playback.close();
+      engines.close();
       settings.close();
     },
   };

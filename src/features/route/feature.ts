@@ -1,3 +1,4 @@
 import type { Feature } from '@/core/feature';
+import { RouteSection } from './RouteSection';
 
-export const route: Feature = {};
+export const route: Feature = { settingsSections: [{ order: 60, component: RouteSection }] };

@@ -1,3 +1,5 @@
 export { obtainConsent } from './consent';
+export { EmbedDock } from './EmbedDock';
 export { OfferOfficialRoute } from './OfferOfficialRoute';
 export { RouteNotice } from './RouteNotice';
+export type { Routes } from './routes';

@@ -1,0 +1,47 @@
+import { readFileSync } from 'node:fs';
+import { exportApp } from './build.mjs';
+import { requireBrowser, requireFfmpeg } from './setup.mjs';
+import { fail, run } from './shell.mjs';
+import { filesIn } from './stamps.mjs';
+
+const OFFICIAL = 'dist/official-only';
+
+/** Text that survives minifying and Hermes, by the code that holds it. */
+const TRACES = {
+  'youtubei.js': 'INNERTUBE_CONTEXT',
+  'the stream client': 'VISIONOS',
+  'the direct catalogue': 'retrieve_innertube_config',
+  'the HLS parser': 'EXT-X-MEDIA',
+  'the direct engine': 'retriedAtSec',
+};
+
+function tracesIn(folder) {
+  const bundles = filesIn(folder).filter((file) => /\.(js|hbc)$/.test(file));
+  if (bundles.length === 0) fail(`${folder} holds no bundle.`);
+  const code = Buffer.concat(bundles.map((file) => readFileSync(file)));
+  return Object.keys(TRACES).filter((name) => code.includes(TRACES[name]));
+}
+
+/** Builds the official-only app, shows that it holds no direct-route code, and uses it. */
+export function checkOfficialOnly(args) {
+  exportApp('dist/phones', ['android', 'ios']);
+  exportApp(OFFICIAL, ['web', 'android', 'ios'], {
+    EXPO_PUBLIC_OFFICIAL_ONLY: '1',
+    EXPO_PUBLIC_YOUTUBE_API_KEY: 'STANDINKEY',
+  });
+
+  // A trace that the ordinary build lacks too would prove nothing.
+  const usual = tracesIn('dist/phones');
+  const stale = Object.keys(TRACES).filter((name) => !usual.includes(name));
+  if (stale.length > 0) fail(`The ordinary bundles show no trace of ${stale.join(', ')}.`);
+
+  for (const platform of ['web', 'android', 'ios']) {
+    const found = tracesIn(`${OFFICIAL}/_expo/static/js/${platform}`);
+    if (found.length > 0) fail(`The official-only ${platform} bundle holds ${found.join(', ')}.`);
+    console.log(`The official-only ${platform} bundle holds no direct-route code.`);
+  }
+
+  requireBrowser();
+  requireFfmpeg();
+  run('playwright', ['test', '--config', 'e2e/official-only/playwright.config.ts', ...args]);
+}

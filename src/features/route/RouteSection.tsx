@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import { useSetting } from '@/core/hooks';
+import { useSession } from '@/core/session';
+import { fallbackSetting } from '@/playback/engines/routing-engine';
+import { OFFICIAL_ONLY, routeSetting } from '@/services/catalogue/route';
+import { Button } from '@/ui/Button';
+import { Row, SwitchRow } from '@/ui/Row';
+import { Inset, Section } from '@/ui/Section';
+import { Segments } from '@/ui/Segments';
+import { showPolicy } from './consent';
+import { PolicyLinks } from './PolicyLinks';
+import { RouteNotice } from './RouteNotice';
+import { useFallback } from './routes';
+
+const ROUTES = [
+  { value: 'direct', label: 'Direct' },
+  { value: 'official', label: 'Official' },
+] as const;
+
+export function RouteSection(): ReactElement {
+  const [chosen, choose] = useSetting(routeSetting);
+  const route = OFFICIAL_ONLY ? 'official' : chosen;
+  return (
+    <Section title="Route to YouTube">
+      <Inset>
+        {!OFFICIAL_ONLY && (
+          <Segments label="Route" options={ROUTES} value={route} onChange={choose} />
+        )}
+        <RouteNotice route={route} />
+      </Inset>
+      {route === 'direct' ? (
+        <FallbackRows />
+      ) : (
+        <>
+          <Row title="Terms and privacy" onPress={showPolicy} />
+          <PolicyLinks />
+        </>
+      )}
+    </Section>
+  );
+}
+
+function FallbackRows(): ReactElement {
+  const { routing } = useSession().routes;
+  const [mayFallBack, setMayFallBack] = useSetting(fallbackSetting);
+  const fallback = useFallback();
+  return (
+    <>
+      <SwitchRow
+        title="Fall back to YouTube’s player"
+        detail="When YouTube refuses a stream, carry on in its own player, which may show ads"
+        value={mayFallBack}
+        onChange={setMayFallBack}
+      />
+      {fallback === 'resting' && (
+        <Row
+          title="The direct route is resting"
+          detail="YouTube refused three videos, so it waits half an hour"
+          trailing={
+            <Button label="Try again now" kind="plain" onPress={() => routing?.tryDirectNow()} />
+          }
+        />
+      )}
+    </>
+  );
+}

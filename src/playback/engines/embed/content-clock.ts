@@ -1,0 +1,48 @@
+import { STATE, type Report } from './link';
+
+/** Catalogues round a video's length, and not all the same way. */
+const LENGTH_TOLERANCE_SEC = 2;
+/** A seek can land on a keyframe about two seconds early. */
+const LANDING_MARGIN_SEC = 3;
+/** How many reports may still show the old time before a seek is taken to have gone elsewhere. */
+const PATIENCE = 8;
+
+/** The position in the video itself, from a player whose clock can be an ad's, or out of date. */
+export class ContentClock {
+  positionSec: number;
+  private readonly knownDurationSec: number | null;
+  private targetSec: number | null;
+  private misses = 0;
+
+  constructor(knownDurationSec: number | null, startSec: number) {
+    this.knownDurationSec = knownDurationSec;
+    this.positionSec = startSec;
+    this.targetSec = startSec;
+  }
+
+  /** There is no event for an ad, but the player then gives the ad's length. */
+  isContent({ state, durationSec }: Report): boolean {
+    if (state !== STATE.playing && state !== STATE.paused) return false;
+    return (
+      this.knownDurationSec === null ||
+      Math.abs(durationSec - this.knownDurationSec) <= LENGTH_TOLERANCE_SEC
+    );
+  }
+
+  seek(positionSec: number): void {
+    this.positionSec = positionSec;
+    this.targetSec = positionSec;
+    this.misses = 0;
+  }
+
+  /** Takes a report for which `isContent` holds. */
+  read({ timeSec }: Report): void {
+    if (this.targetSec !== null) {
+      const isNear = Math.abs(timeSec - this.targetSec) <= LANDING_MARGIN_SEC;
+      // Reporting an early landing would have the same segment skipped again.
+      if (isNear ? timeSec < this.targetSec : ++this.misses <= PATIENCE) return;
+      this.targetSec = null;
+    }
+    this.positionSec = timeSec;
+  }
+}
