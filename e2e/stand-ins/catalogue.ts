@@ -35,7 +35,7 @@ export function video(
   rest: Partial<StandInVideo> = {},
 ): StandInVideo {
   const creators = [by].flat();
-  return { id: idFrom(`${title} ${creators[0].name}`, 11), title, creators, seconds, ...rest };
+  return { id: idFrom(`${title} ${creators[0]?.name}`, 11), title, creators, seconds, ...rest };
 }
 
 export const CREATORS = {
@@ -73,7 +73,7 @@ const THINGS = ['Harbour', 'Static', 'Lanterns', 'Orbit', 'Weather', 'Frequency'
 
 const BACK_CATALOGUE = MOODS.flatMap((mood, row) =>
   THINGS.map((thing, column) => {
-    const by = [pink, lowPass, relay][(row + column) % 3];
+    const by = [pink, lowPass][(row + column) % 3] ?? relay;
     const title = by === relay ? `${mood} ${thing}` : `${by.name} - ${mood} ${thing}`;
     return video(title, by, 180 + 30 * (column % 3));
   }),
@@ -121,7 +121,7 @@ export function ageInDays(of: StandInVideo) {
 
 /** Newest first. */
 export function uploadsOf(creatorId: string) {
-  return PUBLIC_VIDEOS.filter(({ creators }) => creators[0].id === creatorId);
+  return PUBLIC_VIDEOS.filter(({ creators }) => creators[0]?.id === creatorId);
 }
 
 export interface StandInPlaylist {
@@ -169,11 +169,13 @@ export function findPlaylists(query: string) {
   return matching(Object.values(PLAYLISTS), query, ({ title, owner }) => `${title} ${owner.name}`);
 }
 
+export function isSong({ seconds, creators }: StandInVideo) {
+  return seconds > 0 && seconds < 600 && creators[0] !== talk;
+}
+
 /** The seed, then the 24 songs that follow it in a circle. */
 export function mixOf(seed: StandInVideo) {
-  const songs = PUBLIC_VIDEOS.filter(({ seconds }) => seconds >= 60 && seconds < 600).filter(
-    ({ creators }) => creators[0] !== talk,
-  );
+  const songs = PUBLIC_VIDEOS.filter((each) => isSong(each) && each.seconds >= 60);
   const at = songs.indexOf(seed);
   return [seed, ...[...songs.slice(at + 1), ...songs.slice(0, Math.max(0, at))].slice(0, 24)];
 }

@@ -1,1 +1,2 @@
 export { eraseApiKey } from '@/services/youtube-api/api-key';
+export { askForApiKey } from './ApiKeyForm';

@@ -1,21 +1,47 @@
+import { Emitter } from '@/domain/emitter';
+import { Failure } from '@/domain/failure';
+import type { Http } from '@/services/http/http';
+import { DataApi } from './data-api';
 import { keyVault } from './key-vault';
 
-const nameFor = (userId: string): string => `youtube-api-key.${userId}`;
-
-export function readApiKey(userId: string): Promise<string | null> {
-  return keyVault.read(nameFor(userId));
-}
-
-export function saveApiKey(userId: string, key: string): Promise<void> {
-  return keyVault.write(nameFor(userId), key);
-}
-
-export function eraseApiKey(userId: string): Promise<void> {
-  return keyVault.erase(nameFor(userId));
-}
-
-/** The builder's key. In any other build the bundler removes it along with this branch. */
+/** The builder's key. In any other build the bundler removes it along with its branch. */
 export const BUILT_IN_KEY =
   process.env.EXPO_PUBLIC_OFFICIAL_ONLY === '1'
     ? process.env.EXPO_PUBLIC_YOUTUBE_API_KEY || null
     : null;
+
+export const apiKeyChanges = new Emitter();
+
+const nameFor = (userId: string): string => `youtube-api-key.${userId}`;
+
+/** The key that this user entered. */
+export function readApiKey(userId: string): Promise<string | null> {
+  return keyVault.read(nameFor(userId));
+}
+
+export async function eraseApiKey(userId: string): Promise<void> {
+  await keyVault.erase(nameFor(userId));
+  apiKeyChanges.emit();
+}
+
+/** Stores a key once Google has accepted it, which costs one unit and no search. */
+export async function saveApiKey(http: Http, userId: string, key: string): Promise<void> {
+  if (!/^[\w-]{20,100}$/.test(key)) {
+    throw new Failure('bad-key', {
+      message: 'That is not an API key. Google’s keys start with AIza',
+    });
+  }
+  try {
+    await new DataApi(http, async () => key).byId('videos', ['AAAAAAAAAAA']);
+  } catch (error) {
+    // Only a good key can have spent its quota.
+    if (!(error instanceof Failure && error.kind === 'quota')) throw error;
+  }
+  await keyVault.write(nameFor(userId), key);
+  apiKeyChanges.emit();
+}
+
+/** The API with this user's key, or else the builder's. */
+export function dataApiFor(http: Http, userId: string): DataApi {
+  return new DataApi(http, async () => (await readApiKey(userId)) ?? BUILT_IN_KEY);
+}

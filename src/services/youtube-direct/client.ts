@@ -41,7 +41,8 @@ function fetchThrough(http: Http): typeof fetch {
   return async (input, init) => {
     const { url, method } =
       input instanceof Request ? input : { url: String(input), method: 'GET' };
-    const headers: Record<string, string> = {};
+    // A suggestion's address holds what was typed, and a phone's HTTP cache is on disk.
+    const headers: Record<string, string> = method === 'GET' ? { 'cache-control': 'no-store' } : {};
     new Headers(init?.headers).forEach((value, name) => {
       if (name !== 'cookie') headers[name] = value;
     });

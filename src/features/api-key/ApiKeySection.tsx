@@ -1,0 +1,62 @@
+import KeyRound from 'lucide-react-native/icons/key-round';
+import Trash from 'lucide-react-native/icons/trash';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useSession } from '@/core/session';
+import {
+  apiKeyChanges,
+  BUILT_IN_KEY,
+  eraseApiKey,
+  readApiKey,
+} from '@/services/youtube-api/api-key';
+import { ask } from '@/ui/dialogs';
+import { Row } from '@/ui/Row';
+import { Section } from '@/ui/Section';
+import { attempt } from '@/ui/Toast';
+import { askForApiKey } from './ApiKeyForm';
+
+/** The end of the user's key, which is enough to tell one from another. */
+function useKeyEnding(userId: string): string | undefined {
+  const [ending, setEnding] = useState<string>();
+  useEffect(() => {
+    const read = (): void => attempt(async () => setEnding((await readApiKey(userId))?.slice(-4)));
+    read();
+    return apiKeyChanges.subscribe(read);
+  }, [userId]);
+  return ending;
+}
+
+async function remove(userId: string): Promise<void> {
+  const isSure = await ask({
+    title: 'Remove the API key?',
+    message: 'It cannot be brought back from this app.',
+    answers: [{ label: 'Remove', value: true, kind: 'danger' }],
+  });
+  if (isSure) await eraseApiKey(userId);
+}
+
+export function ApiKeySection(): ReactElement {
+  const { userId } = useSession().store;
+  const ending = useKeyEnding(userId);
+  const withoutKey = BUILT_IN_KEY
+    ? 'Optional. Your own key has its own daily searches'
+    : 'Only the official route needs one';
+  return (
+    <Section title="YouTube API key">
+      <Row
+        title={ending ? 'Replace API key' : 'Enter API key'}
+        aria-label={ending ? 'Replace API key' : 'Enter API key'}
+        detail={ending ? `Saved, ending in ${ending}` : withoutKey}
+        icon={KeyRound}
+        onPress={askForApiKey}
+      />
+      {ending ? (
+        <Row
+          title="Remove API key"
+          icon={Trash}
+          tone="danger"
+          onPress={() => attempt(() => remove(userId))}
+        />
+      ) : null}
+    </Section>
+  );
+}

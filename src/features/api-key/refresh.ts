@@ -1,0 +1,108 @@
+import * as v from 'valibot';
+import { AppState } from 'react-native';
+import type { Session } from '@/core/session';
+import { saveCreators } from '@/db/creators';
+import { defineSetting, writeSetting } from '@/db/settings';
+import type { Scope } from '@/db/user-store';
+import { markUnplayable, saveVideos } from '@/db/videos';
+import type { Unsubscribe } from '@/domain/emitter';
+import type { Creator } from '@/domain/video';
+import type { Lookup } from '@/services/catalogue/catalogue';
+import { chosenRoute } from '@/services/catalogue/route';
+import { apiKeyChanges, dataApiFor } from '@/services/youtube-api/api-key';
+import { createApiCatalogue } from '@/services/youtube-api/catalogue';
+import { MOST_PER_CALL } from '@/services/youtube-api/data-api';
+import { toCreator } from '@/services/youtube-api/resources';
+
+/** YouTube allows 30 days. Starting sooner leaves room for days when the app is not opened. */
+const REFRESH_AFTER_MS = 21 * 86_400_000;
+const QUIET_MS = 10_000;
+
+const creatorsRefreshedAt = defineSetting('creatorsRefreshedAt', v.number(), 0);
+
+/** Those of unknown age count too: they may have been saved from a search. */
+async function staleVideoIds({ db, userId, now }: Scope): Promise<string[]> {
+  const rows = await db
+    .selectFrom('videos')
+    .select('video_id')
+    .where('user_id', '=', userId)
+    .where((is) =>
+      is.or([is('fetched_at', 'is', null), is('fetched_at', '<', now - REFRESH_AFTER_MS)]),
+    )
+    .orderBy('fetched_at')
+    .execute();
+  return rows.map((row) => row.video_id);
+}
+
+async function saveLookups(scope: Scope, lookups: Map<string, Lookup>): Promise<void> {
+  const videos = [...lookups.values()].flatMap((each) => ('video' in each ? each.video : []));
+  await saveVideos(scope, videos, { fetched: true });
+  for (const [videoId, lookup] of lookups) {
+    if ('unplayable' in lookup) await markUnplayable(scope, videoId, lookup.unplayable);
+  }
+}
+
+async function storedCreatorIds({ db, userId }: Scope): Promise<string[]> {
+  const rows = await db
+    .selectFrom('creators')
+    .select('creator_id')
+    .where('user_id', '=', userId)
+    .execute();
+  return rows.map((row) => row.creator_id);
+}
+
+async function saveRefreshedCreators(scope: Scope, creators: Creator[]): Promise<void> {
+  await saveCreators(scope, creators);
+  await writeSetting(scope, creatorsRefreshedAt, scope.now);
+}
+
+/** Fetches again what has grown old. Each call's answer is saved, so a failure loses no work. */
+export async function refreshStoredData(
+  { http, store, settings, clock }: Session,
+  isWanted: () => boolean,
+): Promise<void> {
+  const api = dataApiFor(http, store.userId);
+  const catalogue = createApiCatalogue(api);
+  const videoIds = await store.read(staleVideoIds);
+  for (let start = 0; start < videoIds.length; start += MOST_PER_CALL) {
+    const lookups = await catalogue.lookUp(videoIds.slice(start, start + MOST_PER_CALL));
+    if (!isWanted()) return;
+    await store.write(saveLookups, lookups);
+  }
+
+  if (clock() - settings.get(creatorsRefreshedAt) < REFRESH_AFTER_MS) return;
+  const channels = await api.byId('channels', await store.read(storedCreatorIds));
+  if (isWanted()) await store.write(saveRefreshedCreators, [...channels.values()].map(toCreator));
+}
+
+/** On the official route, refreshes a little after each moment at which it may have become due. */
+export function keepStoredDataFresh(session: Session): Unsubscribe {
+  let isOpen = true;
+  let isBusy = false;
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const isWanted = (): boolean => isOpen && chosenRoute(session.settings) === 'official';
+
+  async function run(): Promise<void> {
+    // Offline, or without a key or quota, it waits for the next such moment.
+    if (isWanted()) await refreshStoredData(session, isWanted).catch(() => undefined);
+    isBusy = false;
+  }
+
+  function schedule(): void {
+    if (isBusy || !isWanted()) return;
+    isBusy = true;
+    timer = setTimeout(() => void run(), QUIET_MS);
+  }
+
+  schedule();
+  const foreground = AppState.addEventListener('change', schedule);
+  const stops = [session.settings, session.connection, apiKeyChanges].map(({ subscribe }) =>
+    subscribe(schedule),
+  );
+  return () => {
+    isOpen = false;
+    clearTimeout(timer);
+    foreground.remove();
+    for (const stop of stops) stop();
+  };
+}

@@ -1,0 +1,45 @@
+import * as v from 'valibot';
+import { Failure, type FailureKind } from '@/domain/failure';
+import type { HttpReply } from '@/services/http/http';
+
+const Reasons = v.optional(v.array(v.object({ reason: v.optional(v.string()) })), []);
+const ErrorBody = v.pipe(
+  v.string(),
+  v.parseJson(),
+  v.object({ error: v.object({ errors: Reasons, details: Reasons }) }),
+);
+
+/** The first match wins. Google's own messages can hold HTML and project numbers, so none shows. */
+const REASONS: [reason: RegExp, kind: FailureKind, message?: string][] = [
+  [/^(quotaExceeded|dailyLimitExceeded)$/, 'quota'],
+  [/^(API_KEY_INVALID|keyInvalid|keyExpired)$/, 'bad-key', 'The API key is wrong or has expired'],
+  [
+    /^(API_KEY_\w+_BLOCKED|ipRefererBlocked)$/,
+    'bad-key',
+    'The API key is restricted, and this app may not use it',
+  ],
+  [
+    /^(SERVICE_DISABLED|accessNotConfigured)$/,
+    'bad-key',
+    'YouTube Data API v3 is not enabled for this API key',
+  ],
+  [/^(playlist|channel)\w+$/, 'gone'],
+  [/^forbidden$/, 'bad-key'],
+  [/^(userR|r)ateLimitExceeded$/, 'throttled'],
+];
+
+/** Only the name of the limit tells a spent day from brief throttling. */
+const DAILY_LIMIT = /per ?day/i;
+
+export function failureOf({ status, text }: HttpReply): Failure {
+  if ((status === 429 || status === 403) && DAILY_LIMIT.test(text)) return new Failure('quota');
+  const body = v.safeParse(ErrorBody, text);
+  const given = body.success ? [...body.output.error.details, ...body.output.error.errors] : [];
+  const [, kind, message] =
+    REASONS.find(([pattern]) => given.some(({ reason = '' }) => pattern.test(reason))) ?? [];
+  if (kind) return new Failure(kind, { message });
+  if (status === 403) return new Failure('quota');
+  if (status === 429) return new Failure('throttled');
+  if (status === 404) return new Failure('gone');
+  return new Failure(status < 500 ? 'refused' : 'server');
+}
