@@ -98,8 +98,10 @@ test('fetched details replace stored ones, others only fill gaps, and users do n
 test('pending migrations run together or not at all', async () => {
   const sqlite = await openDatabaseAsync(':memory:');
   const first = 'CREATE TABLE a (x); INSERT INTO a VALUES (1);';
-  await migrate(sqlite, [first]);
-  await expect(migrate(sqlite, [first, 'DELETE FROM a;', 'NOT SQL;'])).rejects.toThrow(/syntax/);
+  await migrate(sqlite, { migrations: [first] });
+  await expect(
+    migrate(sqlite, { migrations: [first, 'DELETE FROM a;', 'NOT SQL;'] }),
+  ).rejects.toThrow(/syntax/);
   expect(await sqlite.getAllAsync('SELECT x FROM a')).toEqual([{ x: 1 }]);
   expect(await sqlite.getFirstAsync('PRAGMA user_version')).toEqual({ user_version: 1 });
 });

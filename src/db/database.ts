@@ -15,6 +15,8 @@ const CASCADES: Partial<Record<string, string[]>> = {
 export class Database {
   /** The names of the tables that each commit wrote. */
   readonly commits = new Emitter<ReadonlySet<string>>();
+  /** Damage deep in the file shows only when a query reaches it. */
+  readonly damage = new Emitter<Failure>();
   private readonly db: Db;
 
   constructor(db: Db) {
@@ -22,7 +24,16 @@ export class Database {
   }
 
   read<Result>(query: (db: Db) => Promise<Result>, tracker = new TableTracker()): Promise<Result> {
-    return this.db.withPlugin(tracker).connection().execute(query);
+    return this.db
+      .withPlugin(tracker)
+      .connection()
+      .execute(query)
+      .catch((error: unknown) => {
+        const failure = storageFailure(error);
+        if (failure instanceof Failure && failure.kind === 'damaged-library')
+          this.damage.emit(failure);
+        throw failure;
+      });
   }
 
   /** Runs one user action as one transaction. `action` must use only the `db` that it is given. */
@@ -48,6 +59,17 @@ async function inTransaction<Result>(db: Db, action: (db: Db) => Promise<Result>
     return result;
   } catch (error) {
     await sql`rollback`.execute(db).catch(() => undefined);
-    throw /disk is full/.test(String(error)) ? new Failure('disk-full', { cause: error }) : error;
+    throw error;
   }
+}
+
+/** Names the errors of storage that the user can do something about. Others pass unchanged. */
+export function storageFailure(error: unknown): unknown {
+  const text = String(error);
+  // A browser reports a spent quota to SQLite as an I/O error.
+  if (/disk is full|disk I\/O|no space|enough space|QuotaExceeded/i.test(text))
+    return new Failure('disk-full', { cause: error });
+  if (/disk image is malformed|not a database/.test(text))
+    return new Failure('damaged-library', { cause: error });
+  return error;
 }

@@ -1,18 +1,46 @@
-import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+import { deleteDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 import { Kysely } from 'kysely';
 import { ExpoDialect } from 'kysely-expo';
-import { Database } from './database';
+import { Database, storageFailure } from './database';
+import { copyBeforeMigration, openFile, readGeneration, writeGeneration } from './file';
 import { migrate } from './migrate';
 import type { Schema } from './schema';
 
-const FILE_NAME = 'library.db';
+const fileName = (generation: number): string =>
+  generation ? `library-${generation}.db` : 'library.db';
+const COPY_NAME = 'library-before-migration.db';
 
 export async function openDatabase(): Promise<Database> {
-  const sqlite = await openDatabaseAsync(FILE_NAME);
-  await sqlite.execAsync('PRAGMA foreign_keys = ON; PRAGMA cache_size = -16000;');
-  await migrate(sqlite);
+  const sqlite = await openFile(fileName(readGeneration()));
+  try {
+    await sqlite.execAsync(
+      'PRAGMA foreign_keys = ON; PRAGMA cache_size = -16000; PRAGMA temp_store = MEMORY;',
+    );
+    await migrate(sqlite, { beforeUpgrade: () => copyBeforeMigration(sqlite, COPY_NAME) });
+  } catch (error) {
+    await sqlite.closeAsync();
+    throw storageFailure(error);
+  }
   const dialect = new ExpoDialect({ database: withoutSyncCalls(sqlite) });
   return new Database(new Kysely<Schema>({ dialect }));
+}
+
+/** From now on a new file is opened. The old one is not moved, changed or deleted. */
+export function setDatabaseAside(): void {
+  writeGeneration(readGeneration() + 1);
+}
+
+/** Deletes the files that were set aside, and the copy from before the last migration. */
+export async function deleteOldDatabases(): Promise<void> {
+  const names = [
+    COPY_NAME,
+    ...Array.from({ length: readGeneration() }, (_, generation) => fileName(generation)),
+  ];
+  for (const name of names) {
+    await deleteDatabaseAsync(name).catch((error: unknown) => {
+      if (!/not found/i.test(String(error))) throw error;
+    });
+  }
 }
 
 /**

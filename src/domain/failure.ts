@@ -22,6 +22,9 @@ const MESSAGES = {
   server: 'The service is having trouble, try again later',
   unreadable: 'The service sent a reply that could not be read',
   'disk-full': 'Storage is full. Nothing was changed. Free some space and try again',
+  'damaged-library': 'Your library could not be opened',
+  'newer-library': 'A newer version of the app saved this library',
+  'open-elsewhere': 'The app is open in another tab',
   invalid: 'That could not be used',
   unexpected: 'Something went wrong',
 } as const;

@@ -1,25 +1,34 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
+import { useObservable } from '@/core/hooks';
+import { Observable } from '@/domain/emitter';
 import { toFailure, type Failure } from '@/domain/failure';
-import { FailureState } from '@/ui/states';
+import { RecoveryScreen } from '@/features/backup';
 import { Root } from './Root';
 import { startApp, type RunningApp } from './start';
 
 // Outside React, so that playback outlives the screens when Android destroys the activity.
-let starting: Promise<RunningApp> | undefined;
+const outcome = new Observable<{ app?: RunningApp; failure?: Failure } | null>(null);
+
+async function start(): Promise<void> {
+  outcome.set({});
+  try {
+    const app = await startApp();
+    const stopWatching = app.device.database.damage.subscribe((failure) => {
+      stopWatching();
+      outcome.set({});
+      void app.stop().finally(() => outcome.set({ failure }));
+    });
+    outcome.set({ app });
+  } catch (error) {
+    outcome.set({ failure: toFailure(error, 'damaged-library') });
+  }
+}
 
 export function App(): ReactElement | null {
-  const [app, setApp] = useState<RunningApp>();
-  const [failure, setFailure] = useState<Failure>();
-
+  const { app, failure } = useObservable(outcome) ?? {};
   useEffect(() => {
-    if (failure) return;
-    starting ??= startApp();
-    starting.then(setApp, (error: unknown) => {
-      starting = undefined;
-      setFailure(toFailure(error));
-    });
-  }, [failure]);
-
-  if (failure) return <FailureState failure={failure} onRetry={() => setFailure(undefined)} />;
+    if (!outcome.get()) void start();
+  }, []);
+  if (failure) return <RecoveryScreen failure={failure} onRetry={() => void start()} />;
   return app ? <Root app={app} /> : null;
 }

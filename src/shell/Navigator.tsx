@@ -5,6 +5,7 @@ import type { ScreenEntry } from '@/core/feature';
 import { navigationRef, type RouteName, type RouteParams } from '@/core/navigation';
 import { usePalette } from '@/ui/theme';
 import { FEATURES } from './features';
+import { ScreenBoundary } from './ScreenBoundary';
 
 const Stack = createNativeStackNavigator<RouteParams>();
 
@@ -46,7 +47,11 @@ export function Navigator({ isInside, onRouteChange }: Props): ReactElement {
       onReady={reportRoute}
       onStateChange={reportRoute}
     >
-      <Stack.Navigator initialRouteName={firstRoute} screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        initialRouteName={firstRoute}
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
+      >
         {screens.map(([name, { component, title, options }]) => (
           <Stack.Screen
             key={name}

@@ -3,6 +3,8 @@ import type { Device, Session } from '@/core/session';
 import { openDatabase } from '@/db/open';
 import { activeUserId, setActiveUser } from '@/db/users';
 import { Observable } from '@/domain/emitter';
+import { Failure } from '@/domain/failure';
+import { hasLostLibrary } from '@/features/backup';
 import { Http } from '@/services/http/http';
 import { transport } from '@/services/http/transport';
 import { watchConnection } from '@/services/network/network';
@@ -43,7 +45,14 @@ export async function startApp(): Promise<RunningApp> {
     },
   };
 
-  await enter(await database.read(activeUserId));
+  try {
+    const userId = await database.read(activeUserId);
+    if (userId === null && (await hasLostLibrary(database))) throw new Failure('damaged-library');
+    await enter(userId);
+  } catch (error) {
+    await database.close();
+    throw error;
+  }
   return {
     device,
     session,

@@ -1,4 +1,4 @@
-import { mkdtempSync, rmSync } from 'node:fs';
+import { copyFileSync, existsSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { afterThisTest } from '../cleanup';
@@ -80,4 +80,16 @@ class SQLiteDatabase {
 
 export async function openDatabaseAsync(name: string) {
   return new SQLiteDatabase(name === ':memory:' ? name : databasePath(name));
+}
+
+export async function backupDatabaseAsync({
+  sourceDatabase,
+  destDatabase,
+}: Record<string, SQLiteDatabase>) {
+  copyFileSync(sourceDatabase.databasePath, destDatabase.databasePath);
+}
+
+export async function deleteDatabaseAsync(name: string) {
+  if (!existsSync(databasePath(name))) throw new Error(`Database '${name}' not found`);
+  rmSync(databasePath(name));
 }

@@ -1,3 +1,15 @@
 import type { Feature } from '@/core/feature';
+import { BackupScreen, BackupSection } from './BackupScreen';
+import { keepSnapshots } from './schedule';
 
-export const backup: Feature = {};
+declare module '@/core/navigation' {
+  interface Routes {
+    Backup: undefined;
+  }
+}
+
+export const backup: Feature = {
+  screens: { Backup: { component: BackupScreen, path: 'backup', title: 'Backup and restore' } },
+  settingsSections: [{ order: 75, component: BackupSection }],
+  start: keepSnapshots,
+};

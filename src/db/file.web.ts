@@ -1,0 +1,48 @@
+import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+import { Failure } from '@/domain/failure';
+
+const GENERATION_KEY = 'library-generation';
+/** After a reload, the last page can take a moment to let go. */
+const HANDOVER_MS = 3000;
+
+export function readGeneration(): number {
+  return Number(localStorage.getItem(GENERATION_KEY));
+}
+
+export function writeGeneration(generation: number): void {
+  localStorage.setItem(GENERATION_KEY, String(generation));
+}
+
+let isOurs = false;
+
+/** Only one tab can open the files. The lock is held until this one closes. */
+function claimForThisTab(): Promise<void> {
+  return new Promise((resolve, reject) => {
+    navigator.locks
+      .request('library', { signal: AbortSignal.timeout(HANDOVER_MS) }, () => {
+        isOurs = true;
+        resolve();
+        return new Promise(() => undefined);
+      })
+      .catch(() => reject(new Failure('open-elsewhere')));
+  });
+}
+
+export async function openFile(name: string): Promise<SQLiteDatabase> {
+  if (!isOurs) await claimForThisTab();
+  // Without this a browser that is short of space may clear the library.
+  void navigator.storage.persist();
+  const deadline = Date.now() + HANDOVER_MS;
+  for (;;) {
+    try {
+      return await openDatabaseAsync(name);
+    } catch (error) {
+      if (!/access handle/i.test(String(error))) throw error;
+      if (Date.now() > deadline) throw new Failure('open-elsewhere');
+      await new Promise((resolve) => setTimeout(resolve, 50));
+    }
+  }
+}
+
+/** SQLite on the web has room for six files, so it relies on the transaction and the snapshots. */
+export async function copyBeforeMigration(): Promise<void> {}
