@@ -32,8 +32,10 @@ class SQLiteDatabase {
   readonly native;
 
   constructor(readonly databasePath: string) {
+    const isNew = !existsSync(databasePath);
     this.native = new DatabaseSync(databasePath, { enableForeignKeyConstraints: false });
-    this.native.exec('PRAGMA synchronous = OFF');
+    // Waiting for the disk only slows tests. Opening must not read, since the file may be damaged.
+    if (isNew) this.native.exec('PRAGMA synchronous = OFF');
   }
 
   execSync(source: string) {

@@ -66,6 +66,7 @@ export const BACKUP_TABLES: readonly BackupTable[] = [
     orderBy: 'video_id',
     newerBy: 'updated_at',
   },
+  { name: 'distinct_videos', columns: ['verdict_id', 'video_id'], orderBy: 'verdict_id, video_id' },
   // Other searches would outlive their deletion in a snapshot.
   {
     name: 'search_entries',

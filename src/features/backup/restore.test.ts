@@ -1,0 +1,170 @@
+import { openStore } from '@test/store';
+import fc from 'fast-check';
+import { sql } from 'kysely';
+import { saveCreators } from '@/db/creators';
+import { appendToPlaylist, createPlaylist } from '@/db/playlists';
+import { UserStore, type Scope } from '@/db/user-store';
+import { createGuest } from '@/db/users';
+import { saveVideos } from '@/db/videos';
+import { createVideo } from '@/domain/video';
+import { exportBackup, parseBackup } from './format';
+import { restoreBackup } from './restore';
+import { BACKUP_TABLES } from './tables';
+
+const clock = () => 1_800_000_000_000;
+const song = (id: string) => createVideo({ videoId: id, title: `Song ${id}` });
+const anotherUser = async ({ database }: UserStore) =>
+  new UserStore(database, await database.write((db) => createGuest(db, 0)), clock);
+
+async function addPlaylist(scope: Scope, name: string, ids: string) {
+  const id = await createPlaylist(scope, { name });
+  await appendToPlaylist(scope, id, [...ids].map(song));
+  return id;
+}
+
+/** Each playlist as "name:ids". */
+async function contents({ db, userId }: Scope) {
+  const { rows } = await sql`
+    select name || ':' || coalesce((select group_concat(video_id, '' order by position) from playlist_items where playlist_id = playlists.id), '') as text
+    from playlists where user_id = ${userId} order by name`.execute(db);
+  return rows.map((row) => row.text);
+}
+
+const restore = (store: UserStore, text: string, mode: 'merge' | 'replace') =>
+  store.write(restoreBackup, parseBackup(text), mode);
+
+test('every table and column is in the backup, or is known to be left out', async () => {
+  const LEFT_OUT = ['users', 'playlist_totals', 'track_matches'];
+  const store = await openStore();
+  const { rows } = await store.read(({ db }) =>
+    sql`select t.name, group_concat(c.name) as columns from sqlite_schema t, pragma_table_info(t.name) c
+      where t.type = 'table' and t.name not like 'sqlite_%' and c.name <> 'user_id'
+        and not (t.name = 'playlist_items' and c.name = 'id') group by t.name`.execute(db),
+  );
+  const inSchema = rows
+    .filter(({ name }) => !LEFT_OUT.includes(name))
+    .map(({ name, columns }) => [name, columns]);
+  expect(Object.fromEntries(inSchema)).toEqual(
+    Object.fromEntries(BACKUP_TABLES.map(({ name, columns }) => [name, String(columns)])),
+  );
+});
+
+test('a round trip through an erased library is exact', async () => {
+  const text = fc
+    .string({ unit: 'grapheme', minLength: 1, maxLength: 12 })
+    .filter((value) => value.trim() !== '');
+  const video = fc.record({
+    videoId: fc.stringMatching(/^[a-d]{2}$/),
+    title: fc.oneof(text, fc.constantFrom('', 'null', '[1]', '1e3', '"')),
+    durationSec: fc.option(fc.integer({ min: 1, max: 9000 })),
+  });
+  const library = fc.record({
+    playlists: fc.array(
+      fc.record({ name: text, videos: fc.array(video), isInFolder: fc.boolean() }),
+      { maxLength: 4 },
+    ),
+    bookmarked: video,
+    note: text,
+    speed: fc.integer({ min: 5, max: 60 }).map((steps) => steps / 20),
+  });
+  const device = await openStore(clock);
+  await fc.assert(
+    fc.asyncProperty(library, async ({ playlists, bookmarked, note, speed }) => {
+      const store = await anotherUser(device);
+      await store.write(async (scope) => {
+        const { db, userId: user_id } = scope;
+        const video_id = bookmarked.videoId;
+        await db
+          .insertInto('folders')
+          .values({ id: 'f', user_id, name: note, created_at: 1 })
+          .execute();
+        for (const { name, videos, isInFolder } of playlists) {
+          await appendToPlaylist(
+            scope,
+            await createPlaylist(scope, { name, folderId: isInFolder ? 'f' : null }),
+            videos.map(createVideo),
+          );
+        }
+        await saveVideos(scope, [createVideo(bookmarked)]);
+        await saveCreators(scope, [{ creatorId: 'c', name: note, avatarUrl: null }]);
+        await db
+          .insertInto('bookmarks')
+          .values({ id: 'b', user_id, video_id, position_sec: 1843, note, updated_at: 2 })
+          .execute();
+        await db.insertInto('favorites').values({ user_id, video_id, added_at: 3 }).execute();
+        await db.insertInto('creator_speeds').values({ user_id, creator_id: 'c', speed }).execute();
+        await db
+          .insertInto('settings')
+          .values({ user_id, key: 'theme', value: JSON.stringify(note) })
+          .execute();
+      });
+      const erase = ({ db, userId }: Scope) =>
+        db.deleteFrom('users').where('id', '=', userId).execute();
+      const saved = await store.read(exportBackup);
+      await store.write(erase);
+      const fresh = await anotherUser(device);
+      await restore(fresh, saved, 'replace');
+      expect(await fresh.read(exportBackup)).toBe(saved);
+      await restore(fresh, saved, 'merge');
+      expect(await fresh.read(exportBackup)).toBe(saved);
+      await fresh.write(erase);
+    }),
+    { seed: 7, numRuns: 25 },
+  );
+});
+
+test('a merge adds what is missing, keeps what is here, and does nothing the second time', async () => {
+  const store = await openStore();
+  const id = await store.write(addPlaylist, 'Night', 'abac');
+  const saved = await store.read(exportBackup);
+  await store.write(({ db }) =>
+    db.deleteFrom('playlist_items').where('video_id', '=', 'a').execute(),
+  );
+  await store.write(appendToPlaylist, id, [song('z')]);
+  await store.write(addPlaylist, 'Day', 'd');
+  await restore(store, saved, 'merge');
+  await restore(store, saved, 'merge');
+  expect(await store.read(contents)).toEqual(['Day:d', 'Night:bczaa']);
+  await restore(store, saved, 'replace');
+  expect(await store.read(contents)).toEqual(['Night:abac']);
+});
+
+test('another user on the same device restores the same file without touching the first', async () => {
+  const first = await openStore();
+  await first.write(addPlaylist, 'Night', 'ab');
+  const saved = await first.read(exportBackup);
+  const second = await anotherUser(first);
+  await restore(second, saved, 'replace');
+  await restore(second, saved, 'merge');
+  expect([await first.read(contents), await second.read(contents)]).toEqual([
+    ['Night:ab'],
+    ['Night:ab'],
+  ]);
+});
+
+test('videos that were only played stay out of it', async () => {
+  const store = await openStore();
+  await store.write(saveVideos, [song('only played')]);
+  expect(await store.read(exportBackup)).not.toContain('only played');
+});
+
+test.each([
+  ['cut short', (text: string) => text.slice(0, -40), /damaged/],
+  ['missing a table', (text: string) => text.replace('"favorites"', '"other"'), /damaged/],
+  ['missing a song', (text: string) => text.replace('["a",', '["q",'), /damaged/],
+  ['holding a wrong value', (text: string) => text.replace('"Night"', 'null'), /damaged/],
+  [
+    'from a newer version',
+    (text: string) => text.replace('"version":1', '"version":2'),
+    /newer version/,
+  ],
+  ['not a backup', () => '{"name":"Night","items":[]}', /Not a backup/],
+])('a file that is %s is refused, and nothing changes', async (_name, spoil, message) => {
+  const other = await openStore();
+  await other.write(addPlaylist, 'Night', 'ab');
+  const text = spoil(await other.read(exportBackup));
+  const store = await anotherUser(other);
+  await store.write(addPlaylist, 'Mine', 'x');
+  await expect((async () => restore(store, text, 'replace'))()).rejects.toThrow(message);
+  expect(await store.read(contents)).toEqual(['Mine:x']);
+});
