@@ -1,0 +1,106 @@
+import { createVideo, isCreatorId, type Video } from '@/domain/video';
+import { NOT_A_VIDEO, type Found, type FoundPlaylist } from './found';
+import { creatorIdOf, isPlaylistId, isSurelyVideo, linkedVideoId, videoIdOf } from './ids';
+import { bestColumn, blockAround, describeRow, isTimestamp, type Block, type Row } from './table';
+
+export interface VideoTable extends Block {
+  /** Where the ids or links are. */
+  column: number;
+  /** The row about the playlist, which Takeout's old layout has above the videos. */
+  about: { header: Row; row: Row } | null;
+}
+
+const VIDEO_ID_LABEL = /^v[ií]d[eé]o.?id$|^id .*v[ií]d[eé]o$/i;
+const TITLE_LABEL = /title|t[ií]tulo|tit(?:el|re|olo)|tytuł|назва|タイトル|제목|标题|標題/i;
+const CREATOR_LABEL = /artist|creator|channel|author|uploader|interpret|künstler/i;
+const NOT_A_NAME_LABEL = /album|álbum|\b(?:id|url|link)\b/i;
+
+export function titleColumnOf(header: Row): number {
+  return header.findIndex((label) => TITLE_LABEL.test(label) && !NOT_A_NAME_LABEL.test(label) && !CREATOR_LABEL.test(label));
+}
+
+/** Titles can look like ids, so bare ids count only in the first column or under a fitting label. */
+function videoColumnOf(rows: Row[]): number {
+  const labelled = bestColumn(rows.slice(0, 10), (cell) => VIDEO_ID_LABEL.test(cell));
+  if (labelled >= 0) return labelled;
+  const linked = bestColumn(rows, (cell) => linkedVideoId(cell) !== null);
+  if (linked >= 0) return linked;
+  const isOfChannels = rows.some(([id = '']) => isCreatorId(id)) || bestColumn(rows, (cell) => cell.includes('/') && creatorIdOf(cell) !== null) >= 0;
+  const bare = bestColumn(rows, isSurelyVideo);
+  const isLabelled = rows.slice(0, 10).some((row) => /\bid\b/i.test(row[bare] ?? ''));
+  if (bare >= 0 && isLabelled) return bare;
+  const startsRows = rows.some(([id = '', time = '']) => isSurelyVideo(id) || (videoIdOf(id) && isTimestamp(time)));
+  return startsRows && !isOfChannels ? 0 : -1;
+}
+
+/** The table of videos among a file's rows, whatever the language of its header. */
+export function findVideoTable(allRows: Row[]): VideoTable | null {
+  // Takeout's comments and live chats name videos too.
+  if (allRows.some(([id = '']) => /^Ug[\w.-]{18,}$/.test(id))) return null;
+  if (allRows.every((row) => row.length === 1)) return null;
+  const aboutAt = allRows.findIndex(([id = '']) => isPlaylistId(id));
+  const [aboutRow, next = []] = aboutAt < 0 ? [] : allRows.slice(aboutAt, aboutAt + 2);
+  const hasAbout = aboutRow && next.filter(Boolean).length === 2 && !isPlaylistId(next[0] ?? '');
+  const about = hasAbout ? { header: allRows[aboutAt - 1] ?? [], row: aboutRow } : null;
+  const rows = about ? allRows.slice(aboutAt + 1) : allRows;
+
+  const column = about ? 0 : videoColumnOf(rows);
+  if (column < 0) return null;
+  const first = rows.findIndex((row, at) => {
+    const cell = row[column] ?? '';
+    const isUnderLabel = VIDEO_ID_LABEL.test(rows[at - 1]?.[column] ?? '');
+    return videoIdOf(cell) !== null && (isSurelyVideo(cell) || isUnderLabel || row.some(isTimestamp));
+  });
+  const block = blockAround(rows, column, first < 0 ? rows.length : first);
+  return first < 0 && block.body.length > 0 && !about ? null : { ...block, column, about };
+}
+
+/** Takeout's playlists since 2023: a video and the time it was added. */
+export function isTimedList({ header, body }: VideoTable): boolean {
+  const isTime = (cell = ''): boolean => isTimestamp(cell) || /\d:\d\d|^[\d.,]+$/.test(cell);
+  return header.length === 2 && (body.length === 0 || body.some(([, time]) => isTime(time)));
+}
+
+/** Takeout's music library: a video, its title, its album, then artists. Other tables have figures. */
+export function isMusicLibrary({ header, body, column }: VideoTable): boolean {
+  const isFigure = (cell = ''): boolean => /^-?[\d.]+$/.test(cell);
+  return (
+    column === 0 &&
+    header.length > 2 &&
+    body.some(([, title]) => title) &&
+    !body.every((row) => row.some(isTimestamp) || row.filter(isFigure).length > 1)
+  );
+}
+
+function detailColumns(table: VideoTable): { title: number; creators: number[] } {
+  const { header } = table;
+  const title = titleColumnOf(header);
+  const creators = header.flatMap((label, column) =>
+    CREATOR_LABEL.test(label) && !NOT_A_NAME_LABEL.test(label) ? column : [],
+  );
+  if (creators.length > 0 || header.length < 4 || !isMusicLibrary(table)) return { title, creators };
+  return { title: title < 0 ? 1 : title, creators: title > 1 ? [] : [...header.keys()].slice(3) };
+}
+
+/** An export writes `'` before text that a spreadsheet would run as a formula. */
+function textIn(cell = ''): string {
+  return cell.replace(/^'(?=[=+\-@])/, '');
+}
+
+export function readVideoTable(
+  table: VideoTable,
+  naming: Pick<FoundPlaylist, 'name' | 'fileName'>,
+  found: Found,
+): void {
+  const { title, creators } = detailColumns(table);
+  const videos = table.body.flatMap((row): Video[] => {
+    const videoId = videoIdOf(row[table.column] ?? '') ?? row.map(linkedVideoId).find(Boolean);
+    if (!videoId) {
+      found.leaveOut(describeRow(row), NOT_A_VIDEO);
+      return [];
+    }
+    const creatorName = creators.map((column) => textIn(row[column])).filter(Boolean).join(', ');
+    return [createVideo({ videoId, title: textIn(row[title]), creatorName })];
+  });
+  found.addPlaylist({ ...naming, videos });
+}

@@ -1,0 +1,26 @@
+import { readSubscriptionTable } from './csv-subscriptions';
+import { readTrackTable } from './csv-tracks';
+import { findVideoTable, readVideoTable } from './csv-videos';
+import type { Found } from './found';
+import { linkedVideoId } from './ids';
+import { parseTable, requireWhole, type Row } from './table';
+import { takeoutName } from './takeout-names';
+
+/** Lines of loose links can have commas too. */
+function isLooseLinks(rows: Row[]): boolean {
+  const sample = rows.slice(0, 200);
+  const videosIn = (row: Row): number => new Set(row.flatMap((cell) => linkedVideoId(cell) ?? [])).size;
+  return sample.some((row) => videosIn(row) > 1 || (row.length === 1 && videosIn(row) === 1));
+}
+
+/** False if the text is no table that this app knows. */
+export function readCsv(text: string, fileName: string, found: Found): boolean {
+  const table = parseTable(text);
+  const { rows } = table;
+  if (isLooseLinks(rows)) return false;
+  const videos = findVideoTable(rows);
+  if (videos) readVideoTable(videos, { name: takeoutName(videos, fileName), fileName }, found);
+  else if (!readSubscriptionTable(rows, found) && !readTrackTable(rows, fileName, found)) return false;
+  requireWhole(table);
+  return true;
+}

@@ -1,0 +1,39 @@
+import { parseLink } from '@/domain/links';
+import { isVideoId } from '@/domain/video';
+
+/** Whole text that is a link to a video. */
+export function linkedVideoId(text: string): string | null {
+  if (!text.includes('/') || /\s/.test(text)) return null;
+  const link = parseLink(text);
+  return link?.kind === 'video' ? link.videoId : null;
+}
+
+/** A link or a bare id. Spreadsheets put `'` or `=` before an id that starts with a minus. */
+export function videoIdOf(text: string): string | null {
+  const bare = text.trim().replace(/^['=]/, '');
+  return isVideoId(bare) ? bare : linkedVideoId(bare);
+}
+
+/** "Description" and "01-Jan-2021" have the length and the alphabet of an id. */
+export function looksLikeWords(text: string): boolean {
+  return /^(?:[A-Za-z][a-z]*|[A-Z]+|\d+)(?:[_-](?:[A-Za-z][a-z]*|[A-Z]+|\d+))*$/.test(text);
+}
+
+/** Text that could hardly be anything but a video. */
+export function isSurelyVideo(text: string): boolean {
+  return videoIdOf(text) !== null && !looksLikeWords(text);
+}
+
+/** A bare id, or the id in a channel or feed address of YouTube or one of its front ends. */
+export function creatorIdOf(text: string): string | null {
+  return /(?:^|\/channel\/|channel_id=|channels=)(UC[\w-]{22})(?![\w-])/.exec(text)?.[1] ?? null;
+}
+
+export function creatorIdsOf(text: string): string[] {
+  const creatorId = creatorIdOf(text);
+  return creatorId ? [creatorId] : [];
+}
+
+export function isPlaylistId(text: string): boolean {
+  return /^(?:PL|FL|LL|UU|OL|RD|WL)[\w-]{14,}$/.test(text);
+}

@@ -1,0 +1,21 @@
+import { Refusal, type Found } from './found';
+import { readJsonPlaylists } from './json-playlists';
+import { readJsonSubscriptions } from './json-subscriptions';
+import { readTakeoutJson } from './takeout-json';
+import { isRecord } from './text';
+
+/** FreeTube's data files are logs: a later line replaces or deletes the one with its `_id`. */
+function latestOf(records: Record<string, unknown>[]): Record<string, unknown>[] {
+  const byId = new Map(records.map((record, index) => [record._id ?? index, record]));
+  return [...byId.values()].filter((record) => !record.$$deleted);
+}
+
+export function readJson(json: unknown, fileName: string, found: Found): void {
+  const records = latestOf([json].flat().filter(isRecord));
+  if (records.length === 0) throw new Refusal('foreign', 'It is JSON of another kind.');
+  readTakeoutJson(records, fileName, found);
+  for (const record of records) {
+    readJsonPlaylists(record, fileName, found);
+    readJsonSubscriptions(record, found);
+  }
+}

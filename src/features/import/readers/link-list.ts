@@ -1,0 +1,51 @@
+import { parseLink } from '@/domain/links';
+import { createVideo, isCreatorId, type Video } from '@/domain/video';
+import { NOT_A_VIDEO, requireCount, type Found } from './found';
+import { isSurelyVideo, videoIdOf } from './ids';
+import { linesOf } from './text';
+
+/** NewPipe's "share with titles": the playlist's name, then `- title: address` rows. */
+const TITLED_ROW = /^- (.*): (https?:\S+)$/;
+
+/** Links to videos, playlists and channels, or bare ids, among any other text. */
+export function readLinkList(text: string, fileName: string, found: Found): void {
+  const lines = linesOf(text)
+    .map((line) => line.trim())
+    .filter(Boolean);
+  requireCount(lines.length - 1, 'items');
+  const [first = '', second = ''] = lines;
+  const name = TITLED_ROW.test(second) && !first.includes('://') ? first : null;
+  const videos: Video[] = [];
+
+  /** Whether the word named something on YouTube. */
+  function take(word: string, title = ''): boolean {
+    const link = word.includes('/') ? parseLink(word) : null;
+    if (link?.kind === 'video') videos.push(createVideo({ videoId: link.videoId, title }));
+    else if (link?.kind === 'playlist') found.addLink(link.playlistId, '');
+    else if (link) found.addCreator(link.creatorId ?? null, link.creatorId ? '' : word);
+    return link !== null;
+  }
+
+  /** An id counts only on a line of ids, and one that reads as a word only after another video. */
+  function takeIds(words: string[]): boolean {
+    if (words.length === 0) return false;
+    if (words.every(isCreatorId)) {
+      for (const word of words) found.addCreator(word, '');
+      return true;
+    }
+    const ids = words.flatMap((word) => videoIdOf(word) ?? []);
+    if (ids.length < words.length || (videos.length === 0 && !words.some(isSurelyVideo))) {
+      return false;
+    }
+    for (const videoId of ids) videos.push(createVideo({ videoId }));
+    return true;
+  }
+
+  for (const line of name === null ? lines : lines.slice(1)) {
+    const [, title, address] = TITLED_ROW.exec(line) ?? [];
+    const words = address ? [address] : line.split(/[\s,;|"<>()[\]]+/).filter(Boolean);
+    const hasLink = words.filter((word) => take(word, title)).length > 0;
+    if (!hasLink && !takeIds(words) && words.length > 0) found.leaveOut(line, NOT_A_VIDEO);
+  }
+  if (videos.length > 0) found.addPlaylist({ name, fileName, videos });
+}

@@ -1,0 +1,3 @@
+export { readNewPipeDatabase } from './newpipe-database';
+export { readText } from './read-text';
+export { readZip } from './zip';

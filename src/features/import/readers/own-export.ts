@@ -1,0 +1,26 @@
+import { createVideo, isVideoId, type Video } from '@/domain/video';
+import { NOT_A_VIDEO, Refusal, requireCount, type Found } from './found';
+import { isRecord, textOf } from './text';
+
+/**
+ * This app's playlist export: `{name, exportedAt, items: [{videoId, title, creatorName}]}`. It is
+ * checked by hand, in one pass, because it is the import that has to be instant.
+ */
+export function readOwnExport(json: unknown, fileName: string, found: Found): boolean {
+  if (!isRecord(json) || typeof json.name !== 'string' || !Array.isArray(json.items)) return false;
+  requireCount(json.items.length, 'items');
+  const videos: Video[] = [];
+  json.items.forEach((item: unknown, index) => {
+    const { videoId, title, creatorName } = isRecord(item) ? item : {};
+    if (typeof videoId === 'string' && isVideoId(videoId)) {
+      videos.push(createVideo({ videoId, title: textOf(title), creatorName: textOf(creatorName) }));
+    } else {
+      found.leaveOut(textOf(title) || `Item ${index + 1}`, NOT_A_VIDEO);
+    }
+  });
+  if (videos.length === 0 && json.items.length > 0) {
+    throw new Refusal('foreign', 'None of its items is a YouTube video.');
+  }
+  found.addPlaylist({ name: json.name, fileName, videos });
+  return true;
+}

@@ -1,0 +1,33 @@
+import * as v from 'valibot';
+import { createVideo, type Video } from '@/domain/video';
+import { NOT_A_VIDEO, stemOf, type Found } from './found';
+import { creatorIdOf, videoIdOf } from './ids';
+import { Detail } from './json-fields';
+
+/** `snippet.channelId` is the owner. What is followed or listed is in `resourceId`. */
+const ResourceSchema = v.object({
+  snippet: v.object({
+    title: Detail,
+    resourceId: v.object({ channelId: Detail, videoId: Detail }),
+  }),
+});
+
+/** Takeout up to 2020 wrote the Data API's subscriptions and playlist items. */
+export function readTakeoutJson(
+  records: Record<string, unknown>[],
+  fileName: string,
+  found: Found,
+): void {
+  if (!records.some((record) => v.is(ResourceSchema, record))) return;
+  const videos: Video[] = [];
+  records.forEach((record, index) => {
+    const parsed = v.safeParse(ResourceSchema, record);
+    if (!parsed.success) return found.leaveOut(`Entry ${index + 1}`, 'It names no video or channel');
+    const { title, resourceId } = parsed.output.snippet;
+    const videoId = videoIdOf(resourceId.videoId);
+    if (videoId) videos.push(createVideo({ videoId, title }));
+    else if (resourceId.videoId) found.leaveOut(title, NOT_A_VIDEO);
+    else found.addCreator(creatorIdOf(resourceId.channelId), title);
+  });
+  if (videos.length > 0) found.addPlaylist({ name: stemOf(fileName), fileName, videos });
+}

@@ -1,0 +1,38 @@
+import { Refusal, requireSize } from './found';
+
+export function decode(bytes: Uint8Array): string {
+  requireSize(bytes.length, 'unpackedBytes');
+  return new TextDecoder().decode(bytes);
+}
+
+export function linesOf(text: string): string[] {
+  return text.split(/\r\n?|\n/);
+}
+
+/** The value of a JSON file, or a list for one object a line. Undefined for other text. */
+export function parseJson(text: string): unknown {
+  if (!/^\s*(\{\s*["}]|\[\s*[[{"\]])/.test(text)) return undefined;
+  try {
+    return JSON.parse(text);
+  } catch {
+    return linesOf(text)
+      .filter((line) => line.trim())
+      .map(parseLine);
+  }
+}
+
+function parseLine(line: string): unknown {
+  try {
+    return JSON.parse(line);
+  } catch (error) {
+    throw new Refusal('damaged', 'Its JSON is damaged or cut short.', error);
+  }
+}
+
+export function isRecord(value: unknown): value is Record<string, unknown> {
+  return typeof value === 'object' && value !== null && !Array.isArray(value);
+}
+
+export function textOf(value: unknown): string {
+  return typeof value === 'string' ? value : '';
+}

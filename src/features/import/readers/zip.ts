@@ -1,0 +1,42 @@
+import { Refusal, type Found } from './found';
+import { readNewPipeDatabase, type OpenSqlite } from './newpipe-database';
+import { readOwnExport } from './own-export';
+import { readText } from './read-text';
+import { isTakeoutPath, mattersInTakeout, readTakeout } from './takeout-zip';
+import { decode, parseJson } from './text';
+import { unzip } from './unzip';
+
+const isNewPipeDatabase = (path: string): boolean => /(?:^|\/)newpipe\.db$/i.test(path);
+
+function choose(allPaths: string[]): string[] {
+  const paths = allPaths.filter((path) => !/(?:^|\/)(?:__MACOSX|\._)/.test(path));
+  if (paths.some(isNewPipeDatabase)) return paths.filter(isNewPipeDatabase);
+  if (paths.some((path) => isTakeoutPath(path) || path.startsWith('Takeout/'))) {
+    return paths.filter(mattersInTakeout);
+  }
+  return paths.filter((path) => /\.(?:csv|json|m3u8?|opml)$/i.test(path));
+}
+
+/** A zip of separate exports, as Exportify's "Export All" makes. Other files in it are reported. */
+function readLooseFile(name: string, bytes: Uint8Array, found: Found): void {
+  const size = (): number => found.playlists.length + found.creators.size + found.leftOut.length;
+  const before = size();
+  try {
+    const text = decode(bytes);
+    const json = parseJson(text);
+    if (!readOwnExport(json, name, found)) readText({ name, text, json }, found);
+  } catch (error) {
+    if (!(error instanceof Refusal)) throw error;
+    if (error.why !== 'foreign') throw new Refusal(error.why, `${name}: ${error.detail}`, error);
+  }
+  if (size() === before) found.leaveOut(name, 'Nothing new to import');
+}
+
+export async function readZip(zip: Uint8Array, openSqlite: OpenSqlite, found: Found): Promise<void> {
+  const entries = unzip(zip, choose);
+  if (entries.some(([path]) => isTakeoutPath(path))) return readTakeout(entries, found);
+  for (const [path, bytes] of entries) {
+    if (isNewPipeDatabase(path)) await readNewPipeDatabase(bytes, openSqlite, found);
+    else readLooseFile(path, bytes, found);
+  }
+}
