@@ -1,4 +1,5 @@
-import type { Found, Track } from '@/features/import/readers/found';
+import type { Track } from '@/domain/track';
+import type { Found } from '@/features/import/readers/found';
 
 type Summary =
   | { tracks: Pick<Track, 'title' | 'artist'>[] }

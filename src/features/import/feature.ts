@@ -1,3 +1,43 @@
+import Replace from 'lucide-react-native/icons/replace';
 import type { Feature } from '@/core/feature';
+import { goTo } from '@/core/navigation';
+import { removeLeftovers } from '@/services/files/leftovers';
+import { detailFiller, useDetailsFirst } from './detail-filler';
+import { FindVideoScreen } from './FindVideoScreen';
+import { ImportScreen } from './ImportScreen';
+import { ImportSection } from './ImportSection';
+import { needsReplacement } from './replacement';
+import { trackMatcher } from './track-matcher';
 
-export const importing: Feature = {};
+declare module '@/core/navigation' {
+  interface Routes {
+    Import: undefined;
+    FindVideo: { query: string; deadVideoId?: string; trackId?: number };
+  }
+}
+
+export const importing: Feature = {
+  screens: {
+    Import: { component: ImportScreen, path: 'import', title: 'Import' },
+    FindVideo: { component: FindVideoScreen, path: 'find-video', title: 'Find a video' },
+  },
+  settingsSections: [{ order: 70, component: ImportSection }],
+  useRowMarks: useDetailsFirst,
+
+  async videoActions({ videoId, title, creatorName }, { store }) {
+    if (!(await store.read(needsReplacement, videoId))) return [];
+    // A video's title often names the artist already, and a "Topic" channel's never does.
+    const artist = title.includes(' - ') ? '' : creatorName.replace(/ - Topic$/, '');
+    const query = title && `${artist} ${title}`.trim();
+    const run = (): void => goTo('FindVideo', { query, deadVideoId: videoId });
+    return [{ order: 85, label: 'Find a replacement', icon: Replace, run }];
+  },
+
+  start(session) {
+    removeLeftovers();
+    const stops = [detailFiller(session).start(), trackMatcher(session).start(), removeLeftovers];
+    return () => {
+      for (const stop of stops) stop();
+    };
+  },
+};

@@ -1,4 +1,5 @@
-import type { Found, Track } from './found';
+import type { Track } from '@/domain/track';
+import type { Found } from './found';
 import { bestColumn, blockAround, describeRow, type Block, type Row } from './table';
 
 const TRACK_URI = /^spotify:(?:track|local|episode):|^https:\/\/open\.spotify\.com\/track\//;

@@ -1,6 +1,6 @@
 import { createVideo, isCreatorId, type Video } from '@/domain/video';
 import { NOT_A_VIDEO, type Found, type FoundPlaylist } from './found';
-import { creatorIdOf, isPlaylistId, isSurelyVideo, linkedVideoId, videoIdOf } from './ids';
+import { creatorIdOf, isTakeoutPlaylistId, isSurelyVideo, linkedVideoId, videoIdOf } from './ids';
 import { bestColumn, blockAround, describeRow, isTimestamp, type Block, type Row } from './table';
 
 export interface VideoTable extends Block {
@@ -38,9 +38,9 @@ export function findVideoTable(allRows: Row[]): VideoTable | null {
   // Takeout's comments and live chats name videos too.
   if (allRows.some(([id = '']) => /^Ug[\w.-]{18,}$/.test(id))) return null;
   if (allRows.every((row) => row.length === 1)) return null;
-  const aboutAt = allRows.findIndex(([id = '']) => isPlaylistId(id));
+  const aboutAt = allRows.findIndex(([id = '']) => isTakeoutPlaylistId(id));
   const [aboutRow, next = []] = aboutAt < 0 ? [] : allRows.slice(aboutAt, aboutAt + 2);
-  const hasAbout = aboutRow && next.filter(Boolean).length === 2 && !isPlaylistId(next[0] ?? '');
+  const hasAbout = aboutRow && next.filter(Boolean).length === 2 && !isTakeoutPlaylistId(next[0] ?? '');
   const about = hasAbout ? { header: allRows[aboutAt - 1] ?? [], row: aboutRow } : null;
   const rows = about ? allRows.slice(aboutAt + 1) : allRows;
 

@@ -1,13 +1,7 @@
 import { Failure } from '@/domain/failure';
 import { countOf } from '@/domain/text';
+import type { Track } from '@/domain/track';
 import type { Creator, Video } from '@/domain/video';
-
-/** A song from another service, which has yet to be matched to a video. */
-export interface Track {
-  title: string;
-  artist: string;
-  durationSec: number | null;
-}
 
 export interface FoundPlaylist {
   /** Null where the file holds none. */
@@ -15,6 +9,7 @@ export interface FoundPlaylist {
   /** The file that it came from, which names it when nothing else does. */
   fileName: string;
   videos: Video[];
+  /** Songs from another service, which have yet to be matched to videos. */
   tracks: Track[];
 }
 
@@ -39,6 +34,7 @@ export const LIMITS = {
 };
 
 export const NOT_A_VIDEO = 'Not a YouTube video';
+export const NOT_A_PLAYLIST = 'Not a YouTube playlist that can be fetched';
 export const NOT_A_CHANNEL = 'Not a YouTube channel with an id';
 
 const TITLES = {

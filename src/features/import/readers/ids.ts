@@ -1,9 +1,14 @@
 import { parseLink } from '@/domain/links';
 import { isVideoId } from '@/domain/video';
 
+/** The usual address, on YouTube or any front end such as an Invidious or Piped server. */
+const WATCH_ADDRESS = /^https?:\/\/[^/]+\/watch\?v=([\w-]{11})(?:[&#]|$)/;
+
 /** Whole text that is a link to a video. */
 export function linkedVideoId(text: string): string | null {
   if (!text.includes('/') || /\s/.test(text)) return null;
+  const watched = WATCH_ADDRESS.exec(text)?.[1];
+  if (watched) return watched;
   const link = parseLink(text);
   return link?.kind === 'video' ? link.videoId : null;
 }
@@ -34,6 +39,7 @@ export function creatorIdsOf(text: string): string[] {
   return creatorId ? [creatorId] : [];
 }
 
-export function isPlaylistId(text: string): boolean {
+/** Takeout also lists private kinds that no link opens, such as liked videos. */
+export function isTakeoutPlaylistId(text: string): boolean {
   return /^(?:PL|FL|LL|UU|OL|RD|WL)[\w-]{14,}$/.test(text);
 }

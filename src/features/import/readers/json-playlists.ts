@@ -1,7 +1,7 @@
 import * as v from 'valibot';
-import { parseLink } from '@/domain/links';
+import { isPlaylistId } from '@/domain/links';
 import { createVideo, type Video } from '@/domain/video';
-import { NOT_A_VIDEO, requireCount, type Found } from './found';
+import { NOT_A_PLAYLIST, NOT_A_VIDEO, requireCount, type Found } from './found';
 import { creatorIdsOf, videoIdOf } from './ids';
 import { Detail, listAt, Seconds } from './json-fields';
 
@@ -30,7 +30,7 @@ const VideoSchema = v.object({
   duration: Seconds,
 });
 
-const BookmarkSchema = v.object({ playlistId: v.string(), playlistName: Detail });
+const BookmarkSchema = v.object({ playlistId: Detail, playlistName: Detail });
 
 function readVideo(entry: unknown, found: Found): Video[] {
   if (typeof entry === 'string') {
@@ -75,12 +75,8 @@ export function readJsonPlaylists(
   });
 
   for (const entry of listAt(record, 'playlistBookmarks')) {
-    const { output, success } = v.safeParse(BookmarkSchema, entry);
-    const link = success && parseLink(`https://www.youtube.com/playlist?list=${output.playlistId}`);
-    if (success && link && link.kind === 'playlist') {
-      found.addLink(link.playlistId, output.playlistName);
-    } else {
-      found.leaveOut('A bookmarked playlist', 'Not a YouTube playlist');
-    }
+    const { playlistId, playlistName } = v.parse(BookmarkSchema, Object(entry));
+    if (isPlaylistId(playlistId)) found.addLink(playlistId, playlistName);
+    else found.leaveOut(playlistName, NOT_A_PLAYLIST);
   }
 }

@@ -1,7 +1,8 @@
 import { parseLink } from '@/domain/links';
 import { createVideo, isCreatorId, type Video } from '@/domain/video';
 import { NOT_A_VIDEO, requireCount, type Found } from './found';
-import { isSurelyVideo, videoIdOf } from './ids';
+import { isSurelyVideo, linkedVideoId, videoIdOf } from './ids';
+import { KEY_LABEL } from './table';
 import { linesOf } from './text';
 
 /** NewPipe's "share with titles": the playlist's name, then `- title: address` rows. */
@@ -19,10 +20,14 @@ export function readLinkList(text: string, fileName: string, found: Found): void
 
   /** Whether the word named something on YouTube. */
   function take(word: string, title = ''): boolean {
-    const link = word.includes('/') ? parseLink(word) : null;
-    if (link?.kind === 'video') videos.push(createVideo({ videoId: link.videoId, title }));
-    else if (link?.kind === 'playlist') found.addLink(link.playlistId, '');
-    else if (link) found.addCreator(link.creatorId ?? null, link.creatorId ? '' : word);
+    const videoId = linkedVideoId(word);
+    if (videoId) {
+      requireCount(videos.push(createVideo({ videoId, title })), 'items');
+      return true;
+    }
+    const link = parseLink(word);
+    if (link?.kind === 'playlist') found.addLink(link.playlistId, '');
+    if (link?.kind === 'creator') found.addCreator(link.creatorId ?? null, link.creatorId ? '' : word);
     return link !== null;
   }
 
@@ -45,7 +50,9 @@ export function readLinkList(text: string, fileName: string, found: Found): void
     const [, title, address] = TITLED_ROW.exec(line) ?? [];
     const words = address ? [address] : line.split(/[\s,;|"<>()[\]]+/).filter(Boolean);
     const hasLink = words.filter((word) => take(word, title)).length > 0;
-    if (!hasLink && !takeIds(words) && words.length > 0) found.leaveOut(line, NOT_A_VIDEO);
+    if (hasLink || takeIds(words) || words.length === 0) continue;
+    const isHeader = videos.length === 0 && !line.includes('/') && KEY_LABEL.test(line);
+    if (!isHeader) found.leaveOut(line, NOT_A_VIDEO);
   }
   if (videos.length > 0) found.addPlaylist({ name, fileName, videos });
 }

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { parseLink } from '@/domain/links';
 import { createVideo, type Video } from '@/domain/video';
-import { NOT_A_VIDEO, Refusal, requireCount, requireSize, type Found } from './found';
+import { NOT_A_PLAYLIST, NOT_A_VIDEO, Refusal, requireCount, requireSize, type Found } from './found';
 import { creatorIdOf, creatorIdsOf, linkedVideoId } from './ids';
 import { Detail, Seconds } from './json-fields';
 
@@ -13,7 +13,7 @@ interface ForeignDatabase {
 
 export type OpenSqlite = (bytes: Uint8Array) => Promise<ForeignDatabase>;
 
-const NamedSchema = v.object({ name: Detail, url: Detail, uid: Seconds });
+const NamedSchema = v.object({ name: Detail, url: Detail, uid: v.optional(v.number(), 0) });
 const StreamSchema = v.object({
   playlist_id: v.number(),
   url: Detail,
@@ -62,7 +62,7 @@ async function readTables(db: ForeignDatabase, found: Found): Promise<void> {
   for (const { url, name } of await all(NamedSchema, 'SELECT url, name FROM remote_playlists')) {
     const link = parseLink(url);
     if (link?.kind === 'playlist') found.addLink(link.playlistId, name);
-    else found.leaveOut(name, 'Not a YouTube playlist');
+    else found.leaveOut(name, NOT_A_PLAYLIST);
   }
 }
 

@@ -74,7 +74,8 @@ export interface Block {
   body: Row[];
 }
 
-const KEY_LABEL = /(?:^|[^a-z])(?:id|ur[il]|link)s?(?![a-z])|video.?id/i;
+/** The header of a column of ids or addresses, in most languages. */
+export const KEY_LABEL = /(?:^|[^a-z])(?:id|ur[il]|link)s?(?![a-z])|video.?id/i;
 
 /**
  * Splits rows around the header of the item at `first`. Rows just above it may be damaged items,

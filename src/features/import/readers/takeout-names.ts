@@ -1,7 +1,7 @@
 import { fold } from '@/domain/text';
 import { isTimedList, titleColumnOf, type VideoTable } from './csv-videos';
 import { stemOf } from './found';
-import { isPlaylistId } from './ids';
+import { isTakeoutPlaylistId } from './ids';
 import { bestColumn, type Row } from './table';
 
 /** Takeout cuts file names at about this length. */
@@ -39,7 +39,7 @@ function isFileOf(stem: string, title: string): boolean {
 
 /** The titles in Takeout's playlists.csv: the column that the playlists' files are named after. */
 export function titlesInIndex(rows: Row[], fileNames: string[]): string[] {
-  const entries = rows.filter(([id = '']) => isPlaylistId(id) || /^[A-Z]{2}$/.test(id));
+  const entries = rows.filter(([id = '']) => isTakeoutPlaylistId(id) || /^[A-Z]{2}$/.test(id));
   const stems = fileNames.map(stemOf);
   const column = bestColumn(entries, (cell) => stems.some((stem) => isFileOf(stem, cell)));
   return entries.flatMap((row) => row[column] || []);

@@ -1,0 +1,57 @@
+import FileX from 'lucide-react-native/icons/file-x';
+import { useEffect, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { useObservable } from '@/core/hooks';
+import type { ScreenProps } from '@/core/navigation';
+import { useSession } from '@/core/session';
+import type { Failure } from '@/domain/failure';
+import { Button } from '@/ui/Button';
+import { Screen } from '@/ui/Screen';
+import { Inset } from '@/ui/Section';
+import { EmptyState, SkeletonRows } from '@/ui/states';
+import { attempt } from '@/ui/Toast';
+import { IDLE, importState } from './import-state';
+import { Meter } from './Meter';
+import { Preview } from './Preview';
+import { Refusal } from './readers/found';
+import { startImport } from './start-import';
+import { Unfinished } from './Unfinished';
+
+function Refused({ fileName, failure }: { fileName: string; failure: Failure }): ReactElement {
+  const session = useSession();
+  const cause = failure instanceof Refusal ? failure.detail : 'It could not be read.';
+  return (
+    <View role="alert">
+      <EmptyState icon={FileX} title={failure.message} hint={`${fileName}\n${cause} Nothing was changed.`}>
+        <Button label="Choose another file" kind="primary" onPress={() => attempt(() => startImport(session))} />
+      </EmptyState>
+    </View>
+  );
+}
+
+export function ImportScreen({ navigation }: ScreenProps<'Import'>): ReactElement {
+  const observable = importState(useSession());
+  const state = useObservable(observable);
+
+  // Leaving forgets the file, but a transaction that has begun runs to its end.
+  useEffect(
+    () => () => {
+      if (observable.get().step !== 'storing') observable.set(IDLE);
+    },
+    [observable],
+  );
+
+  return (
+    <Screen title="Import">
+      {state.step === 'idle' && <Unfinished />}
+      {state.step === 'reading' && <SkeletonRows count={3} />}
+      {state.step === 'refused' && <Refused {...state} />}
+      {state.step === 'preview' && <Preview {...state} onCancel={() => navigation.goBack()} />}
+      {state.step === 'storing' && (
+        <Inset>
+          <Meter label="Importing" {...state} />
+        </Inset>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,40 @@
+import FileInput from 'lucide-react-native/icons/file-input';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import type { ReactElement } from 'react';
+import { useObservable, useQuery } from '@/core/hooks';
+import { goTo } from '@/core/navigation';
+import { useSession } from '@/core/session';
+import { countOf } from '@/domain/text';
+import { Row } from '@/ui/Row';
+import { Section } from '@/ui/Section';
+import { attempt } from '@/ui/Toast';
+import { listLinks } from './links';
+import { startImport } from './start-import';
+import { trackMatcher } from './track-matcher';
+import { listTracks } from './tracks';
+
+export function ImportSection(): ReactElement {
+  const session = useSession();
+  const matching = useObservable(trackMatcher(session).progress);
+  const links = useQuery(listLinks).data?.length ?? 0;
+  const unmatched = useQuery(listTracks, 'unmatched').data?.length ?? 0;
+  const unfinished = [
+    matching && `${countOf(matching.total - matching.done, 'song')} to find`,
+    unmatched > 0 && `${countOf(unmatched, 'song')} not found`,
+    links > 0 && `${countOf(links, 'link')} to fetch`,
+  ].filter(Boolean);
+  return (
+    <Section title="Import">
+      <Row
+        icon={FileInput}
+        title="Import a file"
+        detail="Playlists and subscriptions from Google Takeout, NewPipe, LibreTube, Spotify and others"
+        aria-label="Import a file"
+        onPress={() => attempt(() => startImport(session))}
+      />
+      {unfinished.length > 0 && (
+        <Row icon={ListChecks} title="Finish importing" detail={unfinished.join(' · ')} onPress={() => goTo('Import')} />
+      )}
+    </Section>
+  );
+}

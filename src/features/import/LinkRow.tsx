@@ -1,0 +1,45 @@
+import X from 'lucide-react-native/icons/x';
+import { useState, type ReactElement } from 'react';
+import { goTo } from '@/core/navigation';
+import { useSession } from '@/core/session';
+import { Button, IconButton } from '@/ui/Button';
+import { Row } from '@/ui/Row';
+import { attempt, showToast } from '@/ui/Toast';
+import { dropLink, fetchLink } from './links';
+import type { PlaylistLink } from './readers/found';
+import { storeImport } from './store-import';
+
+export function LinkRow({ link }: { link: PlaylistLink }): ReactElement {
+  const session = useSession();
+  const [isFetching, setIsFetching] = useState(false);
+  const { playlistId, name } = link;
+
+  async function fetchIt(): Promise<void> {
+    setIsFetching(true);
+    const title = await fetchLink(session, link).finally(() => setIsFetching(false));
+    showToast(`Added “${title}” to your library`);
+  }
+
+  async function dismiss(): Promise<void> {
+    await session.store.write(dropLink, playlistId);
+    showToast('Link removed', {
+      label: 'Undo',
+      run: () => session.store.write(storeImport, { playlists: [], creators: [], links: [link] }),
+    });
+  }
+
+  return (
+    <Row
+      title={name}
+      detail="YouTube playlist"
+      lines={1}
+      onPress={() => goTo('RemotePlaylist', { playlistId })}
+      trailing={
+        <>
+          <Button label="Fetch" aria-label={`Fetch ${name}`} busy={isFetching} onPress={() => attempt(fetchIt)} />
+          <IconButton label={`Remove ${name}`} icon={X} size={19} tone="muted" onPress={() => attempt(dismiss)} />
+        </>
+      }
+    />
+  );
+}

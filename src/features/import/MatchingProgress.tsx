@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { useSession } from '@/core/session';
+import type { Failure } from '@/domain/failure';
+import { countOf } from '@/domain/text';
+import { Button } from '@/ui/Button';
+import { ask } from '@/ui/dialogs';
+import { Inset, Section } from '@/ui/Section';
+import { Text } from '@/ui/Text';
+import { attempt } from '@/ui/Toast';
+import { Meter } from './Meter';
+import { trackMatcher, type Matching } from './track-matcher';
+
+function pauseMessage({ kind, message }: Failure): string {
+  const cause = kind === 'quota' ? "Today's search quota is spent" : message;
+  return `Paused. ${cause}. Matching carries on by itself when it can.`;
+}
+
+export function MatchingProgress({ done, total, playlistName, pausedBy }: Matching): ReactElement {
+  const matcher = trackMatcher(useSession());
+
+  async function cancel(): Promise<void> {
+    const isSure = await ask({
+      title: 'Stop matching?',
+      message: `Songs already found stay in the playlist. ${countOf(total - done, 'song')} will not be added.`,
+      answers: [{ label: 'Stop matching', value: true, kind: 'danger' }],
+      cancelLabel: 'Keep going',
+    });
+    if (isSure) await matcher.cancel();
+  }
+
+  return (
+    <Section title="Finding songs" action={{ label: 'Cancel', onPress: () => attempt(cancel) }}>
+      <Inset>
+        <Meter label={playlistName} done={done} total={total} />
+        <Text role={pausedBy && 'alert'} variant="detail" tone={pausedBy ? 'danger' : 'muted'}>
+          {pausedBy ? pauseMessage(pausedBy) : 'You can leave this screen. Matching carries on.'}
+        </Text>
+        {pausedBy && <Button label="Resume" onPress={() => matcher.resume()} />}
+      </Inset>
+    </Section>
+  );
+}

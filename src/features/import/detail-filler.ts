@@ -1,0 +1,136 @@
+import { useEffect } from 'react';
+import type { RowMarks } from '@/core/feature';
+import { perSession, useSession, type Session } from '@/core/session';
+import type { Unsubscribe } from '@/domain/emitter';
+import type { Video } from '@/domain/video';
+import { idsLackingDetails, lacksDetails, saveLookups } from './missing-details';
+import { PacedJob } from './paced-job';
+
+const PACE_MS = {
+  /** Lets a list stop scrolling, so that rows which flew past are not asked for. */
+  settle: 150,
+  visible: 1000,
+  hidden: 6000,
+  firstRetry: 30_000,
+  lastRetry: 30 * 60_000,
+};
+
+/** Where a request takes one id, a round is this many requests. */
+const SMALLEST_ROUND = 4;
+const BACKLOG_SIZE = 400;
+
+/**
+ * Looks up what files left out, a round at a time. The database is its only memory, so it carries
+ * on after a restart.
+ */
+class DetailFiller {
+  private readonly session: Session;
+  private readonly job = new PacedJob(() => this.step());
+  private readonly visibleRows = new Set<{ videoId: string }>();
+  /** Ids whose lookup failed. They wait until the rest are done, so that they block nothing. */
+  private readonly postponed = new Set<string>();
+  private backlog: string[] = [];
+  private lastRoundAt = -Infinity;
+  private failedRounds = 0;
+
+  constructor(session: Session) {
+    this.session = session;
+  }
+
+  start(): Unsubscribe {
+    const { database, connection } = this.session;
+    const stops = [
+      database.commits.subscribe((written) => {
+        if (written.has('playlist_items')) this.job.wake(PACE_MS.hidden);
+      }),
+      connection.subscribe(() => {
+        this.failedRounds = 0;
+        this.postponed.clear();
+        this.job.wake(PACE_MS.visible);
+      }),
+      () => this.job.stop(),
+    ];
+    this.job.wake(PACE_MS.hidden);
+    return () => stops.forEach((stop) => stop());
+  }
+
+  /** Puts a video first for as long as its row is drawn. */
+  watch(videoId: string): Unsubscribe {
+    const row = { videoId };
+    this.visibleRows.add(row);
+    this.job.wake(PACE_MS.settle);
+    return () => void this.visibleRows.delete(row);
+  }
+
+  private async step(): Promise<number | null> {
+    const { catalogue, connection, clock } = this.session;
+    if (connection.get() === 'none') return null;
+    const { idsPerRequest } = catalogue.capabilities;
+    const size = Math.max(idsPerRequest, SMALLEST_ROUND);
+    const visible = await this.stillLacking([...this.visibleRows].map((row) => row.videoId), size);
+    const pace = this.paceFor(visible.length > 0);
+    const early = this.lastRoundAt + pace - clock();
+    if (early > 0) return Math.min(early, pace);
+    // One id a request means a large reply for each, which is not worth mobile data unseen.
+    const mayFillHidden = idsPerRequest > 1 || connection.get() === 'unmetered';
+    const ids = visible.length > 0 || !mayFillHidden ? visible : await this.nextHidden(size);
+    if (this.job.isStopped) return null;
+    if (ids.length > 0) {
+      await this.fill(ids, idsPerRequest);
+      return PACE_MS.visible;
+    }
+    if (this.backlog.length > 0 && mayFillHidden) return 0;
+    if (this.postponed.size === 0) return null;
+    this.postponed.clear();
+    this.failedRounds ||= 1;
+    return this.paceFor(false);
+  }
+
+  private paceFor(isVisible: boolean): number {
+    if (this.failedRounds === 0) return isVisible ? PACE_MS.visible : PACE_MS.hidden;
+    return Math.min(PACE_MS.firstRetry * 2 ** (this.failedRounds - 1), PACE_MS.lastRetry);
+  }
+
+  private async stillLacking(ids: string[], limit: number): Promise<string[]> {
+    const among = ids.filter((id) => !this.postponed.has(id));
+    return among.length === 0 ? [] : this.session.store.read(idsLackingDetails, { among, limit });
+  }
+
+  /** Finding these reads every video, so many are found at once. */
+  private async nextHidden(size: number): Promise<string[]> {
+    if (this.backlog.length === 0) {
+      const limit = BACKLOG_SIZE + this.postponed.size;
+      const ids = await this.session.store.read(idsLackingDetails, { limit });
+      this.backlog = ids.filter((id) => !this.postponed.has(id));
+    }
+    return this.stillLacking(this.backlog.splice(0, size), size);
+  }
+
+  private async fill(ids: string[], idsPerRequest: number): Promise<void> {
+    const { catalogue, store, clock } = this.session;
+    const requests = idsPerRequest === 1 ? ids.map((id) => [id]) : [ids];
+    const replies = await Promise.allSettled(requests.map((group) => catalogue.lookUp(group)));
+    const answers = new Map(
+      replies.flatMap((reply) => (reply.status === 'fulfilled' ? [...reply.value] : [])),
+    );
+    for (const id of ids) if (!answers.has(id)) this.postponed.add(id);
+    this.lastRoundAt = clock();
+    this.failedRounds = answers.size === 0 ? this.failedRounds + 1 : 0;
+    if (answers.size > 0 && !this.job.isStopped) await store.write(saveLookups, [...answers]);
+  }
+}
+
+export const detailFiller = perSession((session) => new DetailFiller(session));
+
+const NO_MARKS: RowMarks = {};
+
+/** Tells the filler which rows are on screen. */
+export function useDetailsFirst(video: Video): RowMarks {
+  const session = useSession();
+  const lackingId = lacksDetails(video) ? video.videoId : null;
+  useEffect(
+    () => (lackingId === null ? undefined : detailFiller(session).watch(lackingId)),
+    [session, lackingId],
+  );
+  return NO_MARKS;
+}

@@ -1,0 +1,39 @@
+import { sql } from 'kysely';
+import { anyOf } from '@/db/playlists';
+import type { Scope } from '@/db/user-store';
+import { markUnplayable, saveVideos } from '@/db/videos';
+import type { Video } from '@/domain/video';
+import type { Lookup } from '@/services/catalogue/catalogue';
+
+export function lacksDetails({ title, creatorIds, durationSec, isLive }: Video): boolean {
+  return !title || creatorIds.length === 0 || (durationSec === null && !isLive);
+}
+
+/**
+ * Videos never looked up that have no title, or that a file gave without a length or a creator.
+ * Those with no title come first, then in the order that they were stored.
+ */
+export async function idsLackingDetails(
+  { db, userId }: Scope,
+  { among, limit }: { among?: readonly string[]; limit: number },
+): Promise<string[]> {
+  const { rows } = await sql<{ video_id: string }>`
+    select video_id from videos
+    where user_id = ${userId} and fetched_at is null
+      ${among ? sql`and video_id in ${anyOf(among)}` : sql``}
+      and (title = '' or ((duration_sec is null or creator_ids = '') and exists (
+        select 1 from playlist_items cross join imported_playlists using (playlist_id)
+        where playlist_items.user_id = videos.user_id and playlist_items.video_id = videos.video_id
+      )))
+    order by title <> '', rowid limit ${limit}
+  `.execute(db);
+  return rows.map((row) => row.video_id);
+}
+
+export async function saveLookups(scope: Scope, lookups: [string, Lookup][]): Promise<void> {
+  const videos = lookups.flatMap(([, lookup]) => ('video' in lookup ? lookup.video : []));
+  await saveVideos(scope, videos, { fetched: true });
+  for (const [videoId, lookup] of lookups) {
+    if ('unplayable' in lookup) await markUnplayable(scope, videoId, lookup.unplayable);
+  }
+}
