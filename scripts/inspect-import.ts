@@ -10,7 +10,8 @@ async function inspect(file: string): Promise<void> {
   const { size } = await stat(file);
   const picked = { name: path.basename(file), size, bytes: () => readBytes(file) };
   const contents = await readFile(picked, openSqlite);
-  if (!('found' in contents)) throw new Refusal('foreign', 'It is a backup, which the app restores.');
+  if (!('found' in contents))
+    throw new Refusal('foreign', 'It is a backup, which the app restores.');
   for (const { what, reason } of contents.found.leftOut) console.error(`${reason}: ${what}`);
   console.log(JSON.stringify(summarize(contents.found)));
 }

@@ -18,7 +18,13 @@ import { settleTrack } from './tracks';
 
 const idOf = (video: Video): string => video.videoId;
 
-function Candidates({ query, onChoose }: { query: string; onChoose(video: Video): void }): ReactElement {
+function Candidates({
+  query,
+  onChoose,
+}: {
+  query: string;
+  onChoose(video: Video): void;
+}): ReactElement {
   const { catalogue } = useSession();
   const pages = usePages(['replacement', query], () => catalogue.searchVideos(query, 'all'), idOf);
   return (
@@ -81,7 +87,11 @@ export function FindVideoScreen({ route, navigation }: ScreenProps<'FindVideo'>)
       {query ? (
         <Candidates query={query} onChoose={(video) => attempt(() => choose(video))} />
       ) : (
-        <EmptyState icon={Search} title="What was it called?" hint="The file gave no title. Type what you remember." />
+        <EmptyState
+          icon={Search}
+          title="What was it called?"
+          hint="The file gave no title. Type what you remember."
+        />
       )}
     </Screen>
   );

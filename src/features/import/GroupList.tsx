@@ -18,7 +18,13 @@ export function groupOf<Item>(
 }
 
 /** Groups of rows under their legends, any of which can be long. Empty groups are not shown. */
-export function GroupList({ header, groups }: { header: ReactElement; groups: Group[] }): ReactElement {
+export function GroupList({
+  header,
+  groups,
+}: {
+  header: ReactElement;
+  groups: Group[];
+}): ReactElement {
   const rows = groups.flatMap(({ title, action, rows }) =>
     rows.length === 0 ? [] : [() => <Section title={title} action={action} />, ...rows],
   );

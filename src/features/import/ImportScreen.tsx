@@ -22,8 +22,16 @@ function Refused({ fileName, failure }: { fileName: string; failure: Failure }):
   const cause = failure instanceof Refusal ? failure.detail : 'It could not be read.';
   return (
     <View role="alert">
-      <EmptyState icon={FileX} title={failure.message} hint={`${fileName}\n${cause} Nothing was changed.`}>
-        <Button label="Choose another file" kind="primary" onPress={() => attempt(() => startImport(session))} />
+      <EmptyState
+        icon={FileX}
+        title={failure.message}
+        hint={`${fileName}\n${cause} Nothing was changed.`}
+      >
+        <Button
+          label="Choose another file"
+          kind="primary"
+          onPress={() => attempt(() => startImport(session))}
+        />
       </EmptyState>
     </View>
   );

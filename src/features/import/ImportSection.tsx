@@ -33,7 +33,12 @@ export function ImportSection(): ReactElement {
         onPress={() => attempt(() => startImport(session))}
       />
       {unfinished.length > 0 && (
-        <Row icon={ListChecks} title="Finish importing" detail={unfinished.join(' · ')} onPress={() => goTo('Import')} />
+        <Row
+          icon={ListChecks}
+          title="Finish importing"
+          detail={unfinished.join(' · ')}
+          onPress={() => goTo('Import')}
+        />
       )}
     </Section>
   );

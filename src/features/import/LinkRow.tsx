@@ -36,8 +36,19 @@ export function LinkRow({ link }: { link: PlaylistLink }): ReactElement {
       onPress={() => goTo('RemotePlaylist', { playlistId })}
       trailing={
         <>
-          <Button label="Fetch" aria-label={`Fetch ${name}`} busy={isFetching} onPress={() => attempt(fetchIt)} />
-          <IconButton label={`Remove ${name}`} icon={X} size={19} tone="muted" onPress={() => attempt(dismiss)} />
+          <Button
+            label="Fetch"
+            aria-label={`Fetch ${name}`}
+            busy={isFetching}
+            onPress={() => attempt(fetchIt)}
+          />
+          <IconButton
+            label={`Remove ${name}`}
+            icon={X}
+            size={19}
+            tone="muted"
+            onPress={() => attempt(dismiss)}
+          />
         </>
       }
     />

@@ -77,7 +77,12 @@ export function Preview({ fileName, found, failure, onCancel }: Props): ReactEle
       {failure && <FailureBanner failure={failure} />}
       <View style={styles.keys}>
         <Button label="Cancel" style={styles.key} onPress={onCancel} />
-        <Button label="Import" kind="primary" style={styles.key} onPress={() => attempt(() => confirmImport(session))} />
+        <Button
+          label="Import"
+          kind="primary"
+          style={styles.key}
+          onPress={() => attempt(() => confirmImport(session))}
+        />
       </View>
     </>
   );
@@ -85,6 +90,12 @@ export function Preview({ fileName, found, failure, onCancel }: Props): ReactEle
 
 const useStyles = themedStyles((colors) => ({
   summary: { gap: space.xs },
-  keys: { flexDirection: 'row', gap: space.md, padding: space.lg, borderTopWidth: 1, borderColor: colors.line },
+  keys: {
+    flexDirection: 'row',
+    gap: space.md,
+    padding: space.lg,
+    borderTopWidth: 1,
+    borderColor: colors.line,
+  },
   key: { flex: 1 },
 }));

@@ -72,7 +72,9 @@ export function Unfinished(): ReactElement {
         </>
       }
       groups={[
-        groupOf('Links to fetch', links.data, (link) => <LinkRow key={link.playlistId} link={link} />),
+        groupOf('Links to fetch', links.data, (link) => (
+          <LinkRow key={link.playlistId} link={link} />
+        )),
         groupOf('Not found', unmatched.data, unmatchedRow, {
           label: 'Clear',
           onPress: () => attempt(clearUnmatched),

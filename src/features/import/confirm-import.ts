@@ -14,18 +14,24 @@ export function songsIn(playlists: readonly FoundPlaylist[]): number {
 }
 
 /** Asks before doubling anything. Undefined if the user cancels. */
-async function choosePlaylists({ store }: Session, found: Found): Promise<FoundPlaylist[] | undefined> {
+async function choosePlaylists(
+  { store }: Session,
+  found: Found,
+): Promise<FoundPlaylist[] | undefined> {
   const repeats = new Set(await store.read(alreadyImported, found.playlists));
   const [first] = repeats;
   if (!first) return found.playlists;
   const fresh = found.playlists.filter((playlist) => !repeats.has(playlist));
   const hasMore = fresh.length + found.creators.size + found.links.size > 0;
-  const which = repeats.size === 1 ? `“${nameOf(first)}”` : `${countOf(repeats.size, 'playlist')} in this file`;
+  const which =
+    repeats.size === 1 ? `“${nameOf(first)}”` : `${countOf(repeats.size, 'playlist')} in this file`;
   return ask<FoundPlaylist[]>({
     title: 'Already imported',
     message: `You have imported ${which} before. Importing again makes a second copy.`,
     answers: [
-      ...(hasMore ? [{ label: 'Import only what is new', value: fresh, kind: 'primary' as const }] : []),
+      ...(hasMore
+        ? [{ label: 'Import only what is new', value: fresh, kind: 'primary' as const }]
+        : []),
       { label: 'Import again', value: found.playlists },
     ],
   });
@@ -62,10 +68,15 @@ export async function confirmImport(session: Session): Promise<void> {
   const playlists = await choosePlaylists(session, found);
   // A second tap finds the first one storing.
   if (!playlists || state.get() !== preview) return;
-  const plan = { playlists, creators: [...found.creators.values()], links: [...found.links.values()] };
+  const plan = {
+    playlists,
+    creators: [...found.creators.values()],
+    links: [...found.links.values()],
+  };
   const total = songsIn(playlists);
   let done = 0;
-  const advance = (count: number): void => state.set({ step: 'storing', done: (done += count), total });
+  const advance = (count: number): void =>
+    state.set({ step: 'storing', done: (done += count), total });
   advance(0);
   try {
     const { playlistIds, followed } = await session.store.write(storeImport, plan, advance);

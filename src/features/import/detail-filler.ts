@@ -67,7 +67,10 @@ class DetailFiller {
     if (connection.get() === 'none') return null;
     const { idsPerRequest } = catalogue.capabilities;
     const size = Math.max(idsPerRequest, SMALLEST_ROUND);
-    const visible = await this.stillLacking([...this.visibleRows].map((row) => row.videoId), size);
+    const visible = await this.stillLacking(
+      [...this.visibleRows].map((row) => row.videoId),
+      size,
+    );
     const pace = this.paceFor(visible.length > 0);
     const early = this.lastRoundAt + pace - clock();
     if (early > 0) return Math.min(early, pace);

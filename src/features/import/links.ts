@@ -32,7 +32,10 @@ async function storeFetched(scope: Scope, link: PlaylistLink, videos: Video[]): 
 }
 
 /** Copies a linked playlist into the library. If any page fails, nothing is stored. */
-export async function fetchLink({ catalogue, store }: Session, link: PlaylistLink): Promise<string> {
+export async function fetchLink(
+  { catalogue, store }: Session,
+  link: PlaylistLink,
+): Promise<string> {
   const { title, page: first } = await catalogue.playlist(link.playlistId);
   const pages = [first];
   for (let next = first.next; next; next = pages.at(-1)?.next ?? null) {
@@ -41,6 +44,10 @@ export async function fetchLink({ catalogue, store }: Session, link: PlaylistLin
     }
   }
   const name = title || link.name;
-  await store.write(storeFetched, { ...link, name }, pages.flatMap(({ items }) => items));
+  await store.write(
+    storeFetched,
+    { ...link, name },
+    pages.flatMap(({ items }) => items),
+  );
   return name;
 }

@@ -24,7 +24,11 @@ export async function needsReplacement(scope: Scope, videoId: string): Promise<b
   return dead !== undefined && (await itemsOf(scope, videoId)).length > 0;
 }
 
-export async function pointItemsAt({ db }: Scope, itemIds: number[], videoId: string): Promise<void> {
+export async function pointItemsAt(
+  { db }: Scope,
+  itemIds: number[],
+  videoId: string,
+): Promise<void> {
   await db
     .updateTable('playlist_items')
     .set({ video_id: videoId })

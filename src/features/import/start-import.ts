@@ -1,10 +1,9 @@
 import { deserializeDatabaseAsync } from 'expo-sqlite';
 import { goTo } from '@/core/navigation';
 import type { Session } from '@/core/session';
-import { toFailure } from '@/domain/failure';
-import { offerRestore } from '@/features/backup';
+import { Failure, toFailure } from '@/domain/failure';
 import { pickFile } from '@/services/files/pick-file';
-import { IDLE, importState, type ImportState } from './import-state';
+import { importState, type ImportState } from './import-state';
 import { readFile } from './readers/read-file';
 
 /** Asks for a file and shows what is in it. Call it straight from a tap, as browsers require. */
@@ -26,6 +25,5 @@ export async function startImport(session: Session): Promise<void> {
   );
   if (!contents || state.get() !== reading) return;
   if ('found' in contents) return show({ step: 'preview', fileName, found: contents.found });
-  show(IDLE);
-  await offerRestore(session, contents.backupText);
+  show({ step: 'refused', fileName, failure: new Failure('invalid') });
 }

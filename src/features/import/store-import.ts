@@ -103,7 +103,8 @@ export async function storeImport(
   onStored: (count: number) => void = () => undefined,
 ): Promise<{ playlistIds: string[]; followed: number }> {
   const playlistIds: string[] = [];
-  for (const playlist of playlists) playlistIds.push(await storePlaylist(scope, playlist, onStored));
+  for (const playlist of playlists)
+    playlistIds.push(await storePlaylist(scope, playlist, onStored));
   if (links.length > 0) {
     await sql`
       insert or ignore into import_links (user_id, remote_id, name)

@@ -71,7 +71,8 @@ class TrackMatcher {
     const isCurrent = (): boolean => this.progress.get() === matching && !this.job.isStopped;
     try {
       const video = await matchTrack(this.session, track).catch((error: unknown) => {
-        const isHopeless = toFailure(error).kind === 'unreadable' && ++this.unreadableReplies === TRIES_PER_TRACK;
+        const isHopeless =
+          toFailure(error).kind === 'unreadable' && ++this.unreadableReplies === TRIES_PER_TRACK;
         return isHopeless ? null : Promise.reject(error);
       });
       if (!isCurrent()) return null;

@@ -18,7 +18,13 @@ export function listTracks(
   return db
     .selectFrom('import_tracks')
     .innerJoin('playlists', 'playlists.id', 'playlist_id')
-    .select(['import_tracks.id', 'title', 'artist', 'duration_sec as durationSec', 'name as playlistName'])
+    .select([
+      'import_tracks.id',
+      'title',
+      'artist',
+      'duration_sec as durationSec',
+      'name as playlistName',
+    ])
     .where('import_tracks.user_id', '=', userId)
     .where('state', '=', state)
     .orderBy('import_tracks.id')
@@ -50,10 +56,18 @@ export async function settleTrack(scope: Scope, id: number, video: Video | null)
     await db.deleteFrom('import_tracks').where('id', '=', id).execute();
     await appendToPlaylist(scope, track.playlist_id, [video]);
   } else {
-    await db.updateTable('import_tracks').set({ state: 'unmatched' }).where('id', '=', id).execute();
+    await db
+      .updateTable('import_tracks')
+      .set({ state: 'unmatched' })
+      .where('id', '=', id)
+      .execute();
   }
 }
 
 export async function dropTracks({ db, userId }: Scope, state: TrackState): Promise<void> {
-  await db.deleteFrom('import_tracks').where('user_id', '=', userId).where('state', '=', state).execute();
+  await db
+    .deleteFrom('import_tracks')
+    .where('user_id', '=', userId)
+    .where('state', '=', state)
+    .execute();
 }

@@ -12,22 +12,33 @@ function labelled(header: Row, label: RegExp, otherwise: number): number {
 }
 
 function findBlock(rows: Row[], uriColumn: number): Block | null {
-  const at = rows.findIndex((row) => labelled(row, TITLE_LABEL, -1) >= 0 && labelled(row, ARTIST_LABEL, -1) >= 0);
+  const at = rows.findIndex(
+    (row) => labelled(row, TITLE_LABEL, -1) >= 0 && labelled(row, ARTIST_LABEL, -1) >= 0,
+  );
   const header = rows[at];
   if (header) return blockAround(rows.slice(at), labelled(header, TITLE_LABEL, 0), 1);
   if (uriColumn < 0) return null;
-  return blockAround(rows, uriColumn, rows.findIndex((row) => TRACK_URI.test(row[uriColumn] ?? '')));
+  return blockAround(
+    rows,
+    uriColumn,
+    rows.findIndex((row) => TRACK_URI.test(row[uriColumn] ?? '')),
+  );
 }
 
 /** Exportify's two layouts. One translates its header, so the Spotify URIs give the columns too. */
 export function readTrackTable(rows: Row[], fileName: string, found: Found): boolean {
   const uriColumn = bestColumn(rows, (cell) => TRACK_URI.test(cell));
   const block = findBlock(rows, uriColumn);
-  if (!block || block.body.every((row) => row.length === 1) && block.header.length < 2) return false;
+  if (!block || (block.body.every((row) => row.length === 1) && block.header.length < 2))
+    return false;
   const { header, body } = block;
   const artistUriColumn = bestColumn(body, (cell) => cell.startsWith('spotify:artist:'));
   const titleColumn = labelled(header, TITLE_LABEL, uriColumn + 1);
-  const artistColumn = labelled(header, ARTIST_LABEL, artistUriColumn < 0 ? uriColumn + 3 : artistUriColumn + 1);
+  const artistColumn = labelled(
+    header,
+    ARTIST_LABEL,
+    artistUriColumn < 0 ? uriColumn + 3 : artistUriColumn + 1,
+  );
   const lengthColumn = labelled(header, /\(ms\)|[ _]ms$/i, -1);
 
   const tracks = body.flatMap((row): Track[] => {

@@ -16,7 +16,10 @@ const CREATOR_LABEL = /artist|creator|channel|author|uploader|interpret|künstle
 const NOT_A_NAME_LABEL = /album|álbum|\b(?:id|url|link)\b/i;
 
 export function titleColumnOf(header: Row): number {
-  return header.findIndex((label) => TITLE_LABEL.test(label) && !NOT_A_NAME_LABEL.test(label) && !CREATOR_LABEL.test(label));
+  return header.findIndex(
+    (label) =>
+      TITLE_LABEL.test(label) && !NOT_A_NAME_LABEL.test(label) && !CREATOR_LABEL.test(label),
+  );
 }
 
 /** Titles can look like ids, so bare ids count only in the first column or under a fitting label. */
@@ -25,11 +28,15 @@ function videoColumnOf(rows: Row[]): number {
   if (labelled >= 0) return labelled;
   const linked = bestColumn(rows, (cell) => linkedVideoId(cell) !== null);
   if (linked >= 0) return linked;
-  const isOfChannels = rows.some(([id = '']) => isCreatorId(id)) || bestColumn(rows, (cell) => cell.includes('/') && creatorIdOf(cell) !== null) >= 0;
+  const isOfChannels =
+    rows.some(([id = '']) => isCreatorId(id)) ||
+    bestColumn(rows, (cell) => cell.includes('/') && creatorIdOf(cell) !== null) >= 0;
   const bare = bestColumn(rows, isSurelyVideo);
   const isLabelled = rows.slice(0, 10).some((row) => /\bid\b/i.test(row[bare] ?? ''));
   if (bare >= 0 && isLabelled) return bare;
-  const startsRows = rows.some(([id = '', time = '']) => isSurelyVideo(id) || (videoIdOf(id) && isTimestamp(time)));
+  const startsRows = rows.some(
+    ([id = '', time = '']) => isSurelyVideo(id) || (videoIdOf(id) && isTimestamp(time)),
+  );
   return startsRows && !isOfChannels ? 0 : -1;
 }
 
@@ -40,7 +47,8 @@ export function findVideoTable(allRows: Row[]): VideoTable | null {
   if (allRows.every((row) => row.length === 1)) return null;
   const aboutAt = allRows.findIndex(([id = '']) => isTakeoutPlaylistId(id));
   const [aboutRow, next = []] = aboutAt < 0 ? [] : allRows.slice(aboutAt, aboutAt + 2);
-  const hasAbout = aboutRow && next.filter(Boolean).length === 2 && !isTakeoutPlaylistId(next[0] ?? '');
+  const hasAbout =
+    aboutRow && next.filter(Boolean).length === 2 && !isTakeoutPlaylistId(next[0] ?? '');
   const about = hasAbout ? { header: allRows[aboutAt - 1] ?? [], row: aboutRow } : null;
   const rows = about ? allRows.slice(aboutAt + 1) : allRows;
 
@@ -49,7 +57,9 @@ export function findVideoTable(allRows: Row[]): VideoTable | null {
   const first = rows.findIndex((row, at) => {
     const cell = row[column] ?? '';
     const isUnderLabel = VIDEO_ID_LABEL.test(rows[at - 1]?.[column] ?? '');
-    return videoIdOf(cell) !== null && (isSurelyVideo(cell) || isUnderLabel || row.some(isTimestamp));
+    return (
+      videoIdOf(cell) !== null && (isSurelyVideo(cell) || isUnderLabel || row.some(isTimestamp))
+    );
   });
   const block = blockAround(rows, column, first < 0 ? rows.length : first);
   return first < 0 && block.body.length > 0 && !about ? null : { ...block, column, about };
@@ -78,7 +88,8 @@ function detailColumns(table: VideoTable): { title: number; creators: number[] }
   const creators = header.flatMap((label, column) =>
     CREATOR_LABEL.test(label) && !NOT_A_NAME_LABEL.test(label) ? column : [],
   );
-  if (creators.length > 0 || header.length < 4 || !isMusicLibrary(table)) return { title, creators };
+  if (creators.length > 0 || header.length < 4 || !isMusicLibrary(table))
+    return { title, creators };
   return { title: title < 0 ? 1 : title, creators: title > 1 ? [] : [...header.keys()].slice(3) };
 }
 
@@ -99,7 +110,10 @@ export function readVideoTable(
       found.leaveOut(describeRow(row), NOT_A_VIDEO);
       return [];
     }
-    const creatorName = creators.map((column) => textIn(row[column])).filter(Boolean).join(', ');
+    const creatorName = creators
+      .map((column) => textIn(row[column]))
+      .filter(Boolean)
+      .join(', ');
     return [createVideo({ videoId, title: textIn(row[title]), creatorName })];
   });
   found.addPlaylist({ ...naming, videos });

@@ -9,7 +9,8 @@ import { takeoutName } from './takeout-names';
 /** Lines of loose links can have commas too. */
 function isLooseLinks(rows: Row[]): boolean {
   const sample = rows.slice(0, 200);
-  const videosIn = (row: Row): number => new Set(row.flatMap((cell) => linkedVideoId(cell) ?? [])).size;
+  const videosIn = (row: Row): number =>
+    new Set(row.flatMap((cell) => linkedVideoId(cell) ?? [])).size;
   return sample.some((row) => videosIn(row) > 1 || (row.length === 1 && videosIn(row) === 1));
 }
 
@@ -20,7 +21,8 @@ export function readCsv(text: string, fileName: string, found: Found): boolean {
   if (isLooseLinks(rows)) return false;
   const videos = findVideoTable(rows);
   if (videos) readVideoTable(videos, { name: takeoutName(videos, fileName), fileName }, found);
-  else if (!readSubscriptionTable(rows, found) && !readTrackTable(rows, fileName, found)) return false;
+  else if (!readSubscriptionTable(rows, found) && !readTrackTable(rows, fileName, found))
+    return false;
   requireWhole(table);
   return true;
 }

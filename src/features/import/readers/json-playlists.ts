@@ -61,7 +61,8 @@ export function readJsonPlaylists(
   fileName: string,
   found: Found,
 ): void {
-  const entries = 'playlistName' in record ? [record] : listAt(record, 'playlists', 'localPlaylists');
+  const entries =
+    'playlistName' in record ? [record] : listAt(record, 'playlists', 'localPlaylists');
   entries.forEach((entry, index) => {
     const parsed = v.safeParse(PlaylistSchema, entry);
     if (!parsed.success) return found.leaveOut(`Playlist ${index + 1}`, 'It has no list of videos');

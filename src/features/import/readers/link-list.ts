@@ -27,7 +27,8 @@ export function readLinkList(text: string, fileName: string, found: Found): void
     }
     const link = parseLink(word);
     if (link?.kind === 'playlist') found.addLink(link.playlistId, '');
-    if (link?.kind === 'creator') found.addCreator(link.creatorId ?? null, link.creatorId ? '' : word);
+    if (link?.kind === 'creator')
+      found.addCreator(link.creatorId ?? null, link.creatorId ? '' : word);
     return link !== null;
   }
 

@@ -1,7 +1,14 @@
 import * as v from 'valibot';
 import { parseLink } from '@/domain/links';
 import { createVideo, type Video } from '@/domain/video';
-import { NOT_A_PLAYLIST, NOT_A_VIDEO, Refusal, requireCount, requireSize, type Found } from './found';
+import {
+  NOT_A_PLAYLIST,
+  NOT_A_VIDEO,
+  Refusal,
+  requireCount,
+  requireSize,
+  type Found,
+} from './found';
 import { creatorIdOf, creatorIdsOf, linkedVideoId } from './ids';
 import { Detail, Seconds } from './json-fields';
 
@@ -34,7 +41,10 @@ async function readTables(db: ForeignDatabase, found: Found): Promise<void> {
   if (!['subscriptions', 'playlists', 'playlist_stream_join', 'streams'].every(has)) {
     throw new Refusal('foreign', "It is a database, but not NewPipe's.");
   }
-  const [size] = await all(v.object({ n: v.number() }), 'SELECT count(*) n FROM playlist_stream_join');
+  const [size] = await all(
+    v.object({ n: v.number() }),
+    'SELECT count(*) n FROM playlist_stream_join',
+  );
   requireCount(size?.n ?? 0, 'items');
 
   const playlists = await all(NamedSchema, 'SELECT uid, name FROM playlists ORDER BY uid');
@@ -49,7 +59,8 @@ async function readTables(db: ForeignDatabase, found: Found): Promise<void> {
     const videoId = linkedVideoId(url);
     const details = { title, creatorName: uploader, creatorIds: creatorIdsOf(uploader_url) };
     if (!videoId) found.leaveOut(title || url, NOT_A_VIDEO);
-    else videosOf.get(playlist_id)?.push(createVideo({ videoId, ...details, durationSec: duration }));
+    else
+      videosOf.get(playlist_id)?.push(createVideo({ videoId, ...details, durationSec: duration }));
   }
   for (const { uid, name } of playlists) {
     found.addPlaylist({ name, fileName: 'NewPipe', videos: videosOf.get(uid) });

@@ -19,7 +19,8 @@ const ROWS_BESIDES_ITEMS = 20;
 function delimiterOf(text: string): string {
   const sample = text.slice(0, SAMPLE_LENGTH);
   const splitRows = DELIMITERS.map(
-    (delimiter) => Papa.parse<Row>(sample, { delimiter }).data.filter((row) => row.length > 1).length,
+    (delimiter) =>
+      Papa.parse<Row>(sample, { delimiter }).data.filter((row) => row.length > 1).length,
   );
   return DELIMITERS[splitRows.indexOf(Math.max(...splitRows))] ?? ',';
 }
@@ -83,7 +84,8 @@ export const KEY_LABEL = /(?:^|[^a-z])(?:id|ur[il]|link)s?(?![a-z])|video.?id/i;
  */
 export function blockAround(rows: Row[], column: number, first: number): Block {
   const above = rows.slice(0, first);
-  const isLabels = (row: Row): boolean => /^[^#=]/.test(row[column] ?? '') && !row.some(isTimestamp) && !row[column]?.includes('://');
+  const isLabels = (row: Row): boolean =>
+    /^[^#=]/.test(row[column] ?? '') && !row.some(isTimestamp) && !row[column]?.includes('://');
   const labelled = above.findLastIndex((row) => isLabels(row) && KEY_LABEL.test(row[column] ?? ''));
   const at = labelled >= 0 ? labelled : above.findLastIndex(isLabels);
   const header = rows[at] ?? [];

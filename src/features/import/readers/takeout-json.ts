@@ -22,7 +22,8 @@ export function readTakeoutJson(
   const videos: Video[] = [];
   records.forEach((record, index) => {
     const parsed = v.safeParse(ResourceSchema, record);
-    if (!parsed.success) return found.leaveOut(`Entry ${index + 1}`, 'It names no video or channel');
+    if (!parsed.success)
+      return found.leaveOut(`Entry ${index + 1}`, 'It names no video or channel');
     const { title, resourceId } = parsed.output.snippet;
     const videoId = videoIdOf(resourceId.videoId);
     if (videoId) videos.push(createVideo({ videoId, title }));

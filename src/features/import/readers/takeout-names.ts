@@ -16,7 +16,12 @@ function keyOf(name: string): string {
 function withoutSuffix(stem: string, idLabel: string): string {
   const [, name, word = ''] = /^(.+)[\s-]([^\s(-]{2,})(?: ?\(\d+\))?$/.exec(stem) ?? [];
   const root = fold(word).slice(0, 4);
-  const isSuffix = root === 'vide' || (!/^id/.test(root) && fold(idLabel).split(/[\s-]/).some((label) => label.slice(0, 4) === root || label === root.slice(0, -1)));
+  const isSuffix =
+    root === 'vide' ||
+    (!/^id/.test(root) &&
+      fold(idLabel)
+        .split(/[\s-]/)
+        .some((label) => label.slice(0, 4) === root || label === root.slice(0, -1)));
   return name && isSuffix ? name.replace(/ -$/, '') : stem;
 }
 
@@ -34,7 +39,10 @@ export function takeoutName(table: VideoTable, fileName: string): string | null 
 /** Whether Takeout could have named this file after this title. */
 function isFileOf(stem: string, title: string): boolean {
   const [file, key] = [keyOf(stem), keyOf(title)];
-  return title !== '' && (`_${file}_`.includes(`_${key}_`) || (file.length >= CUT_LENGTH && key.startsWith(file)));
+  return (
+    title !== '' &&
+    (`_${file}_`.includes(`_${key}_`) || (file.length >= CUT_LENGTH && key.startsWith(file)))
+  );
 }
 
 /** The titles in Takeout's playlists.csv: the column that the playlists' files are named after. */

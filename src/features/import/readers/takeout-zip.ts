@@ -16,7 +16,8 @@ export function isTakeoutPath(path: string): boolean {
 export function mattersInTakeout(path: string): boolean {
   if (!isTakeoutPath(path) || OTHER_FOLDERS.test(path)) return false;
   const folder = path.split('/').at(-2)?.toLowerCase();
-  const isOldJson = /\.json$/i.test(path) && (folder === 'playlists' || folder === stemOf(path).toLowerCase());
+  const isOldJson =
+    /\.json$/i.test(path) && (folder === 'playlists' || folder === stemOf(path).toLowerCase());
   return isOldJson || /\.csv$/i.test(path);
 }
 
@@ -32,8 +33,12 @@ export function readTakeout(entries: [path: string, bytes: Uint8Array][], found:
     if (!Array.isArray(json) || json.length > 0) readJson(json, fileName, found);
     return [];
   });
-  const listNames = files.flatMap(({ videos, fileName }) => (videos && isTimedList(videos) ? fileName : []));
-  const titles = files.flatMap(({ videos, table }) => (videos ? [] : titlesInIndex(table.rows, listNames)));
+  const listNames = files.flatMap(({ videos, fileName }) =>
+    videos && isTimedList(videos) ? fileName : [],
+  );
+  const titles = files.flatMap(({ videos, table }) =>
+    videos ? [] : titlesInIndex(table.rows, listNames),
+  );
 
   for (const { fileName, table, videos } of files) {
     const guess = videos && takeoutName(videos, fileName);

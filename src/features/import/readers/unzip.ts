@@ -33,7 +33,10 @@ export function unzip(
     const listed: { name: string; originalSize: number }[] = [];
     unzipSync(zip, { filter: (entry) => !listed.push(entry) });
     const chosen = new Set(choose(listed.map(({ name }) => name)));
-    const size = listed.reduce((sum, entry) => sum + (chosen.has(entry.name) ? entry.originalSize : 0), 0);
+    const size = listed.reduce(
+      (sum, entry) => sum + (chosen.has(entry.name) ? entry.originalSize : 0),
+      0,
+    );
     requireSize(size, 'unpackedBytes');
     const entries = Object.entries(unzipSync(zip, { filter: ({ name }) => chosen.has(name) }));
     const checksums = recordedChecksums(zip, listed.length);

@@ -19,8 +19,8 @@ function choose(allPaths: string[]): string[] {
 
 /** A zip of separate exports, as Exportify's "Export All" makes. Other files in it are reported. */
 function readLooseFile(name: string, bytes: Uint8Array, found: Found): void {
-  const size = (): number => found.playlists.length + found.creators.size + found.leftOut.length;
-  const before = size();
+  const size = (): number => found.playlists.length + found.creators.size + found.links.size;
+  const [before, leftOutBefore] = [size(), found.leftOut.length];
   try {
     const text = decode(bytes);
     const json = parseJson(text);
@@ -29,10 +29,16 @@ function readLooseFile(name: string, bytes: Uint8Array, found: Found): void {
     if (!(error instanceof Refusal)) throw error;
     if (error.why !== 'foreign') throw new Refusal(error.why, `${name}: ${error.detail}`, error);
   }
-  if (size() === before) found.leaveOut(name, 'Nothing new to import');
+  if (size() > before) return;
+  found.leftOut.length = leftOutBefore;
+  found.leaveOut(name, 'Nothing new to import');
 }
 
-export async function readZip(zip: Uint8Array, openSqlite: OpenSqlite, found: Found): Promise<void> {
+export async function readZip(
+  zip: Uint8Array,
+  openSqlite: OpenSqlite,
+  found: Found,
+): Promise<void> {
   const entries = unzip(zip, choose);
   if (entries.some(([path]) => isTakeoutPath(path))) return readTakeout(entries, found);
   for (const [path, bytes] of entries) {
