@@ -20,7 +20,10 @@ const config: ExpoConfig = {
     ],
   },
   web: { bundler: 'metro', output: 'single' },
-  plugins: [['expo-video', { supportsBackgroundPlayback: true, supportsPictureInPicture: true }]],
+  plugins: [
+    ['expo-video', { supportsBackgroundPlayback: true, supportsPictureInPicture: true }],
+    './config/pause-on-disconnect.js',
+  ],
 };
 
 export default config;

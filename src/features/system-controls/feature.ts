@@ -1,3 +1,18 @@
+import PictureInPicture from 'lucide-react-native/icons/picture-in-picture-2';
 import type { Feature } from '@/core/feature';
+import { canFloatPicture, floatPicture } from '@/playback/engines/device-player';
+import { OFFICIAL_ONLY } from '@/services/catalogue/route';
+import { mirrorPlayback } from './mirror';
+import { PlaybackSection } from './PlaybackSection';
+import { connectControls } from './platform-controls';
 
-export const systemControls: Feature = {};
+export const systemControls: Feature = {
+  settingsSections: OFFICIAL_ONLY ? [] : [{ order: 30, component: PlaybackSection }],
+  videoActions(video, { playback }) {
+    const { video: current, view } = playback.state.get();
+    if (current?.videoId !== video.videoId || view !== 'video' || !canFloatPicture()) return [];
+    return [{ order: 5, label: 'Picture in picture', icon: PictureInPicture, run: floatPicture }];
+  },
+  start: ({ playback, clock, http }) =>
+    mirrorPlayback(playback, connectControls(playback, http), clock),
+};

@@ -1,0 +1,38 @@
+import { VIDEOS } from './stand-ins/catalogue';
+import { expect, test } from './support/test';
+
+test("the browser's media controls name the song, and keys control it except while typing", async ({
+  app,
+  page,
+}) => {
+  await app.enterAsGuest();
+  await app.searchAndPlay(VIDEOS.song.title);
+  const session = () =>
+    page.evaluate(() => [
+      navigator.mediaSession.metadata?.title,
+      navigator.mediaSession.playbackState,
+    ]);
+  expect(await session()).toEqual([VIDEOS.song.title, 'playing']);
+
+  await page.keyboard.press('l');
+  await expect.poll(async () => (await app.media()).time).toBeGreaterThan(30);
+  await page.keyboard.press('k');
+  await expect.poll(session).toEqual([VIDEOS.song.title, 'paused']);
+
+  await page.getByRole('searchbox').pressSequentially(' k');
+  expect((await app.media()).paused).toBe(true);
+  await expect(page.getByRole('searchbox')).toHaveValue(/ k/);
+});
+
+test('the picture can float above other windows', async ({ app, page }) => {
+  await app.enterAsGuest();
+  await app.searchAndPlay(VIDEOS.song.title);
+  await app.openPlayer();
+  await page.getByRole('radio', { name: 'Video' }).click();
+  await expect.poll(async () => (await app.media()).pictureWidth).toBe(320);
+  await app.button('More actions').click();
+  await app.button('Picture in picture').click();
+  await expect
+    .poll(() => page.evaluate(() => document.pictureInPictureElement?.tagName))
+    .toBe('VIDEO');
+});

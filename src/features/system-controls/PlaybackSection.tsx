@@ -1,0 +1,74 @@
+import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
+import { useSetting } from '@/core/hooks';
+import type { Setting } from '@/db/settings';
+import {
+  levelLoudnessSetting,
+  mobileQualitySetting,
+  qualitySetting,
+} from '@/playback/engines/preferences';
+import { openOverlay } from '@/ui/Overlay';
+import { Row, SwitchRow } from '@/ui/Row';
+import { Section } from '@/ui/Section';
+import { Text } from '@/ui/Text';
+import { SHORTCUTS } from './shortcuts';
+
+export function PlaybackSection(): ReactElement {
+  const [isLevelled, setLevelled] = useSetting(levelLoudnessSetting);
+  return (
+    <Section title="Playback">
+      <SwitchRow
+        title="Level loudness"
+        detail="Turns loud songs down to match the rest"
+        value={isLevelled}
+        onChange={setLevelled}
+      />
+      <QualityRow
+        title={Platform.OS === 'web' ? 'High quality' : 'High quality on Wi-Fi'}
+        setting={qualitySetting}
+      />
+      {Platform.OS === 'web' ? (
+        <Row title="Keyboard shortcuts" onPress={showShortcuts} />
+      ) : (
+        <QualityRow title="High quality on mobile data" setting={mobileQualitySetting} />
+      )}
+    </Section>
+  );
+}
+
+function QualityRow({
+  title,
+  setting,
+}: {
+  title: string;
+  setting: Setting<'high' | 'low'>;
+}): ReactElement {
+  const [quality, setQuality] = useSetting(setting);
+  const isHigh = quality === 'high';
+  return (
+    <SwitchRow
+      title={title}
+      detail={`Sound takes about ${isHigh ? 60 : 22} MB an hour`}
+      value={isHigh}
+      onChange={(isOn) => setQuality(isOn ? 'high' : 'low')}
+    />
+  );
+}
+
+function showShortcuts(): void {
+  void openOverlay({
+    title: 'Keyboard shortcuts',
+    render: () =>
+      SHORTCUTS.map(({ keys, label }) => (
+        <Row
+          key={label}
+          title={label}
+          accessory={
+            <Text variant="key" tone="muted">
+              {keys.join(' or ')}
+            </Text>
+          }
+        />
+      )),
+  });
+}

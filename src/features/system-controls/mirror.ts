@@ -1,0 +1,84 @@
+import type { Unsubscribe } from '@/domain/emitter';
+import type { Clock } from '@/domain/time';
+import { artworkUrl, displayTitle } from '@/domain/video';
+import type { PlaybackController } from '@/playback/controller';
+import type { EngineStatus } from '@/playback/engine';
+
+export interface Track {
+  title: string;
+  artist: string;
+  artworkUrl: string;
+  /** 0 for a live stream. */
+  durationSec: number;
+}
+
+export interface Position {
+  status: EngineStatus;
+  positionSec: number;
+  speed: number;
+}
+
+/** The lock screen and notification of a phone, or the media keys of a browser. */
+export interface SystemControls {
+  showTrack(track: Track): void;
+  showPosition(position: Position): void;
+  hide(): void;
+  close(): void;
+}
+
+const DRIFT_SEC = 1.5;
+/** Android's service mistakes the units of a position sent before it had started. */
+const REPEAT_MS = 10_000;
+
+/** The system moves its own seek bar, so it is told only when that would be wrong. */
+export function mirrorPlayback(
+  { state, progress }: PlaybackController,
+  controls: SystemControls,
+  clock: Clock,
+): Unsubscribe {
+  let shownTrack: string | null = null;
+  let shown: (Position & { at: number }) | null = null;
+
+  function hasDrifted({ status, speed, positionSec }: Position): boolean {
+    if (shown?.status !== status || shown.speed !== speed) return true;
+    const elapsedMs = status === 'playing' ? clock() - shown.at : 0;
+    return (
+      elapsedMs > REPEAT_MS ||
+      Math.abs(shown.positionSec + (elapsedMs / 1000) * speed - positionSec) > DRIFT_SEC
+    );
+  }
+
+  function update(): void {
+    const { video, status, speed, capabilities } = state.get();
+    // YouTube's embed may not be played from a lock screen.
+    if (!video || !capabilities?.background) {
+      if (shownTrack) controls.hide();
+      shownTrack = shown = null;
+      return;
+    }
+    // Showing controls takes the sound from other apps, which a restored queue must not do.
+    if (!shownTrack && status === 'paused') return;
+
+    const track: Track = {
+      title: displayTitle(video),
+      artist: video.creatorName,
+      artworkUrl: artworkUrl(video, 'large'),
+      durationSec: video.durationSec ?? 0,
+    };
+    const trackKey = JSON.stringify(track);
+    if (trackKey !== shownTrack) controls.showTrack(track);
+    shownTrack = trackKey;
+
+    const position = { status, speed, positionSec: Math.max(0, progress.get().positionSec) };
+    if (!hasDrifted(position)) return;
+    shown = { ...position, at: clock() };
+    controls.showPosition(position);
+  }
+
+  const stops = [state.subscribe(update), progress.subscribe(update)];
+  return () => {
+    for (const stop of stops) stop();
+    if (shownTrack) controls.hide();
+    controls.close();
+  };
+}

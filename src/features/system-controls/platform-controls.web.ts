@@ -1,0 +1,44 @@
+import type { PlaybackController } from '@/playback/controller';
+import type { Http } from '@/services/http/http';
+import type { SystemControls } from './mirror';
+import { listenForShortcuts, seekBy } from './shortcuts';
+
+export function connectControls(playback: PlaybackController, http: Http): SystemControls {
+  const { mediaSession } = navigator;
+  const handlers: [MediaSessionAction, MediaSessionActionHandler][] = [
+    ['play', () => playback.play()],
+    ['pause', () => playback.pause()],
+    ['nexttrack', () => playback.next()],
+    ['previoustrack', () => playback.previous()],
+    ['seekto', ({ seekTime = 0 }) => playback.seek(seekTime)],
+    ['seekbackward', ({ seekOffset = 10 }) => seekBy(playback, -seekOffset)],
+    ['seekforward', ({ seekOffset = 30 }) => seekBy(playback, seekOffset)],
+  ];
+  let duration = 0;
+
+  return {
+    showTrack({ title, artist, artworkUrl, durationSec }) {
+      duration = durationSec;
+      mediaSession.metadata = new MediaMetadata({
+        title,
+        artist,
+        artwork: [{ src: http.address(artworkUrl) }],
+      });
+      for (const [action, handler] of handlers) mediaSession.setActionHandler(action, handler);
+    },
+    showPosition({ status, positionSec, speed }) {
+      mediaSession.playbackState = status === 'paused' ? 'paused' : 'playing';
+      mediaSession.setPositionState({
+        duration,
+        position: Math.min(positionSec, duration),
+        playbackRate: speed,
+      });
+    },
+    hide() {
+      mediaSession.metadata = null;
+      mediaSession.playbackState = 'none';
+      for (const [action] of handlers) mediaSession.setActionHandler(action, null);
+    },
+    close: listenForShortcuts(playback),
+  };
+}
