@@ -34,7 +34,7 @@ const restore = (store: UserStore, text: string, mode: 'merge' | 'replace') =>
   store.write(restoreBackup, parseBackup(text), mode);
 
 test('every table and column is in the backup, or is known to be left out', async () => {
-  const LEFT_OUT = ['users', 'playlist_totals', 'track_matches'];
+  const LEFT_OUT = ['users', 'retirements', 'playlist_totals', 'track_matches'];
   const store = await openStore();
   const { rows } = await store.read(({ db }) =>
     sql`select t.name, group_concat(c.name) as columns from sqlite_schema t, pragma_table_info(t.name) c
