@@ -1,0 +1,138 @@
+import { sql, type RawBuilder } from 'kysely';
+import { anyOf } from '@/db/playlists';
+import type { Operation, Scope } from '@/db/user-store';
+import { toVideo, VIDEO_COLUMNS, type StoredVideo } from '@/db/videos';
+import { videoMatches } from './search';
+import type { EntryKey, ListSource } from './sources';
+
+export interface Entry {
+  key: EntryKey;
+  video: StoredVideo;
+}
+
+// `search_text` is the folded title, then the folded creator. Unknown details go last.
+const SORTS = {
+  title: `videos.title = '', substr(search_text, 1, length(videos.title)), search_text`,
+  creator: `creator_name = '', iif(unicode(creator_name) < 0x530,
+    substr(search_text, -length(creator_name)), creator_name), search_text`,
+  newest: 'list.added_at desc',
+  oldest: 'list.added_at',
+  shortest: 'duration_sec nulls last',
+  longest: 'duration_sec desc',
+};
+
+export type Sort = keyof typeof SORTS | 'own';
+
+/** How a list is shown. It never changes what is stored. */
+export interface Arrangement {
+  sort: Sort;
+  filter: string;
+}
+
+export const AS_STORED: Arrangement = { sort: 'own', filter: '' };
+
+export function isAsStored({ sort, filter }: Arrangement): boolean {
+  return sort === 'own' && filter === '';
+}
+
+const COLUMNS = sql.raw(VIDEO_COLUMNS.join(', '));
+
+function withVideos({ table }: ListSource): RawBuilder<unknown> {
+  return sql`${table} cross join videos using (user_id, video_id)`;
+}
+
+function arranged(
+  { userId }: Scope,
+  source: ListSource,
+  { sort, filter }: Arrangement,
+): RawBuilder<unknown> {
+  const order = sort === 'own' ? source.order : sql`${sql.raw(SORTS[sort])}, ${source.order}`;
+  return sql`where ${source.rowsOf(userId)} and ${videoMatches(filter)} order by ${order}`;
+}
+
+async function selectEntries(
+  { db }: Scope,
+  source: ListSource,
+  clauses: RawBuilder<unknown>,
+): Promise<Entry[]> {
+  const { rows } = await sql<Parameters<typeof toVideo>[0] & { key: EntryKey }>`
+    select ${source.key} as key, ${COLUMNS} from ${withVideos(source)} ${clauses}
+  `.execute(db);
+  return rows.map((row) => ({ key: row.key, video: toVideo(row) }));
+}
+
+/** The whole list, to play or export it. */
+export function readEntries(
+  scope: Scope,
+  source: ListSource,
+  arrangement = AS_STORED,
+): Promise<Entry[]> {
+  return selectEntries(scope, source, arranged(scope, source, arrangement));
+}
+
+export async function readKeys(
+  scope: Scope,
+  source: ListSource,
+  arrangement: Arrangement,
+): Promise<EntryKey[]> {
+  const { rows } = await sql<{ keys: string }>`
+    select json_group_array(key) as keys from (
+      select ${source.key} as key from ${withVideos(source)} ${arranged(scope, source, arrangement)}
+    )
+  `.execute(scope.db);
+  return JSON.parse(rows[0]?.keys ?? '[]') as EntryKey[];
+}
+
+/** Some neighbouring entries of a list of `length`. */
+export interface Stretch {
+  length: number;
+  first: number;
+  entries: Entry[];
+}
+
+export type StretchReader = Operation<[first: number, end: number], Stretch>;
+
+/**
+ * Reads a list a stretch at a time. In its own order that takes no pass over it. A sorted or
+ * filtered list is arranged once, as keys, and again only after a change outside the stretch.
+ */
+export function stretchReader(source: ListSource, arrangement: Arrangement): StretchReader {
+  let held: { total: number; keys: EntryKey[] } | undefined;
+
+  async function readByKeys(scope: Scope, keys: EntryKey[]): Promise<Entry[]> {
+    const clauses = sql`where ${source.withKeys(scope.userId, anyOf(keys))}`;
+    const found = await selectEntries(scope, source, clauses);
+    const byKey = new Map(found.map((entry) => [entry.key, entry]));
+    return keys.flatMap((key) => byKey.get(key) ?? []);
+  }
+
+  return async (scope, first, end) => {
+    const counted = await sql<{ count: number }>`${source.countOf(scope.userId)}`.execute(scope.db);
+    const total = counted.rows[0]?.count ?? 0;
+
+    if (isAsStored(arrangement)) {
+      // The inner query skips along the index alone, and only its rows are joined.
+      const keys = sql`(
+        select ${source.key} from ${source.table} where ${source.rowsOf(scope.userId)}
+        order by ${source.order} limit ${end - first} offset ${first}
+      )`;
+      const clauses = sql`where ${source.withKeys(scope.userId, keys)} order by ${source.order}`;
+      return { length: total, first, entries: await selectEntries(scope, source, clauses) };
+    }
+
+    if (held) {
+      const wanted = held.keys.slice(first, end);
+      const entries = await readByKeys(scope, wanted);
+      if (held.total - (wanted.length - entries.length) === total) {
+        held.keys.splice(first, wanted.length, ...entries.map(({ key }) => key));
+        held.total = total;
+        const refill = held.keys.slice(first + entries.length, end);
+        if (refill.length > 0) entries.push(...(await readByKeys(scope, refill)));
+        return { length: held.keys.length, first, entries };
+      }
+    }
+    held = { total, keys: await readKeys(scope, source, arrangement) };
+    const entries = await readByKeys(scope, held.keys.slice(first, end));
+    return { length: held.keys.length, first, entries };
+  };
+}

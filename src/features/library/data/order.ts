@@ -1,0 +1,84 @@
+import { sql } from 'kysely';
+import { anyOf, POSITION_STEP } from '@/db/playlists';
+import type { Scope } from '@/db/user-store';
+
+interface Place {
+  id: number;
+  position: number;
+}
+
+/** The least room to leave between items that had to be spread out. */
+const SPREAD_STEP = 2 ** 10;
+
+export async function setPositions({ db, userId }: Scope, places: readonly Place[]): Promise<void> {
+  await sql`
+    update playlist_items set position = value ->> 'position'
+    from json_each(${JSON.stringify(places)})
+    where playlist_items.id = value ->> 'id' and +user_id = ${userId}
+  `.execute(db);
+}
+
+function spaced(ids: readonly number[], after: number, step = POSITION_STEP): Place[] {
+  return ids.map((id, index) => ({ id, position: after + (index + 1) * step }));
+}
+
+/** Puts items, in the order given, before or after all others. It writes only their rows. */
+export async function moveToEnd(
+  scope: Scope,
+  playlistId: string,
+  itemIds: readonly number[],
+  end: 'top' | 'bottom',
+): Promise<void> {
+  const { edge } = await scope.db
+    .selectFrom('playlist_items')
+    .select(({ fn }) => fn[end === 'top' ? 'min' : 'max']<number>('position').as('edge'))
+    .where('playlist_id', '=', playlistId)
+    .executeTakeFirstOrThrow();
+  const after = end === 'top' ? edge - (itemIds.length + 1) * POSITION_STEP : edge;
+  await setPositions(scope, spaced(itemIds, after));
+}
+
+/**
+ * Gives an item the index `to`, by writing its row alone. Only when about twenty moves have used
+ * up one gap do the next few items shift too.
+ */
+export async function moveItem(
+  scope: Scope,
+  playlistId: string,
+  itemId: number,
+  to: number,
+): Promise<void> {
+  if (to === 0) return moveToEnd(scope, playlistId, [itemId], 'top');
+  for (let shifted = 0; ; shifted = shifted * 2 + 1) {
+    const [before, ...following] = await scope.db
+      .selectFrom('playlist_items')
+      .select(['id', 'position'])
+      .where('playlist_id', '=', playlistId)
+      .where('id', '!=', itemId)
+      .orderBy('position')
+      .orderBy('id')
+      .limit(shifted + 2)
+      .offset(to - 1)
+      .execute();
+    if (!before) return moveToEnd(scope, playlistId, [itemId], 'bottom');
+    const ids = [itemId, ...following.slice(0, shifted).map(({ id }) => id)];
+    const bound = following[shifted];
+    const step = bound
+      ? Math.floor((bound.position - before.position) / (ids.length + 1))
+      : POSITION_STEP;
+    if (step >= (shifted === 0 ? 1 : SPREAD_STEP)) {
+      return setPositions(scope, spaced(ids, before.position, step));
+    }
+  }
+}
+
+/** Makes this the playlist's own order. Returns what `setPositions` needs to undo it. */
+export async function keepOrder(scope: Scope, itemIds: readonly number[]): Promise<Place[]> {
+  const before = await scope.db
+    .selectFrom('playlist_items')
+    .select(['id', 'position'])
+    .where('id', 'in', anyOf(itemIds))
+    .execute();
+  await setPositions(scope, spaced(itemIds, 0));
+  return before;
+}

@@ -1,0 +1,1 @@
+export { addToPlaylist, saveAsPlaylist } from './add-to-playlist';
