@@ -1,5 +1,7 @@
 import { isBanned } from '@/domain/bans';
-import type { Video } from '@/domain/video';
+import type { Creator, Video } from '@/domain/video';
+import { saveCreators } from './creators';
+import { unfollowCreator } from './follows';
 import type { Scope } from './user-store';
 
 export async function bannedCreatorIds({ db, userId }: Scope): Promise<Set<string>> {
@@ -17,4 +19,24 @@ export async function withoutBanned<Item extends Video>(
 ): Promise<Item[]> {
   const bannedIds = await bannedCreatorIds(scope);
   return videos.filter((video) => !isBanned(video, bannedIds));
+}
+
+/** Bans and unfollows. It says whether the creator was followed, so that both can be undone. */
+export async function banCreator(scope: Scope, creator: Creator): Promise<boolean> {
+  const { db, userId, now } = scope;
+  await saveCreators(scope, [creator]);
+  await db
+    .insertInto('bans')
+    .orIgnore()
+    .values({ user_id: userId, creator_id: creator.creatorId, banned_at: now })
+    .execute();
+  return unfollowCreator(scope, creator.creatorId);
+}
+
+export async function unbanCreator({ db, userId }: Scope, creatorId: string): Promise<void> {
+  await db
+    .deleteFrom('bans')
+    .where('user_id', '=', userId)
+    .where('creator_id', '=', creatorId)
+    .execute();
 }

@@ -25,3 +25,13 @@ export async function countFollows({ db, userId }: Scope): Promise<number> {
     .executeTakeFirstOrThrow();
   return count;
 }
+
+/** Whether the creator was followed. */
+export async function unfollowCreator({ db, userId }: Scope, creatorId: string): Promise<boolean> {
+  const { numDeletedRows } = await db
+    .deleteFrom('follows')
+    .where('user_id', '=', userId)
+    .where('creator_id', '=', creatorId)
+    .executeTakeFirstOrThrow();
+  return numDeletedRows > 0;
+}
