@@ -9,7 +9,7 @@ export interface Dated {
   isDated: boolean;
 }
 
-interface Upload {
+export interface Upload {
   video: Video;
   publishedAt: number | null;
   isExactDate: boolean;

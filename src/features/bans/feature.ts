@@ -1,12 +1,36 @@
+import Ban from 'lucide-react-native/icons/ban';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { Feature } from '@/core/feature';
 import { bannedCreatorIds } from '@/db/bans';
 import { isBanned } from '@/domain/bans';
-import { useBannedIds } from '@/features/videos';
+import { creatorAction, useBannedIds } from '@/features/videos';
+import { ban, unban } from './actions';
+import { BannedScreen } from './BannedScreen';
+import { BansSection } from './BansSection';
+
+declare module '@/core/navigation' {
+  interface Routes {
+    Banned: undefined;
+  }
+}
 
 const BANNED = { dimmedBecause: 'Banned creator' };
 const UNMARKED = {};
 
 export const bans: Feature = {
+  screens: { Banned: { component: BannedScreen, path: 'banned', title: 'Banned creators' } },
+  settingsSections: [{ order: 58, component: BansSection }],
+
+  async videoActions(video, session) {
+    const bannedIds = await session.store.read(bannedCreatorIds);
+    const banned = video.creatorIds.filter((id) => bannedIds.has(id));
+    const action =
+      banned.length > 0
+        ? { icon: Undo2, ...creatorAction(session, video, 'Unban', unban, banned) }
+        : { icon: Ban, isDestructive: true, ...creatorAction(session, video, 'Ban', ban) };
+    return [{ order: 90, ...action }];
+  },
+
   useRowMarks: (video) => (isBanned(video, useBannedIds()) ? BANNED : UNMARKED),
   // Held open, so that a list never shows a banned row while the bans are being read.
   start: ({ store }) => store.live(bannedCreatorIds).subscribe(() => undefined),

@@ -1,6 +1,9 @@
+import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSlot } from '@/core/feature';
+import { useObservable } from '@/core/hooks';
+import { useSession } from '@/core/session';
 import { Icon } from '@/ui/Icon';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
@@ -12,10 +15,19 @@ export function HomeScreen(): ReactElement {
   const styles = useStyles();
   const destinations = useSlot('destinations');
   const shelves = useSlot('homeShelves');
+  const isOffline = useObservable(useSession().connection) === 'none';
   return (
     <Screen scrolls>
       <View style={styles.header}>
         <Wordmark />
+        {isOffline && (
+          <View style={styles.offline}>
+            <Icon glyph={WifiOff} size={16} tone="muted" />
+            <Text variant="legend" tone="muted">
+              Offline
+            </Text>
+          </View>
+        )}
       </View>
       <View role="navigation" style={styles.keys}>
         {destinations.map(({ label, icon, open }, index) => (
@@ -40,7 +52,16 @@ export function HomeScreen(): ReactElement {
 }
 
 const useStyles = themedStyles((colors) => ({
-  header: { minHeight: 64, justifyContent: 'center', paddingHorizontal: space.lg },
+  header: {
+    minHeight: 64,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingHorizontal: space.lg,
+  },
+  offline: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   // The gaps show the line colour, as between the keys of one panel.
   keys: {
     flexDirection: 'row',

@@ -1,3 +1,25 @@
 import type { Feature } from '@/core/feature';
+import { recordPlay } from '@/db/plays';
+import { attempt } from '@/ui/Toast';
+import { savePlaysSetting } from './history';
+import { RecentScreen } from './RecentScreen';
+import { RecentSection } from './RecentSection';
+import { RecentShelf } from './RecentShelf';
 
-export const recentlyPlayed: Feature = {};
+declare module '@/core/navigation' {
+  interface Routes {
+    RecentlyPlayed: undefined;
+  }
+}
+
+export const recentlyPlayed: Feature = {
+  screens: {
+    RecentlyPlayed: { component: RecentScreen, path: 'recent', title: 'Recently played' },
+  },
+  homeShelves: [{ order: 20, component: RecentShelf }],
+  settingsSections: [{ order: 55, component: RecentSection }],
+  start: ({ playback, settings, store }) =>
+    playback.started.subscribe((video) => {
+      if (settings.get(savePlaysSetting)) attempt(() => store.write(recordPlay, video));
+    }),
+};

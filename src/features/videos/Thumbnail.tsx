@@ -11,9 +11,10 @@ interface Props {
   width: number;
   progress?: number;
   isDimmed?: boolean;
+  isPlayed?: boolean;
 }
 
-export function Thumbnail({ video, width, progress, isDimmed }: Props): ReactElement {
+export function Thumbnail({ video, width, progress, isDimmed, isPlayed }: Props): ReactElement {
   const styles = useStyles();
   const badge = video.isLive
     ? 'LIVE'
@@ -23,6 +24,13 @@ export function Thumbnail({ video, width, progress, isDimmed }: Props): ReactEle
       url={artworkUrl(video)}
       style={[{ width, height: (width * 9) / 16 }, isDimmed && styles.dimmed]}
     >
+      {isPlayed && (
+        <View style={styles.veil}>
+          <Text variant="legend" maxFontSizeMultiplier={1.3} style={styles.played}>
+            Played
+          </Text>
+        </View>
+      )}
       {badge && !isDimmed && (
         <Text
           variant="figure"
@@ -55,6 +63,8 @@ const useStyles = themedStyles((colors) => ({
     color: '#ffffff',
     backgroundColor: '#131517',
   },
+  veil: { flex: 1, paddingHorizontal: 6, paddingTop: 3, backgroundColor: 'rgba(0, 0, 0, 0.6)' },
+  played: { fontSize: 12, color: '#ffffff' },
   live: { backgroundColor: '#c4261d' },
   track: {
     position: 'absolute',

@@ -18,6 +18,8 @@ interface Props {
   video: Video;
   /** Follows the creator's name. */
   detail?: string;
+  /** For the creator's own page. */
+  hidesCreator?: boolean;
   /** By default a tap plays the video. */
   onPress?(): void;
   /** By default a long press opens the action sheet. */
@@ -26,6 +28,8 @@ interface Props {
   actions?(): readonly SheetAction[];
   /** For a list that can hold one video twice. */
   isCurrent?: boolean;
+  /** For lists of what is new. In a playlist every song would be marked. */
+  isPlayed?: boolean;
   leading?: ReactNode;
   trailing?: ReactNode;
 }
@@ -33,19 +37,23 @@ interface Props {
 export const VideoRow = memo(function VideoRow({
   video,
   detail,
+  hidesCreator,
   onPress,
   onLongPress,
   actions,
   isCurrent,
+  isPlayed,
   leading,
   trailing,
 }: Props): ReactElement {
   const { playback } = useSession();
   const openMenu = useVideoMenu();
-  const { isPlaying, dimmedBecause, progress, isPlayed } = useRowMarks(video);
+  const marks = useRowMarks(video);
+  const { isPlaying, dimmedBecause, progress } = marks;
+  const showsPlayed = isPlayed || marks.isPlayed;
   const isLit = isCurrent ?? isPlaying;
   const title = displayTitle(video);
-  const details = [dimmedBecause ?? video.creatorName, detail, isPlayed && 'Played']
+  const details = [dimmedBecause ?? (hidesCreator ? '' : video.creatorName), detail]
     .filter(Boolean)
     .join(' · ');
   const play = onPress ?? ((): void => playback.playNow(video));
@@ -55,12 +63,18 @@ export const VideoRow = memo(function VideoRow({
     <View testID="video-row" style={styles.row}>
       {leading}
       <Touchable
-        aria-label={[`Play ${title}`, details].filter(Boolean).join(', ')}
+        aria-label={[`Play ${title}`, details, showsPlayed && 'Played'].filter(Boolean).join(', ')}
         onPress={play}
         onLongPress={onLongPress ?? showMenu}
         style={styles.main}
       >
-        <Thumbnail video={video} width={96} progress={progress} isDimmed={Boolean(dimmedBecause)} />
+        <Thumbnail
+          video={video}
+          width={96}
+          progress={progress}
+          isDimmed={Boolean(dimmedBecause)}
+          isPlayed={showsPlayed}
+        />
         <View style={styles.texts}>
           <Text
             variant="title"

@@ -1,9 +1,12 @@
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSession } from '@/core/session';
 import { displayTitle, type Video } from '@/domain/video';
+import { IconButton } from '@/ui/Button';
+import type { SheetAction } from '@/ui/dialogs';
 import { Text } from '@/ui/Text';
-import { space } from '@/ui/theme';
+import { space, TOUCH_TARGET } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
 import { Thumbnail } from './Thumbnail';
 import { useRowMarks } from './use-row-marks';
@@ -24,41 +27,61 @@ export function VideoShelf({ children }: { children: ReactNode }): ReactElement 
   );
 }
 
-export function VideoCard({ video, detail }: { video: Video; detail?: string }): ReactElement {
+interface CardProps {
+  video: Video;
+  /** Stands in place of the creator's name. */
+  detail?: string;
+  /** Added to the action sheet. */
+  actions?(): readonly SheetAction[];
+}
+
+export function VideoCard({ video, detail, actions }: CardProps): ReactElement {
   const { playback } = useSession();
   const openMenu = useVideoMenu();
   const { isPlaying, dimmedBecause, progress } = useRowMarks(video);
+  const title = displayTitle(video);
   const play = (): void => playback.playNow(video);
+  const showMenu = (): void => openMenu(video, { play, extra: actions?.() });
   return (
-    <Touchable
-      aria-label={`Play ${displayTitle(video)}`}
-      onPress={play}
-      onLongPress={() => openMenu(video, { play })}
-      style={styles.card}
-    >
-      <Thumbnail
-        video={video}
-        width={CARD_WIDTH}
-        progress={progress}
-        isDimmed={Boolean(dimmedBecause)}
+    <View style={styles.card}>
+      <Touchable aria-label={`Play ${title}`} onPress={play} onLongPress={showMenu}>
+        <Thumbnail
+          video={video}
+          width={CARD_WIDTH}
+          progress={progress}
+          isDimmed={Boolean(dimmedBecause)}
+        />
+        <View style={styles.texts}>
+          <Text variant="title" numberOfLines={2} tone={isPlaying ? 'accentText' : 'text'}>
+            {title}
+          </Text>
+          <Text variant="detail" tone="muted" numberOfLines={1}>
+            {dimmedBecause ?? detail ?? video.creatorName}
+          </Text>
+        </View>
+      </Touchable>
+      <IconButton
+        label={`Actions for ${title}`}
+        icon={EllipsisVertical}
+        size={17}
+        tone="muted"
+        onPress={showMenu}
+        style={styles.menu}
       />
-      <Text
-        variant="title"
-        numberOfLines={2}
-        tone={isPlaying ? 'accentText' : 'text'}
-        style={styles.title}
-      >
-        {displayTitle(video)}
-      </Text>
-      <Text variant="detail" tone="muted" numberOfLines={1}>
-        {dimmedBecause ?? detail ?? video.creatorName}
-      </Text>
-    </Touchable>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   shelf: { gap: space.md, paddingHorizontal: space.lg },
   card: { width: CARD_WIDTH },
-  title: { marginTop: space.sm },
+  texts: { minHeight: TOUCH_TARGET, paddingTop: space.sm, paddingRight: space.lg },
+  menu: {
+    position: 'absolute',
+    top: (CARD_WIDTH * 9) / 16,
+    right: 0,
+    alignItems: 'flex-end',
+    justifyContent: 'flex-start',
+    paddingTop: 10,
+  },
 });

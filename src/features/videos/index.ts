@@ -1,3 +1,5 @@
+export { creatorAction } from './creator-action';
+export { CreatorRow } from './CreatorRow';
 export { useBannedIds } from './use-banned-ids';
 export { useVideoMenu } from './use-video-menu';
 export { VideoCard, VideoShelf } from './VideoShelf';

@@ -1,0 +1,56 @@
+import { FlashList } from '@shopify/flash-list';
+import Ban from 'lucide-react-native/icons/ban';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useQuery } from '@/core/hooks';
+import { useSession } from '@/core/session';
+import { knownCreators } from '@/db/known-creators';
+import { displayCreator } from '@/domain/creator';
+import { CreatorRow } from '@/features/videos';
+import { Button } from '@/ui/Button';
+import { Screen } from '@/ui/Screen';
+import { EmptyState, FailureState, SkeletonRows } from '@/ui/states';
+import { space } from '@/ui/theme';
+import { attempt } from '@/ui/Toast';
+import { unban } from './actions';
+
+export function BannedScreen(): ReactElement {
+  const session = useSession();
+  const { data, failure } = useQuery(knownCreators, 'banned');
+  return (
+    <Screen title="Banned creators">
+      {data ? (
+        <FlashList
+          data={data}
+          keyExtractor={(creator) => creator.creatorId}
+          renderItem={({ item }) => (
+            <CreatorRow
+              creator={item}
+              trailing={
+                <Button
+                  label="Unban"
+                  aria-label={`Unban ${displayCreator(item)}`}
+                  style={styles.unban}
+                  onPress={() => attempt(() => unban(session, item))}
+                />
+              }
+            />
+          )}
+          ListEmptyComponent={
+            <EmptyState
+              icon={Ban}
+              title="No banned creators"
+              hint="Choose Ban creator from any video's actions to stop seeing their videos."
+            />
+          }
+        />
+      ) : failure ? (
+        <FailureState failure={failure} />
+      ) : (
+        <SkeletonRows count={3} />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ unban: { marginRight: space.lg } });

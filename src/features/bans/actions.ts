@@ -1,0 +1,36 @@
+import type { Session } from '@/core/session';
+import { banCreator, unbanCreator } from '@/db/bans';
+import { saveCreators } from '@/db/creators';
+import { followCreators } from '@/db/follows';
+import { displayCreator } from '@/domain/creator';
+import type { Creator } from '@/domain/video';
+import { showToast } from '@/ui/Toast';
+
+export async function ban(session: Session, creator: Creator): Promise<void> {
+  const { store } = session;
+  const wasFollowed = await store.write(banCreator, creator);
+  showToast(`Banned ${wasFollowed ? 'and unfollowed ' : ''}${displayCreator(creator)}`, {
+    label: 'Undo',
+    run: () =>
+      store.write(async (scope) => {
+        await unbanCreator(scope, creator.creatorId);
+        if (wasFollowed) await followCreators(scope, [creator]);
+      }),
+  });
+  // The ban stands without them, so a failure here is of no interest.
+  if (!creator.avatarUrl) void fetchNameAndPicture(session, creator).catch(() => undefined);
+}
+
+/** A row gives no picture, and may label one creator's id with several names. */
+async function fetchNameAndPicture(session: Session, { creatorId }: Creator): Promise<void> {
+  const { creator } = await session.catalogue.creatorVideos(creatorId);
+  await session.store.write(saveCreators, [creator]);
+}
+
+export async function unban({ store }: Session, creator: Creator): Promise<void> {
+  await store.write(unbanCreator, creator.creatorId);
+  showToast(`Unbanned ${displayCreator(creator)}`, {
+    label: 'Undo',
+    run: () => store.write(banCreator, creator),
+  });
+}

@@ -1,0 +1,1 @@
+export { ban, unban } from './actions';

@@ -1,0 +1,83 @@
+import { FlashList } from '@shopify/flash-list';
+import UserMinus from 'lucide-react-native/icons/user-minus';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useQuery } from '@/core/hooks';
+import { useSession } from '@/core/session';
+import { knownCreators, type KnownCreator } from '@/db/known-creators';
+import type { Scope } from '@/db/user-store';
+import { displayCreator } from '@/domain/creator';
+import { failureMessage } from '@/domain/failure';
+import { fold } from '@/domain/text';
+import { CreatorRow } from '@/features/videos';
+import { IconButton } from '@/ui/Button';
+import { SearchField } from '@/ui/Field';
+import { Inset } from '@/ui/Section';
+import { FailureState, SkeletonRows } from '@/ui/states';
+import { Text } from '@/ui/Text';
+import { space } from '@/ui/theme';
+import { attempt } from '@/ui/Toast';
+import { unfollow } from './actions';
+import { readChecks } from './feed-store';
+import { SpeedKey } from './SpeedKey';
+
+const FILTER_ABOVE = 12;
+
+/** By name, after those whose refresh failed. */
+async function followedCreators(scope: Scope): Promise<(KnownCreator & { problem?: string })[]> {
+  const failures = new Map((await readChecks(scope)).map((row) => [row.creatorId, row.failure]));
+  return (await knownCreators(scope, 'followed'))
+    .map((creator) => {
+      const failure = failures.get(creator.creatorId);
+      return { ...creator, problem: failure ? failureMessage(failure) : undefined };
+    })
+    .sort((a, b) => Number(!a.problem) - Number(!b.problem));
+}
+
+export function CreatorList(): ReactElement {
+  const session = useSession();
+  const { data, failure } = useQuery(followedCreators);
+  const [filter, setFilter] = useState('');
+  if (!data) return failure ? <FailureState failure={failure} /> : <SkeletonRows />;
+  const typed = fold(filter.trim());
+  return (
+    <>
+      {(data.length > FILTER_ABOVE || filter !== '') && (
+        <Inset>
+          <SearchField label="Find a creator" value={filter} onChangeText={setFilter} />
+        </Inset>
+      )}
+      <FlashList
+        data={data.filter(({ name }) => fold(name).includes(typed))}
+        keyExtractor={(creator) => creator.creatorId}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        renderItem={({ item }) => (
+          <CreatorRow
+            creator={item}
+            detail={item.problem}
+            trailing={
+              <>
+                <SpeedKey creator={item} speed={item.speed} />
+                <IconButton
+                  label={`Unfollow ${displayCreator(item)}`}
+                  icon={UserMinus}
+                  tone="muted"
+                  style={styles.unfollow}
+                  onPress={() => attempt(() => unfollow(session, item))}
+                />
+              </>
+            }
+          />
+        )}
+        ListEmptyComponent={
+          <Inset>
+            <Text tone="muted">You follow no creator of that name.</Text>
+          </Inset>
+        }
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ unfollow: { marginHorizontal: space.xs } });

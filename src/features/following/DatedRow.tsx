@@ -1,0 +1,35 @@
+import Check from 'lucide-react-native/icons/check';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import type { ReactElement } from 'react';
+import { useSession } from '@/core/session';
+import { forgetPlays, markPlayed } from '@/db/plays';
+import { formatAge } from '@/domain/feed';
+import { VideoRow } from '@/features/videos';
+import type { SheetAction } from '@/ui/dialogs';
+import type { DatedVideo } from './feed-store';
+
+interface Props {
+  video: DatedVideo;
+  isPlayed: boolean;
+  hidesCreator?: boolean;
+}
+
+/** An upload, with its age and whether it has been played. */
+export function DatedRow({ video, isPlayed, hidesCreator }: Props): ReactElement {
+  const { store, clock } = useSession();
+  const { videoId, publishedAt } = video;
+  const actions = (): SheetAction[] => [
+    isPlayed
+      ? { label: 'Mark as unplayed', icon: RotateCcw, run: () => store.write(forgetPlays, videoId) }
+      : { label: 'Mark as played', icon: Check, run: () => store.write(markPlayed, videoId) },
+  ];
+  return (
+    <VideoRow
+      video={video}
+      detail={publishedAt === null ? undefined : formatAge(clock() - publishedAt)}
+      isPlayed={isPlayed}
+      hidesCreator={hidesCreator}
+      actions={actions}
+    />
+  );
+}

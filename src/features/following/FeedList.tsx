@@ -1,0 +1,92 @@
+import { FlashList } from '@shopify/flash-list';
+import CheckCheck from 'lucide-react-native/icons/check-check';
+import Eye from 'lucide-react-native/icons/eye';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import Play from 'lucide-react-native/icons/play';
+import Rss from 'lucide-react-native/icons/rss';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import * as v from 'valibot';
+import { useObservable, useQuery, useSetting } from '@/core/hooks';
+import { useSession } from '@/core/session';
+import { defineSetting } from '@/db/settings';
+import { playList } from '@/features/queue';
+import { Button } from '@/ui/Button';
+import { EmptyState, FailureState, SkeletonRows } from '@/ui/states';
+import { space } from '@/ui/theme';
+import { attempt } from '@/ui/Toast';
+import { DatedRow } from './DatedRow';
+import { feedRefresher } from './feed-refresher';
+import { readFeed } from './feed-store';
+
+const hidePlayedSetting = defineSetting('feedHidesPlayed', v.boolean(), false);
+
+/** A refresh reads the list again for each creator, so only what was scrolled to is read. */
+const FIRST_ROWS = 100;
+/** New rows arrive at the top, and must not be scrolled out of sight. */
+const STAY_AT_TOP = { disabled: true };
+
+export function FeedList(): ReactElement {
+  const session = useSession();
+  const [hidesPlayed, setHidesPlayed] = useSetting(hidePlayedSetting);
+  const [limit, setLimit] = useState(FIRST_ROWS);
+  const { data, failure } = useQuery(readFeed, limit, hidesPlayed);
+  // The last rows stay while more are read.
+  const [videos, setVideos] = useState(data);
+  if (data && data !== videos) setVideos(data);
+
+  if (!videos) return failure ? <FailureState failure={failure} /> : <SkeletonRows />;
+  return (
+    <FlashList
+      testID="feed"
+      data={videos}
+      keyExtractor={(video) => video.videoId}
+      renderItem={({ item }) => <DatedRow video={item} isPlayed={item.isPlayed} />}
+      maintainVisibleContentPosition={STAY_AT_TOP}
+      onEndReached={() => videos.length === limit && setLimit(limit * 2)}
+      onEndReachedThreshold={2}
+      // The progress bar takes over from the spinner.
+      refreshing={false}
+      onRefresh={() => void feedRefresher(session).refreshAll()}
+      ListHeaderComponent={
+        <View style={styles.keys}>
+          <Button
+            label="Play newest"
+            kind="primary"
+            icon={Play}
+            disabled={videos.length === 0}
+            style={styles.key}
+            onPress={() => attempt(() => playList(session, videos.slice(0, FIRST_ROWS)))}
+          />
+          <Button
+            label={hidesPlayed ? 'Show played' : 'Hide played'}
+            icon={hidesPlayed ? Eye : EyeOff}
+            style={styles.key}
+            onPress={() => setHidesPlayed(!hidesPlayed)}
+          />
+        </View>
+      }
+      ListEmptyComponent={<EmptyFeed hidesPlayed={hidesPlayed} />}
+    />
+  );
+}
+
+function EmptyFeed({ hidesPlayed }: { hidesPlayed: boolean }): ReactElement {
+  const { progress } = useObservable(feedRefresher(useSession()).state);
+  if (progress) return <SkeletonRows />;
+  return hidesPlayed ? (
+    <EmptyState icon={CheckCheck} title="Nothing unplayed" hint="New videos will appear here." />
+  ) : (
+    <EmptyState icon={Rss} title="No videos yet" hint="Refresh to look for new videos." />
+  );
+}
+
+const styles = StyleSheet.create({
+  keys: {
+    flexDirection: 'row',
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+  },
+  key: { flex: 1 },
+});

@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { useQuery } from '@/core/hooks';
+import { goTo } from '@/core/navigation';
+import { VideoCard, VideoShelf } from '@/features/videos';
+import { Section } from '@/ui/Section';
+import { readFeed } from './feed-store';
+import { useAutoRefresh } from './use-auto-refresh';
+
+const CARDS = 10;
+/** Home waits until start-up is over, and leaves most of a long list to the Following screen. */
+const LIGHT_REFRESH = { afterMs: 5000, most: 24 };
+
+export function NewVideosShelf(): ReactElement | null {
+  const { data } = useQuery(readFeed, CARDS, true);
+  useAutoRefresh(LIGHT_REFRESH);
+  if (!data?.length) return null;
+  return (
+    <Section
+      title="New from creators"
+      action={{ label: 'See all', onPress: () => goTo('Following') }}
+    >
+      <VideoShelf>
+        {data.map((video) => (
+          <VideoCard key={video.videoId} video={video} />
+        ))}
+      </VideoShelf>
+    </Section>
+  );
+}

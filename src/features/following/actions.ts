@@ -1,0 +1,30 @@
+import type { Session } from '@/core/session';
+import { followCreators, unfollowCreator } from '@/db/follows';
+import { knownCreators } from '@/db/known-creators';
+import { displayCreator } from '@/domain/creator';
+import type { Creator } from '@/domain/video';
+import { showToast } from '@/ui/Toast';
+import { feedRefresher } from './feed-refresher';
+
+export async function follow(session: Session, creator: Creator): Promise<void> {
+  const { store } = session;
+  const name = displayCreator(creator);
+  if ((await store.write(followCreators, [creator])) === 0) {
+    // The creator of an imported video is known only once it has been looked up.
+    const [known] = await store.read(knownCreators, [creator.creatorId]);
+    return showToast(known?.isBanned ? `${name} is banned` : `Already following ${name}`);
+  }
+  showToast(`Following ${name}`, {
+    label: 'Undo',
+    run: () => store.write(unfollowCreator, creator.creatorId),
+  });
+  void feedRefresher(session).refreshCreator(creator.creatorId);
+}
+
+export async function unfollow({ store }: Session, creator: Creator): Promise<void> {
+  await store.write(unfollowCreator, creator.creatorId);
+  showToast(`Unfollowed ${displayCreator(creator)}`, {
+    label: 'Undo',
+    run: () => store.write(followCreators, [creator]),
+  });
+}

@@ -1,0 +1,128 @@
+import { perSession, type Session } from '@/core/session';
+import { Observable } from '@/domain/emitter';
+import { Failure, toFailure, type FailureKind } from '@/domain/failure';
+import { pruneFeed, readChecks, saveChecks, saveUploads, type FeedCheck } from './feed-store';
+import { withBackOff, type Outcome } from './with-back-off';
+
+export const FRESH_FOR_MS = 30 * 60_000;
+/** YouTube's policy for what is fetched with an API key. */
+const OFFICIAL_KEEP_MS = 30 * 24 * 60 * 60_000;
+
+/** The service wants fewer requests. */
+const PUSHBACK: FailureKind[] = ['throttled', 'refused', 'timeout'];
+/** No other creator would fare better. */
+const FATAL: FailureKind[] = ['offline', 'quota', 'bad-key', 'disk-full'];
+
+interface RefreshState {
+  progress: { done: number; total: number } | null;
+  /** Why the last refresh stopped. Failures of single creators are stored instead. */
+  failure: Failure | null;
+}
+
+/** Brings the stored feed up to date. Requests take turns, and each skips what another has done. */
+class FeedRefresher {
+  readonly state = new Observable<RefreshState>({ progress: null, failure: null });
+  private readonly session: Session;
+  private turn = Promise.resolve();
+  private isClosed = false;
+  private pauseTimer: ReturnType<typeof setTimeout> | undefined;
+
+  constructor(session: Session) {
+    this.session = session;
+  }
+
+  /** Up to `most` of the creators that were not asked for in the last 30 minutes. */
+  refreshStale(most = Infinity): Promise<void> {
+    const cutoff = this.session.clock() - FRESH_FOR_MS;
+    return this.refresh((checks) => this.notCheckedSince(cutoff, checks).slice(0, most));
+  }
+
+  refreshAll(): Promise<void> {
+    const cutoff = this.session.clock();
+    return this.refresh((checks) => this.notCheckedSince(cutoff, checks));
+  }
+
+  refreshFailed(): Promise<void> {
+    return this.refresh((checks) => checks.filter(({ failure }) => failure !== null));
+  }
+
+  refreshCreator(id: string): Promise<void> {
+    return this.refresh((checks) => checks.filter(({ creatorId }) => creatorId === id));
+  }
+
+  close(): void {
+    this.isClosed = true;
+    clearTimeout(this.pauseTimer);
+  }
+
+  private notCheckedSince(cutoff: number, checks: FeedCheck[]): FeedCheck[] {
+    // A check in the future means that the clock was set back.
+    const now = this.session.clock();
+    return checks.filter(({ checkedAt: at }) => at === null || at <= cutoff || at > now);
+  }
+
+  private refresh(choose: (checks: FeedCheck[]) => FeedCheck[]): Promise<void> {
+    this.turn = this.turn
+      .then(() => this.run(choose))
+      .then(
+        () => this.state.set({ progress: null, failure: null }),
+        (error: unknown) => this.state.set({ progress: null, failure: toFailure(error) }),
+      );
+    return this.turn;
+  }
+
+  private async run(choose: (checks: FeedCheck[]) => FeedCheck[]): Promise<void> {
+    const { store, catalogue, connection, clock } = this.session;
+    if (this.isClosed) return;
+    const ids = choose(await store.read(readChecks)).map(({ creatorId }) => creatorId);
+    if (ids.length === 0) return;
+    if (connection.get() === 'none') throw new Failure('offline');
+
+    let done = 0;
+    let fatal: Failure | undefined;
+    let pushback: FailureKind = 'throttled';
+    const report = (): void =>
+      this.state.set({ progress: { done, total: ids.length }, failure: null });
+    const work = async (creatorId: string): Promise<Outcome> => {
+      const failure = await this.fetchCreator(creatorId);
+      if (failure && FATAL.includes(failure.kind)) fatal = failure;
+      if (fatal || this.isClosed) return 'stop';
+      if (failure && PUSHBACK.includes(failure.kind)) {
+        pushback = failure.kind;
+        return 'later';
+      }
+      if (failure) await store.write(saveChecks, [creatorId], failure.kind);
+      done++;
+      report();
+      return 'done';
+    };
+
+    report();
+    const givenUp = await withBackOff(
+      ids,
+      work,
+      (ms) => new Promise((resolve) => (this.pauseTimer = setTimeout(resolve, ms))),
+    );
+    if (this.isClosed) return;
+    const isOfficial = catalogue.capabilities.route === 'official';
+    await store.write(async (scope) => {
+      await saveChecks(scope, givenUp, pushback);
+      await pruneFeed(scope, isOfficial ? clock() - OFFICIAL_KEEP_MS : 0);
+    });
+    if (fatal) throw fatal;
+  }
+
+  private async fetchCreator(creatorId: string): Promise<Failure | null> {
+    try {
+      const { creator, page } = await this.session.catalogue.creatorVideos(creatorId);
+      // YouTube can answer with another id, as for an artist whose channels were merged.
+      if (!this.isClosed)
+        await this.session.store.write(saveUploads, { ...creator, creatorId }, page.items);
+      return null;
+    } catch (error) {
+      return toFailure(error);
+    }
+  }
+}
+
+export const feedRefresher = perSession((session) => new FeedRefresher(session));

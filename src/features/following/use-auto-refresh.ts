@@ -1,0 +1,29 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
+import { AppState } from 'react-native';
+import { useSession } from '@/core/session';
+import { feedRefresher } from './feed-refresher';
+
+/** Refreshes stale creators whenever the screen comes into view, or the network comes back. */
+export function useAutoRefresh({ afterMs = 0, most = Infinity } = {}): void {
+  const session = useSession();
+  useFocusEffect(
+    useCallback(() => {
+      let timer: ReturnType<typeof setTimeout> | undefined;
+      function schedule(): void {
+        clearTimeout(timer);
+        timer = setTimeout(() => void feedRefresher(session).refreshStale(most), afterMs);
+      }
+      schedule();
+      const stopWatching = session.connection.subscribe(schedule);
+      const appState = AppState.addEventListener('change', (state) => {
+        if (state === 'active') schedule();
+      });
+      return () => {
+        clearTimeout(timer);
+        stopWatching();
+        appState.remove();
+      };
+    }, [session, afterMs, most]),
+  );
+}

@@ -1,0 +1,49 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import FileDown from 'lucide-react-native/icons/file-down';
+import ListPlus from 'lucide-react-native/icons/list-plus';
+import type { ReactElement } from 'react';
+import { useQuery } from '@/core/hooks';
+import { goTo } from '@/core/navigation';
+import { useSession } from '@/core/session';
+import { countFollows } from '@/db/follows';
+import type { Scope } from '@/db/user-store';
+import { startImport } from '@/features/import';
+import { Icon } from '@/ui/Icon';
+import { Row } from '@/ui/Row';
+import { Section } from '@/ui/Section';
+import { attempt } from '@/ui/Toast';
+
+async function isLibraryEmpty(scope: Scope): Promise<boolean> {
+  const playlist = await scope.db
+    .selectFrom('playlists')
+    .select('id')
+    .where('user_id', '=', scope.userId)
+    .limit(1)
+    .executeTakeFirst();
+  return !playlist && (await countFollows(scope)) === 0;
+}
+
+/** What a new user can do first. Both work without a network. */
+export function GetStarted(): ReactElement | null {
+  const session = useSession();
+  if (!useQuery(isLibraryEmpty).data) return null;
+  const chevron = <Icon glyph={ChevronRight} tone="muted" />;
+  return (
+    <Section title="Get started">
+      <Row
+        title="Bring your library"
+        detail="From NewPipe, LibreTube, YouTube or a backup"
+        icon={FileDown}
+        accessory={chevron}
+        onPress={() => attempt(() => startImport(session))}
+      />
+      <Row
+        title="Make a playlist"
+        detail="Kept on this device, with no account needed"
+        icon={ListPlus}
+        accessory={chevron}
+        onPress={() => goTo('Library')}
+      />
+    </Section>
+  );
+}

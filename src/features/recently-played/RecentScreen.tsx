@@ -1,0 +1,49 @@
+import { FlashList } from '@shopify/flash-list';
+import Clock from 'lucide-react-native/icons/clock';
+import type { ReactElement } from 'react';
+import { useQuery } from '@/core/hooks';
+import { goTo } from '@/core/navigation';
+import { useSession } from '@/core/session';
+import { recentPlays } from '@/db/plays';
+import { VideoRow } from '@/features/videos';
+import { Button } from '@/ui/Button';
+import { Screen } from '@/ui/Screen';
+import { EmptyState, FailureState, SkeletonRows } from '@/ui/states';
+import { attempt } from '@/ui/Toast';
+import { clearPlays, removeAction } from './history';
+
+export function RecentScreen(): ReactElement {
+  const session = useSession();
+  const { data, failure } = useQuery(recentPlays);
+  return (
+    <Screen
+      title="Recently played"
+      actions={
+        data?.length ? (
+          <Button label="Clear" kind="plain" onPress={() => attempt(() => clearPlays(session))} />
+        ) : null
+      }
+    >
+      {data ? (
+        <FlashList
+          data={data}
+          keyExtractor={(video) => video.videoId}
+          // A tapped row moves to the top, and the list must not follow it.
+          maintainVisibleContentPosition={{ disabled: true }}
+          renderItem={({ item }) => (
+            <VideoRow video={item} actions={() => [removeAction(session, item)]} />
+          )}
+          ListEmptyComponent={
+            <EmptyState icon={Clock} title="Nothing played yet" hint="What you play appears here.">
+              <Button label="Search" kind="primary" onPress={() => goTo('Search')} />
+            </EmptyState>
+          }
+        />
+      ) : failure ? (
+        <FailureState failure={failure} />
+      ) : (
+        <SkeletonRows />
+      )}
+    </Screen>
+  );
+}

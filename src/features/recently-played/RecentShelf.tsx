@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { useQuery, useSetting } from '@/core/hooks';
+import { goTo } from '@/core/navigation';
+import { useSession } from '@/core/session';
+import { recentPlays } from '@/db/plays';
+import { VideoCard, VideoShelf } from '@/features/videos';
+import { Section } from '@/ui/Section';
+import { removeAction, savePlaysSetting } from './history';
+
+const CARDS = 10;
+
+export function RecentShelf(): ReactElement | null {
+  const session = useSession();
+  const [isOn] = useSetting(savePlaysSetting);
+  const { data } = useQuery(recentPlays);
+  if (!isOn || !data?.length) return null;
+  return (
+    <Section
+      title="Recently played"
+      action={{ label: 'See all', onPress: () => goTo('RecentlyPlayed') }}
+    >
+      <VideoShelf>
+        {data.slice(0, CARDS).map((video) => (
+          <VideoCard
+            key={video.videoId}
+            video={video}
+            actions={() => [removeAction(session, video)]}
+          />
+        ))}
+      </VideoShelf>
+    </Section>
+  );
+}

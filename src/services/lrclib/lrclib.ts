@@ -1,0 +1,118 @@
+import * as v from 'valibot';
+import { Failure } from '@/domain/failure';
+import { parseLrc, type Lyrics } from '@/domain/lyrics';
+import { fold } from '@/domain/text';
+import { parseReply, successText, type Http } from '@/services/http/http';
+
+const API = 'https://lrclib.net/api';
+const HEADERS = { 'Lrclib-Client': 'Ad Free Youtube Music' };
+const MOST_RESULTS = 20;
+const LONGEST_RETRY_SEC = 5;
+/** LRCLIB asks for a gap between calls. */
+const GAP_MS = 250;
+/** Beyond this the video is another cut, such as one with an intro, and the times would be wrong. */
+const IN_STEP_WITHIN_SEC = 8;
+
+const text = v.nullish(v.string(), '');
+const recordSchema = v.object({
+  trackName: text,
+  artistName: text,
+  duration: v.nullish(v.number(), null),
+  instrumental: v.boolean(),
+  plainLyrics: text,
+  syncedLyrics: text,
+});
+type Entry = v.InferOutput<typeof recordSchema>;
+
+export interface Track {
+  artist: string;
+  song: string;
+  durationSec: number | null;
+}
+
+/** Prefers no lyrics to those of another song. */
+export async function findLyrics(http: Http, track: Track): Promise<Lyrics> {
+  const { artist, song, durationSec } = track;
+  if (!artist || !song) return { kind: 'none' };
+  const names = { track_name: song, artist_name: artist };
+  const found = await search(http, names);
+  const best = choose(
+    found.filter((entry) => isSameTrack(entry, track)),
+    durationSec,
+  );
+  if (best.kind === 'synced' || found.length < MOST_RESULTS || !durationSec) return best;
+  // A popular song has more entries than one search gives, and one may be of the right length.
+  await pause(GAP_MS);
+  const exact = await get(http, 'get', { ...names, duration: String(durationSec) })
+    .then((reply) => choose([parseReply(reply, recordSchema)], durationSec))
+    .catch(() => best);
+  return exact.kind === 'none' ? best : exact;
+}
+
+/** For words that the user typed, whose results are taken on trust. */
+export async function searchLyrics(
+  http: Http,
+  words: string,
+  durationSec: number | null,
+): Promise<Lyrics> {
+  return choose(await search(http, { q: words }), durationSec);
+}
+
+async function search(http: Http, query: Record<string, string>): Promise<Entry[]> {
+  const rows = parseReply(await get(http, 'search', query), v.array(v.unknown()));
+  const entries = rows.flatMap((row) => {
+    const result = v.safeParse(recordSchema, row);
+    return result.success ? [result.output] : [];
+  });
+  if (rows.length > 0 && entries.length === 0) throw new Failure('unreadable');
+  return entries;
+}
+
+async function get(http: Http, path: string, query: Record<string, string>): Promise<string> {
+  const url = `${API}/${path}?${new URLSearchParams(query)}`;
+  let reply = await http.send(url, { headers: HEADERS });
+  const waitSec = Number(reply.headers.get('retry-after') ?? 1);
+  if ((reply.status === 429 || reply.status === 503) && waitSec <= LONGEST_RETRY_SEC) {
+    await pause(Math.max(GAP_MS, waitSec * 1000));
+    reply = await http.send(url, { headers: HEADERS });
+  }
+  // The usual message for a refusal names YouTube.
+  if (reply.status === 401 || reply.status === 403) throw new Failure('server');
+  return successText(reply);
+}
+
+function pause(ms: number): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, ms));
+}
+
+/** Without case, accents or punctuation, and with a space at each end. */
+function words(name: string): string {
+  const bare = fold(name).replace(/&/g, ' and ').replace(/['’.]/g, '');
+  return ` ${bare.replace(/[^\p{L}\p{N}]+/gu, ' ').trim()} `;
+}
+
+/** LRCLIB's search also finds longer names that hold the same words. */
+function isSameTrack(entry: Entry, { artist, song }: Track): boolean {
+  const withoutLabels = entry.trackName.replace(/ ([([]|- |f(ea)?t\. ).*/i, '');
+  const [theirs, ours] = [words(entry.artistName), words(artist)];
+  return (
+    [entry.trackName, withoutLabels].some((name) => words(name) === words(song)) &&
+    (theirs.includes(ours) || ours.includes(theirs))
+  );
+}
+
+function choose(entries: readonly Entry[], durationSec: number | null): Lyrics {
+  const gap = ({ duration }: Entry): number =>
+    durationSec === null ? 0 : Math.abs((duration ?? 0) - durationSec);
+  const nearestFirst = [...entries].sort((a, b) => gap(a) - gap(b));
+  for (const entry of nearestFirst.filter((one) => gap(one) <= IN_STEP_WITHIN_SEC)) {
+    const lines = parseLrc(entry.syncedLyrics);
+    if (lines.some((line) => line.text)) return { kind: 'synced', lines };
+  }
+  for (const { plainLyrics, syncedLyrics } of nearestFirst) {
+    const untimed = parseLrc(syncedLyrics).map((line) => line.text);
+    const text = plainLyrics.trim() || untimed.join('\n').trim();
+    if (text) return { kind: 'plain', text };
+  }
+  return { kind: entries.some((entry) => entry.instrumental) ? 'instrumental' : 'none' };
+}
