@@ -9,18 +9,12 @@ export interface Dated {
   isDated: boolean;
 }
 
-export interface Upload {
-  video: Video;
-  publishedAt: number | null;
-  isExactDate: boolean;
-}
-
 /**
  * Dates a creator's newest uploads. "8 days ago" names another moment each time it is read, so a
  * video keeps the date that it was first given, until an exact one comes.
  */
 export function settleDates(
-  uploads: readonly Upload[],
+  uploads: readonly { video: Video; publishedAt: number | null; isExactDate: boolean }[],
   known: ReadonlyMap<string, Dated>,
   now: number,
 ): (Dated & { video: Video })[] {

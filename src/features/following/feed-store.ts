@@ -4,8 +4,9 @@ import { saveCreators } from '@/db/creators';
 import type { Flag } from '@/db/schema';
 import type { Scope } from '@/db/user-store';
 import type { FailureKind } from '@/domain/failure';
-import { settleDates, type Upload } from '@/domain/feed';
+import { settleDates } from '@/domain/feed';
 import type { Creator, Video } from '@/domain/video';
+import type { Upload } from '@/services/catalogue/catalogue';
 
 declare module '@/db/schema' {
   interface Schema {

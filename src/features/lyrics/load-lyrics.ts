@@ -30,8 +30,7 @@ export async function loadLyrics({ store, http }: Session, video: Video): Promis
   if (!canHaveLyrics(video)) return { kind: 'none' };
   const cached = await store.read(cachedLyrics, video.videoId);
   if (cached) return cached;
-  const { artist, song } = parseTitle(video);
-  const lyrics = await findLyrics(http, { artist, song, durationSec: video.durationSec });
+  const lyrics = await findLyrics(http, { ...parseTitle(video), durationSec: video.durationSec });
   // An imported video has no title until it starts to play.
   if (video.title) await store.write(cacheLyrics, video.videoId, lyrics);
   return lyrics;

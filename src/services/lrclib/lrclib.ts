@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import { Failure } from '@/domain/failure';
 import { parseLrc, type Lyrics } from '@/domain/lyrics';
 import { fold } from '@/domain/text';
+import { splitNames } from '@/domain/title-names';
 import { parseReply, successText, type Http } from '@/services/http/http';
 
 const API = 'https://lrclib.net/api';
@@ -27,23 +28,36 @@ type Entry = v.InferOutput<typeof recordSchema>;
 export interface Track {
   artist: string;
   song: string;
+  /** False where the two names may be the other way round. */
+  isOrderSure: boolean;
   durationSec: number | null;
 }
 
 /** Prefers no lyrics to those of another song. */
 export async function findLyrics(http: Http, track: Track): Promise<Lyrics> {
-  const { artist, song, durationSec } = track;
+  const { artist, song, isOrderSure, durationSec } = track;
   if (!artist || !song) return { kind: 'none' };
-  const names = { track_name: song, artist_name: artist };
-  const found = await search(http, names);
+  // A search needs every word to match, and LRCLIB often credits only the first artist.
+  const [lead = artist] = splitNames(artist);
+  const query: Record<string, string> = isOrderSure
+    ? { track_name: song, artist_name: lead }
+    : { q: `${lead} ${song}` };
+  const found = await search(http, query);
   const best = choose(
-    found.filter((entry) => isSameTrack(entry, track)),
+    found.filter(
+      (entry) =>
+        isSameTrack(entry, lead, song) || (!isOrderSure && isSameTrack(entry, song, artist)),
+    ),
     durationSec,
   );
   if (best.kind === 'synced' || found.length < MOST_RESULTS || !durationSec) return best;
   // A popular song has more entries than one search gives, and one may be of the right length.
   await pause(GAP_MS);
-  const exact = await get(http, 'get', { ...names, duration: String(durationSec) })
+  const exact = await get(http, 'get', {
+    track_name: song,
+    artist_name: artist,
+    duration: String(durationSec),
+  })
     .then((reply) => choose([parseReply(reply, recordSchema)], durationSec))
     .catch(() => best);
   return exact.kind === 'none' ? best : exact;
@@ -92,7 +106,7 @@ function words(name: string): string {
 }
 
 /** LRCLIB's search also finds longer names that hold the same words. */
-function isSameTrack(entry: Entry, { artist, song }: Track): boolean {
+function isSameTrack(entry: Entry, artist: string, song: string): boolean {
   const withoutLabels = entry.trackName.replace(/ ([([]|- |f(ea)?t\. ).*/i, '');
   const [theirs, ours] = [words(entry.artistName), words(artist)];
   return (

@@ -1,0 +1,45 @@
+import { CREATORS, VIDEOS } from '@e2e/stand-ins/catalogue';
+import { press, renderApp, searchFor } from '@test/app';
+import { setNetwork } from '@test/fakes/expo-network';
+import { standIns } from '@test/stand-ins';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { knownCreators } from '@/db/known-creators';
+
+test('a followed creator fills the feed, which a pull refreshes and a restart keeps', async () => {
+  const first = await renderApp();
+  await searchFor('night drive');
+  await press(`Actions for ${VIDEOS.song.title}`);
+  await press('Follow creator');
+  await press('Back');
+  await press('Following');
+  await screen.findByRole('button', { name: /^Play .*Phase Shift, The Sine Waves · 3 days ago$/ });
+  expect(standIns.requestsTo(/browse/)).toHaveLength(1);
+  await act(() => screen.getByTestId('feed').props.refreshControl.props.onRefresh());
+  await waitFor(() => expect(standIns.requestsTo(/browse/)).toHaveLength(2));
+  await waitFor(() => expect(screen.queryByLabelText('Refreshing')).toBeNull());
+  await first.stop();
+
+  setNetwork('NONE');
+  await renderApp();
+  await press('Following');
+  await screen.findByText('No connection');
+  expect(await screen.findAllByTestId('video-row')).toHaveLength(3);
+});
+
+test('a collaboration asks which creator, and offers only those that the action fits', async () => {
+  const { session } = await renderApp();
+  await searchFor('crossfade');
+  await press(`Actions for ${VIDEOS.collaboration.title}`);
+  await press('Follow creator');
+  await screen.findByRole('button', { name: CREATORS.pink.name });
+  await press(CREATORS.lowPass.name);
+  await screen.findByText('Following Low Pass Club');
+  expect(await session.store.read(knownCreators, 'followed')).toMatchObject([
+    { creatorId: CREATORS.lowPass.id, name: CREATORS.lowPass.name },
+  ]);
+
+  await press(`Actions for ${VIDEOS.collaboration.title}`);
+  await press('Follow creator');
+  await screen.findByRole('button', { name: CREATORS.pink.name });
+  expect(screen.queryByRole('button', { name: CREATORS.lowPass.name })).toBeNull();
+});
