@@ -1,7 +1,12 @@
 import type { ExpoConfig } from 'expo/config';
 import { version } from './package.json';
 
+// An install upgrades in place, keeping its library, only while this and the signing key stay the same.
 const APP_ID = 'app.adfreemusic.player';
+const GROUND = { light: '#eceef0', dark: '#131517' };
+
+const [major = 0, minor = 0, patch = 0] = version.split('.').map(Number);
+const buildNumber = major * 1_000_000 + minor * 1000 + patch;
 
 const config: ExpoConfig = {
   name: 'Ad Free Youtube Music',
@@ -10,19 +15,46 @@ const config: ExpoConfig = {
   version,
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
-  ios: { bundleIdentifier: APP_ID, supportsTablet: true },
+  icon: './assets/icon.png',
+  ios: {
+    bundleIdentifier: APP_ID,
+    buildNumber: String(buildNumber),
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+  },
   android: {
     package: APP_ID,
+    versionCode: buildNumber,
+    // The system's cloud backup would copy libraries off the device, beyond the reach of deletion.
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive.png',
+      monochromeImage: './assets/monochrome.png',
+      backgroundColor: GROUND.dark,
+    },
+    // The template and some modules ask for these, and the app uses none.
     blockedPermissions: [
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.RECEIVE_BOOT_COMPLETED',
+      'android.permission.USE_BIOMETRIC',
+      'android.permission.USE_FINGERPRINT',
     ],
   },
-  web: { bundler: 'metro', output: 'single' },
+  web: { bundler: 'metro', output: 'single', favicon: './assets/favicon.png' },
   plugins: [
     ['expo-video', { supportsBackgroundPlayback: true, supportsPictureInPicture: true }],
     './config/pause-on-disconnect.js',
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash.png',
+        imageWidth: 220,
+        backgroundColor: GROUND.light,
+        dark: { backgroundColor: GROUND.dark },
+      },
+    ],
   ],
 };
 

@@ -6,7 +6,7 @@ function phone(platform, testMatch) {
   );
   return {
     preset: `jest-expo/${platform}`,
-    roots: ['src', 'test', 'server', 'scripts'],
+    roots: ['src', 'test', 'server', 'scripts', 'config'],
     testMatch,
     setupFilesAfterEnv: ['./test/setup.ts'],
     transform: { '\\.mjs$': babel },

@@ -1,4 +1,7 @@
+#!/usr/bin/env node
+import { fileURLToPath } from 'node:url';
 import { announce } from './listen';
 
-// The library is stored under the page's address, so the port stays the same from run to run.
-void announce(8080, { webRoot: 'dist/web', upstream: fetch });
+// Built into dist/, beside the web app. The library is stored under the page's address, so the
+// port stays the same from run to run.
+void announce(8080, { webRoot: fileURLToPath(new URL('web', import.meta.url)), upstream: fetch });

@@ -20,9 +20,10 @@ export function prependToPath(folder) {
 }
 
 /** Runs a program, and exits as it did if it fails. Set-up writes to stderr, to keep results clean. */
-export function run(program, args, { env, isSetUp = false } = {}) {
+export function run(program, args, { env, cwd, isSetUp = false } = {}) {
   const { status } = spawnSync(program, args, {
     stdio: ['inherit', isSetUp ? 2 : 'inherit', 'inherit'],
+    cwd,
     env: { ...process.env, ...env },
     // npm and its tools are batch files on Windows.
     shell: process.platform === 'win32',

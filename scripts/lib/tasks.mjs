@@ -1,4 +1,5 @@
 import { exportApp } from './build.mjs';
+import { buildPackage, checkPackage, COMMAND_FILE } from './package.mjs';
 import { requireBrowser, requireFfmpeg } from './setup.mjs';
 import { run } from './shell.mjs';
 
@@ -19,9 +20,11 @@ function installAuthEmulator() {
 
 export const tasks = {
   start() {
-    exportApp('dist/web', ['web']);
-    run('tsx', ['server/main.ts']);
+    buildPackage();
+    run('node', [COMMAND_FILE]);
   },
+  build: buildPackage,
+  'check-package': checkPackage,
   demo() {
     buildForStandIns();
     run('tsx', ['e2e/demo.ts']);

@@ -37,7 +37,13 @@ export function createEngines(
   const routing = OFFICIAL_ONLY
     ? null
     : new RoutingEngine({
-        direct: new DirectEngine({ media: devicePlayer(), resolver, http, clock }),
+        direct: new DirectEngine({
+          media: devicePlayer(),
+          resolver,
+          http,
+          clock,
+          preferences: { settings, connection },
+        }),
         embed,
         choices: {
           get: () => ({ route: chosenRoute(settings), mayFallBack: settings.get(fallbackSetting) }),

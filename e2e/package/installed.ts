@@ -1,0 +1,27 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { VIDEOS } from '../stand-ins/catalogue';
+import { expect, test as base } from '../support/test';
+
+const test = base.extend({
+  // eslint-disable-next-line no-empty-pattern
+  baseURL: async ({}, provide) => {
+    const command = spawn(process.env.INSTALLED_COMMAND ?? '', {
+      env: {
+        ...process.env,
+        PORT: '0',
+        NODE_OPTIONS: '--import tsx --import ./e2e/package/stand-in-network.mts',
+      },
+      stdio: ['ignore', 'pipe', 'inherit'],
+    });
+    const [line] = await once(command.stdout, 'data');
+    await provide(/http:\S+/.exec(String(line))?.[0]);
+    command.kill();
+  },
+});
+
+test('the installed command serves the app, and it plays', async ({ app }) => {
+  await app.enterAsGuest();
+  await app.searchAndPlay(VIDEOS.song.title);
+  expect((await app.media()).src).toContain(VIDEOS.song.id);
+});
