@@ -6,9 +6,9 @@ import { fold } from './text';
  */
 const NOT_WORD =
   /(?:[ -/:-@[-`{-\xbf\xd7\xf7\t\n\u02b0-\u02ff\u060c\u061f\u0640\u0964\u2000-\u2bff\u3000-\u3004\u3008-\u3020\u30fb\ufe00-\ufe0f]|[\ud83c-\ud83e][\udc00-\udfff])+/g;
-const BETWEEN_NAMES = /[,&+×、،]| (?:x|and|y|e|et|vs\.?|with|и|و) /i;
-const CHANNEL_SUFFIX =
-  /(?:\s*(?:vevo|off?icial|officiel|youtube|channel)|[ -]+(?:music|tv))+$|^official /gi;
+const NOT_ASCII = /[^ -~]/;
+const BETWEEN_NAMES = /[,&+×、،]| (?:x|and|y|e|et|vs\.?|with|[af]ka|и|و) /i;
+const CHANNEL_SUFFIX = /(?:vevo|off?ici[ae]l|youtube|channel| music| tv)$/i;
 /** Topic channels that hold the tracks of many artists. */
 const SHARED_TOPIC = /^(?:release|various artists)$/i;
 const TOPIC = ' - Topic';
@@ -20,7 +20,8 @@ export function wordsOf(text: string): string[] {
 
 /** Equal for two spellings that differ only in case, accents, spacing or punctuation. */
 export function keyOf(text: string): string {
-  return fold(text).replace(NOT_WORD, '') || text.trim();
+  const lower = text.toLowerCase();
+  return (NOT_ASCII.test(text) ? fold(text).replace(NOT_WORD, '') : lower.replace(/[^a-z\d]+/g, '')) || lower;
 }
 
 export function splitNames(credit: string): string[] {
@@ -38,33 +39,47 @@ export function nameKeys(credit: string): string[] {
 }
 
 export function withEachScript(key: string): string[] {
+  if (!/[\u0400-\uffff]/.test(key) || !/[a-z]/.test(key)) return [key];
   const halves = /^([a-z\d]{3,})([^a-z\d]{2,})$|^([^a-z\d]{2,})([a-z\d]{3,})$/.exec(key);
-  if (!halves || !/[a-z]/.test(key) || !/[\u0400-\uffff]/.test(key)) return [key];
+  if (!halves) return [key];
   return [key, halves[1] ?? halves[3] ?? '', halves[2] ?? halves[4] ?? ''];
 }
 
 export interface Channel {
   /** The name without "- Topic", "VEVO" or "Official". Empty where it names no artist. */
   artist: string;
-  key: string;
+  /** Filled in at first use, since most titles can be read without it. */
+  key?: string;
   isTopic: boolean;
 }
 
 export function readChannel(creatorName: string): Channel {
   const isTopic = creatorName.endsWith(TOPIC);
   const name = (isTopic ? creatorName.slice(0, -TOPIC.length) : creatorName).trim();
-  let artist = isTopic ? name : name.replace(CHANNEL_SUFFIX, '').replace(/[ -]+$/, '') || name;
-  if (isTopic && SHARED_TOPIC.test(name)) artist = '';
-  else if (/vevo$/i.test(name)) artist = artist.replace(/([a-z])([A-Z])/g, '$1 $2');
-  return { artist, key: keyOf(artist), isTopic };
+  if (!isTopic) return { artist: withoutSuffix(name), isTopic };
+  return { artist: SHARED_TOPIC.test(name) ? '' : name, isTopic };
 }
 
+function withoutSuffix(name: string): string {
+  const suffix = CHANNEL_SUFFIX.exec(name);
+  if (!suffix?.index) return name;
+  const rest = withoutSuffix(name.slice(0, suffix.index).replace(/[ -]+$/, ''));
+  return /vevo/i.test(suffix[0]) ? rest.replace(/([a-z])([A-Z])/g, '$1 $2') : rest;
+}
+
+export function channelKey(channel: Channel): string {
+  return (channel.key ??= keyOf(channel.artist));
+}
+
+const isLongEnough = (key: string): boolean => key.length >= (key < '\u0400' ? 4 : 2);
+
 /** Whether a credit names the channel's owner, allowing for extra words on either side. */
-export function namesChannel(credit: string, { key: channel }: Channel): boolean {
-  if (!channel) return false;
+export function namesChannel(credit: string, owner: Channel): boolean {
+  if (!owner.artist) return false;
+  if (credit === owner.artist || credit.startsWith(`${owner.artist}, `)) return true;
+  const channel = channelKey(owner);
   const key = keyOf(credit);
   if (key === channel) return true;
-  const isLongEnough = (part: string): boolean => part.length >= (part < '\u0400' ? 4 : 2);
   return (
     (isLongEnough(key) && channel.includes(key)) || (isLongEnough(channel) && key.includes(channel))
   );

@@ -26,7 +26,7 @@ const BOUNDARY = new RegExp(
     /"[^"]+"/,
     // An apostrophe inside a word neither opens nor closes a quotation.
     /(?:^| )'(?!n')[^ ].{0,80}?'(?![a-z])/,
-    / [-~_:@/]+ | -+|-+ |-+$|: |\|+|\/\/+|\/(?=[^ -~])|\/$/,
+    / [-~_:@/]+ | [-/]+|[-/]+ |[-/]+$|: |\|+|\/\/+|\/(?=[^ -~])/,
   ]
     .map(({ source }) => source)
     .join('|'),
@@ -34,33 +34,37 @@ const BOUNDARY = new RegExp(
 );
 const BARE_SLASH = /([^ -\u2fff])\//g;
 
+const UNTIDY = /[`{}\xa0\xab\xbb\u02bc\u2000-\uffff]/;
+
 function tidy(title: string): string {
-  if (!/[^ -_a-z|]/.test(title)) return title;
+  if (!UNTIDY.test(title)) return title;
   return title
     .replace(OTHER_FORM, (form) => PLAIN_FORMS[form] ?? form)
     .normalize('NFKC')
     .replace(BARE_SLASH, '$1|');
 }
 
+function add(pieces: Piece[], raw: string, kind: Piece['kind']): boolean {
+  const text = raw.trim();
+  if (text) pieces.push({ text, kind });
+  return text !== '';
+}
+
 function scan(text: string, first: Piece['kind'], pieces: Piece[]): void {
   let kind = first;
   let from = 0;
   let hasText = false;
-  const add = (raw: string, as: Piece['kind']): boolean => {
-    const trimmed = raw.trim();
-    if (trimmed) pieces.push({ text: trimmed, kind: as });
-    return trimmed !== '';
-  };
+  
   for (;;) {
     BOUNDARY.lastIndex = from;
     const match = BOUNDARY.exec(text);
     if (!match) break;
-    hasText = add(text.slice(from, match.index), kind) || hasText;
+    hasText = add(pieces, text.slice(from, match.index), kind) || hasText;
     from = match.index + match[0].length;
     const found = match[0].trim();
     const opener = found[0];
     if (opener === '(' || opener === '[') {
-      add(found.slice(1, -1), opener === '(' ? 'round' : 'square');
+      add(pieces, found.slice(1, -1), opener === '(' ? 'round' : 'square');
       if (hasText) kind = 'rest';
       continue;
     }
@@ -68,7 +72,7 @@ function scan(text: string, first: Piece['kind'], pieces: Piece[]): void {
     kind = opener === '@' ? 'venue' : 'plain';
     hasText = false;
   }
-  add(text.slice(from), kind);
+  add(pieces, text.slice(from), kind);
 }
 
 /** Cuts a title at its brackets, quotation marks and separators, full-width ones included. */

@@ -1,7 +1,8 @@
 import { fold } from './text';
 import { wordsOf } from './title-names';
 
-const setOf = (words: string): Set<string> => new Set(fold(words).split(/\s+/));
+/** Holds each word with and without its accents, so that one in lower case can be looked up as it is. */
+const setOf = (words: string): Set<string> => new Set(`${words} ${fold(words)}`.split(/\s+/));
 const anyOf = (phrases: string, flags = ''): RegExp =>
   new RegExp(fold(phrases).split(/\s+/).join('|'), flags);
 
@@ -16,7 +17,7 @@ const LABELS = setOf(`official oficial offical officiel officielle officiell uff
 
 /** Words that go with labels, but could as well belong to a name. */
 const FILLERS = setOf(`music musik musica musical musiqi full song songs new latest only with con
-  com and the on screen m v visual color colour coded han rom eng sub subs subtitles subtitulado
+  com and the on screen visual color colour coded han rom eng sub subs subtitles subtitulado
   español high quality explicit original stereo mono digital exclusive out now yeni mood animated
   vertical hit хит хіт текст песни пісні клипа кліпу трека прем єра الكليب الرسمي كلمات جديد`);
 
@@ -43,26 +44,51 @@ const VERSION_PHRASES = anyOf(
   伴奏 라이브 커버 리믹스 직캠 콘서트 원곡 버전 방송 แสดงสด คอนเสิร์ต คาราโอเกะ`,
 );
 
-/** Names for the usual recording, which hold a version word all the same. */
+/** Labels that their single words would not give away, such as "Original Mix". */
 const ORIGINAL =
-  /\b(?:original|album|single|lp|full|video|audio|explicit|remastered|stereo|mono) (?:mix|version|ver)\b|\bversion (?:original|remasterizada)\b/g;
+  /\b(?:original|album|single|lp|full|video|audio|explicit|remastered|stereo|mono) (?:mix|version|ver)\b|\bversion (?:original|remasterizada)\b|\bm v\b|^(?:explicit|original|song|visual|stereo|mono|exclusive)$/g;
 const OTHER_VERSION =
   /\b(?:lo fi|first take|re recorded|original by|(?:part|parte|partie|pt|vol|volume|ep|episode|episodio|episodul|chapter|act|no|take|disc) ?(?:\d+|[ivx]+|one|two|three))\b|(?:часть|الحلقة|الجزء) \d|第\d|^(?:\d{1,3}|[ivx]+)$|^(?:ii|iii|iv|vi|vii) /;
 const SOUNDTRACK = /\b(?:ost|soundtrack)\b/;
 const YEAR = /^(?:19|20)\d\d$/;
 
-export type Remark =
-  | { kind: 'label' | 'text' }
-  | { kind: 'version'; words: string[]; /** It holds nothing but stock words. */ isBare: boolean };
+export interface Remark {
+  kind: 'label' | 'version' | 'text';
+  /** The words that name a version. */
+  words: string[];
+  /** Whether it could not be the name of a song or an artist. */
+  isStock: boolean;
+}
 
-const LABEL: Remark = { kind: 'label' };
-const TEXT: Remark = { kind: 'text' };
+
+const TEXT: Remark = { kind: 'text', words: [], isStock: false };
 
 const isStock = (word: string): boolean => LABELS.has(word) || FILLERS.has(word);
-const isStockOrYear = (word: string): boolean => isStock(word) || YEAR.test(word);
+const isStockOrYear = (word: string): boolean => isStock(word) || (word.length === 4 && YEAR.test(word));
+
+/** A few hundred remarks make up most of what titles hold. */
+const remembered = new Map<string, Remark>();
+const MOST_REMEMBERED = 2000;
 
 /** What a bracket or a trailing part of a title says: "Official Video", "Live", or anything else. */
 export function readRemark(text: string): Remark {
+  let remark = remembered.get(text);
+  if (!remark) {
+    remark = classify(text);
+    if (remembered.size >= MOST_REMEMBERED) remembered.clear();
+    remembered.set(text, remark);
+  }
+  return remark;
+}
+
+/** A quick way to tell that most names are no remark, from their first word. */
+export function mayBeRemark(text: string): boolean {
+  const space = text.indexOf(' ');
+  const first = (space < 0 ? text : text.slice(0, space)).toLowerCase();
+  return isStockOrYear(first) || VERSIONS.has(first) || /^[#\d\u2000-\u2bff\ud83c-\ud83e]|^m\/v/.test(first);
+}
+
+function classify(text: string): Remark {
   const written = wordsOf(text).join(' ');
   if (!written) return TEXT;
   const isPlain = !/[^ -~]/.test(written);
@@ -71,7 +97,10 @@ export function readRemark(text: string): Remark {
     'audio',
   );
   const words = phrase.split(' ').filter(Boolean);
-  if (words.every(isStockOrYear)) return YEAR.test(written) ? TEXT : LABEL;
+  if (words.every(isStockOrYear)) {
+    const isClear = words.length === 0 || words.some((word) => LABELS.has(word)) || /. song/.test(phrase);
+    return isClear || words.length > 1 ? { kind: 'label', words: [], isStock: isClear } : TEXT;
+  }
   const isVersion =
     words.some((word) => VERSIONS.has(word)) ||
     (OTHER_VERSION.test(phrase) && !SOUNDTRACK.test(phrase)) ||
@@ -81,7 +110,7 @@ export function readRemark(text: string): Remark {
   return {
     kind: 'version',
     words: telling.length > 0 ? telling : words,
-    isBare: words.every((word) => VERSIONS.has(word) || isStockOrYear(word)),
+    isStock: words.every((word) => VERSIONS.has(word) || isStockOrYear(word)),
   };
 }
 
@@ -90,7 +119,8 @@ export function withoutTrailingLabel(text: string): string {
   let cut = text.length;
   let end = text.length;
   for (let space = text.lastIndexOf(' '); space > 0; space = text.lastIndexOf(' ', space - 1)) {
-    const word = fold(text.slice(space + 1, end)).replace('/', '');
+    const written = text.slice(space + 1, end).toLowerCase();
+    const word = written === 'm/v' ? 'mv' : written;
     if (!isStockOrYear(word)) break;
     const leadsLabel =
       (word === 'music' || word === 'full') && /^ (?:video|audio)/i.test(text.slice(end));

@@ -1,6 +1,6 @@
-import { keyOf, namesChannel, readChannel, splitNames, wordsOf, type Channel } from './title-names';
+import { channelKey, keyOf, namesChannel, readChannel, splitNames, wordsOf, type Channel } from './title-names';
 import { splitTitle, type Piece } from './title-pieces';
-import { readRemark, withoutTrailingLabel } from './title-words';
+import { mayBeRemark, readRemark, withoutTrailingLabel } from './title-words';
 
 export interface ParsedTitle {
   /** As credited, such as "A & B". The channel's artist where the title names none. */
@@ -30,11 +30,13 @@ interface Findings {
   notes: string[];
 }
 
-const CREDIT = /(?:^| )(?:(feat|ft|featuring)|prod|produced by|dir|directed by)(?:\. ?| )/i;
+const CREDIT = /(?:^| )(?:(feat|ft|featuring)|prod|pro(?=\.)|produced by|dir(?=\.)|directed by|توزيع)(?:\. ?| )/i;
 const HASHTAGS = /(?: +#[^\s\d#][^\s#]*)+$/;
 /** Version words that are safe to cut from the end of a name, which "Long Live" is not. */
 const TRAILING_VERSION =
   / (?:remix|acoustic|instrumental|karaoke|slowed|sped up|teaser|trailer|reaction|dance practice|cover (?:by|version)|live (?:at|from|session|performance|version|video|clip|\d{4}))\b/i;
+
+const PLAIN_VERSION = /^(?:live|remix|cover|acoustic|instrumental|karaoke|slowed)$/i;
 
 /** Reads a video's title, in any script, as an artist, a song and a version. */
 export function parseTitle(video: { title: string; creatorName: string }): ParsedTitle {
@@ -95,28 +97,33 @@ function readAside({ text, kind }: Piece, found: Findings): string {
 }
 
 function addName(piece: Piece, found: Findings, channel: Channel): void {
-  const { names } = found;
-  const remark = piece.kind === 'quoted' || channel.isTopic ? null : readRemark(piece.text);
-  const isStock = remark?.kind === 'label' || (remark?.kind === 'version' && remark.isBare);
-  // After the artist comes the song, even one called "Video" or "Stage".
-  const isSong = (): boolean =>
-    names.length === 1 &&
-    names[0]?.asides.length === 0 &&
-    !/ /.test(piece.text) &&
-    (remark?.kind === 'version' || namesChannel(names[0].text, channel)) &&
-    !/^(?:live|remix|cover|acoustic|instrumental)$/i.test(piece.text);
-  if (isStock && !isSong()) {
-    readAside(piece, found);
-    return;
-  }
   let { text } = piece;
-  const tail = remark?.kind === 'version' ? TRAILING_VERSION.exec(text) : null;
-  if (tail) {
-    readAside({ text: text.slice(tail.index), kind: 'rest' }, found);
-    text = text.slice(0, tail.index);
+  if (piece.kind === 'plain' && !channel.isTopic) {
+    if (isRemark(text, found.names[0], channel)) {
+      readAside(piece, found);
+      return;
+    }
+    const tail = TRAILING_VERSION.exec(text);
+    if (tail) {
+      readAside({ text: text.slice(tail.index), kind: 'rest' }, found);
+      text = text.slice(0, tail.index);
+    }
+    text = withoutTrailingLabel(text);
   }
-  text = withoutCredits(remark ? withoutTrailingLabel(text) : text, found);
-  if (text) names.push({ text, kind: piece.kind, asides: [] });
+  text = withoutCredits(text, found);
+  if (text) found.names.push({ text, kind: piece.kind, asides: [] });
+}
+
+/** Whether text that stands where a name would is a label or a version instead. */
+function isRemark(text: string, previous: Name | undefined, channel: Channel): boolean {
+  const followsSong = previous?.kind === 'quoted';
+  if (!followsSong && !mayBeRemark(text)) return false;
+  const { kind, isStock } = readRemark(text);
+  if (followsSong) return isStock || kind === 'version';
+  if (!isStock || keyOf(text) === channelKey(channel)) return false;
+  if (!previous || text.includes(' ') || PLAIN_VERSION.test(text)) return true;
+  // After the artist comes the song, even one called "Video" or "Stage".
+  return kind === 'label' && (previous.asides.length > 0 || !namesChannel(previous.text, channel));
 }
 
 function withoutCredits(text: string, found: Findings): string {
@@ -139,7 +146,7 @@ function chooseNames(names: Name[], channel: Channel): Choice {
   const [first, second] = names;
   if (!first) return { isOrderSure: true };
   if (channel.isTopic) {
-    const isCredit = second && keyOf(first.text) === channel.key;
+    const isCredit = second && keyOf(first.text) === channelKey(channel);
     return {
       artist: isCredit ? first : undefined,
       song: isCredit ? second : first,

@@ -1,5 +1,5 @@
 import { parseTitle, type ParsedTitle } from './title';
-import { keyOf, nameKeys, withEachScript } from './title-names';
+import { channelKey, keyOf, nameKeys, namesChannel, withEachScript } from './title-names';
 import type { Video } from './video';
 
 /** A recording as a music service names it. */
@@ -25,21 +25,25 @@ export function trackKey({ title, artist }: Track): string {
 }
 
 /** Keys for everyone that a title credits. */
-export function artistKeys({ artist, aliases, featured }: ParsedTitle): string[] {
+export function artistKeys({ artist, aliases, featured, channel }: ParsedTitle): string[] {
   const keys = nameKeys(artist);
+  // The channel may spell the name in a second script.
+  if (artist !== channel.artist && namesChannel(artist, channel)) keys.push(...nameKeys(channel.artist));
   for (const name of aliases) keys.push(...nameKeys(name));
   for (const name of featured) keys.push(keyOf(name));
   return keys;
 }
 
+const isLatin = (key: string): boolean => /^[a-z][a-z\d]+$/.test(key);
+const isOther = (key: string): boolean => /^[^a-z\d]{2,}$/.test(key);
+
 /** Keys for a song's name, and for its translation where the title gives one. */
 export function songKeys({ song, notes }: ParsedTitle): string[] {
   const key = keyOf(song);
   const keys = withEachScript(key);
-  const note = notes.length === 1 ? keyOf(notes[0] ?? '') : '';
-  const isLatin = (text: string): boolean => /^[a-z][a-z\d]+$/.test(text);
-  const isOther = (text: string): boolean => /^[^a-z\d]{2,}$/.test(text);
-  if (note && ((isLatin(key) && isOther(note)) || (isOther(key) && isLatin(note)))) keys.push(note);
+  if (notes.length !== 1) return keys;
+  const note = keyOf(notes[0] ?? '');
+  if (((isLatin(key) && isOther(note)) || (isOther(key) && isLatin(note)))) keys.push(note);
   return keys;
 }
 
@@ -76,7 +80,7 @@ function score(track: Track, wanted: ParsedTitle, video: Video): number | null {
   if (!notesAgree && parsed.notes.length > 0 && wanted.notes.length > 0 && !isSameLength)
     return null;
 
-  const isArtistsOwn = wantedArtists.includes(parsed.channel.key);
+  const isArtistsOwn = wantedArtists.includes(channelKey(parsed.channel));
   return (
     (isArtistsOwn ? 20 : 0) +
     (video.kind === 'song' ? 5 : 0) +

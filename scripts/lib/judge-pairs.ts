@@ -1,0 +1,26 @@
+import * as v from 'valibot';
+import { findDuplicatesAtOnce } from '@/domain/duplicates';
+import { createVideo } from '@/domain/video';
+
+export type Verdict = 'same' | 'probable' | 'different';
+
+const Row = v.pipe(
+  v.object({
+    videoId: v.string(),
+    title: v.nullish(v.string(), ''),
+    creatorId: v.nullish(v.string(), ''),
+    creatorName: v.nullish(v.string(), ''),
+    durationSec: v.nullish(v.number()),
+  }),
+  v.transform(({ creatorId, ...row }) => createVideo({ ...row, creatorIds: creatorId ? [creatorId] : [] })),
+);
+const Pairs = v.pipe(v.string(), v.parseJson(), v.array(v.object({ a: Row, b: Row })));
+
+/** What the duplicate check says of each pair in a JSON file, as a playlist of two. */
+export function judgePairs(json: string): Verdict[] {
+  return v.parse(Pairs, json).map(({ a, b }) => {
+    const [family] = findDuplicatesAtOnce([a, b]);
+    if (!family) return 'different';
+    return family.length === 1 ? 'same' : 'probable';
+  });
+}
