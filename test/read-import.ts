@@ -1,3 +1,4 @@
+import type { Scope } from '@/db/user-store';
 import { readFile } from '@/features/import/readers/read-file';
 import { summarize } from '../scripts/lib/import-summary';
 import { openSqlite } from '../scripts/lib/open-sqlite';
@@ -15,4 +16,14 @@ export async function readImport(content: string | Uint8Array, name = 'file') {
 
 export async function summaryOf(content: string | Uint8Array, name?: string) {
   return summarize(await readImport(content, name));
+}
+
+/** The video ids of each stored playlist, under its name. */
+export async function storedPlaylists({ db }: Scope) {
+  const byName: Record<string, string[][]> = {};
+  for (const { id, name } of await db.selectFrom('playlists').select(['id', 'name']).execute()) {
+    const items = await db.selectFrom('playlist_items').select('video_id').where('playlist_id', '=', id).orderBy('position').execute();
+    (byName[name] ??= []).push(items.map((item) => item.video_id));
+  }
+  return byName;
 }

@@ -1,9 +1,10 @@
 import { deserializeDatabaseAsync } from 'expo-sqlite';
 import { goTo } from '@/core/navigation';
 import type { Session } from '@/core/session';
-import { Failure, toFailure } from '@/domain/failure';
+import { toFailure } from '@/domain/failure';
+import { offerRestore } from '@/features/backup';
 import { pickFile } from '@/services/files/pick-file';
-import { importState, type ImportState } from './import-state';
+import { IDLE, importState, type ImportState } from './import-state';
 import { readFile } from './readers/read-file';
 
 /** Asks for a file and shows what is in it. Call it straight from a tap, as browsers require. */
@@ -25,5 +26,6 @@ export async function startImport(session: Session): Promise<void> {
   );
   if (!contents || state.get() !== reading) return;
   if ('found' in contents) return show({ step: 'preview', fileName, found: contents.found });
-  show({ step: 'refused', fileName, failure: new Failure('invalid') });
+  show(IDLE);
+  await offerRestore(session, contents.backupText);
 }

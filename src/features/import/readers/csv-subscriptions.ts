@@ -1,9 +1,6 @@
 import { NOT_A_CHANNEL, type Found } from './found';
-import { creatorIdOf } from './ids';
+import { creatorIdOf, isChannelAddress } from './ids';
 import { bestColumn, blockAround, describeRow, type Row } from './table';
-
-const isChannelAddress = (cell: string): boolean =>
-  cell.includes('/') && creatorIdOf(cell) !== null;
 
 /** Takeout's id, address and title. The owner's own channel.csv has no address. */
 export function readSubscriptionTable(rows: Row[], found: Found): boolean {

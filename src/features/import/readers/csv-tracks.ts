@@ -29,8 +29,7 @@ function findBlock(rows: Row[], uriColumn: number): Block | null {
 export function readTrackTable(rows: Row[], fileName: string, found: Found): boolean {
   const uriColumn = bestColumn(rows, (cell) => TRACK_URI.test(cell));
   const block = findBlock(rows, uriColumn);
-  if (!block || (block.body.every((row) => row.length === 1) && block.header.length < 2))
-    return false;
+  if (!block || block.header.length === 1) return false;
   const { header, body } = block;
   const artistUriColumn = bestColumn(body, (cell) => cell.startsWith('spotify:artist:'));
   const titleColumn = labelled(header, TITLE_LABEL, uriColumn + 1);
@@ -43,7 +42,7 @@ export function readTrackTable(rows: Row[], fileName: string, found: Found): boo
 
   const tracks = body.flatMap((row): Track[] => {
     const [title, artists] = [row[titleColumn], row[artistColumn]];
-    if (!title || !artists) {
+    if (!title || !artists || [title, artists].some((cell) => cell.startsWith('spotify:'))) {
       found.leaveOut(describeRow(row), 'It has no title or no artist');
       return [];
     }

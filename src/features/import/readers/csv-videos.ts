@@ -1,6 +1,6 @@
-import { createVideo, isCreatorId, type Video } from '@/domain/video';
+import { createVideo, type Video } from '@/domain/video';
 import { NOT_A_VIDEO, type Found, type FoundPlaylist } from './found';
-import { creatorIdOf, isTakeoutPlaylistId, isSurelyVideo, linkedVideoId, videoIdOf } from './ids';
+import { isChannelAddress, isTakeoutPlaylistId, isSurelyVideo, linkedVideoId, videoIdOf } from './ids';
 import { bestColumn, blockAround, describeRow, isTimestamp, type Block, type Row } from './table';
 
 export interface VideoTable extends Block {
@@ -9,6 +9,9 @@ export interface VideoTable extends Block {
   /** The row about the playlist, which Takeout's old layout has above the videos. */
   about: { header: Row; row: Row } | null;
 }
+
+/** Headers are looked for in this many rows. */
+const TOP_ROWS = 10;
 
 const VIDEO_ID_LABEL = /^v[ií]d[eé]o.?id$|^id .*v[ií]d[eé]o$/i;
 const TITLE_LABEL = /title|t[ií]tulo|tit(?:el|re|olo)|tytuł|назва|タイトル|제목|标题|標題/i;
@@ -24,20 +27,25 @@ export function titleColumnOf(header: Row): number {
 
 /** Titles can look like ids, so bare ids count only in the first column or under a fitting label. */
 function videoColumnOf(rows: Row[]): number {
-  const labelled = bestColumn(rows.slice(0, 10), (cell) => VIDEO_ID_LABEL.test(cell));
+  const top = rows.slice(0, TOP_ROWS);
+  const labelled = bestColumn(top, (cell) => VIDEO_ID_LABEL.test(cell));
   if (labelled >= 0) return labelled;
   const linked = bestColumn(rows, (cell) => linkedVideoId(cell) !== null);
   if (linked >= 0) return linked;
-  const isOfChannels =
-    rows.some(([id = '']) => isCreatorId(id)) ||
-    bestColumn(rows, (cell) => cell.includes('/') && creatorIdOf(cell) !== null) >= 0;
   const bare = bestColumn(rows, isSurelyVideo);
-  const isLabelled = rows.slice(0, 10).some((row) => /\bid\b/i.test(row[bare] ?? ''));
-  if (bare >= 0 && isLabelled) return bare;
-  const startsRows = rows.some(
-    ([id = '', time = '']) => isSurelyVideo(id) || (videoIdOf(id) && isTimestamp(time)),
-  );
-  return startsRows && !isOfChannels ? 0 : -1;
+  if (top.some((row) => /\bid\b/i.test(row[bare] ?? '') && !isSurelyVideo(row[bare] ?? ''))) return bare;
+  if (bestColumn(rows, isChannelAddress) >= 0) return -1;
+  const startsWithVideo = ([id = '', time = '']: Row): boolean =>
+    isSurelyVideo(id) || (videoIdOf(id) !== null && isTimestamp(time));
+  return rows.some(startsWithVideo) ? 0 : -1;
+}
+
+/** The one row with a playlist's id, if a narrower header follows it. Otherwise -1. */
+function aboutRowOf(rows: Row[]): number {
+  const at = rows.slice(0, TOP_ROWS).findIndex((row) => row.some(isTakeoutPlaylistId));
+  const [above, next] = [rows[at - 1], rows[at + 1]];
+  if (!above || !next || next.some((cell) => isTakeoutPlaylistId(cell) || isSurelyVideo(cell))) return -1;
+  return next.filter(Boolean).length < above.filter(Boolean).length ? at : -1;
 }
 
 /** The table of videos among a file's rows, whatever the language of its header. */
@@ -45,30 +53,30 @@ export function findVideoTable(allRows: Row[]): VideoTable | null {
   // Takeout's comments and live chats name videos too.
   if (allRows.some(([id = '']) => /^Ug[\w.-]{18,}$/.test(id))) return null;
   if (allRows.every((row) => row.length === 1)) return null;
-  const aboutAt = allRows.findIndex(([id = '']) => isTakeoutPlaylistId(id));
-  const [aboutRow, next = []] = aboutAt < 0 ? [] : allRows.slice(aboutAt, aboutAt + 2);
-  const hasAbout =
-    aboutRow && next.filter(Boolean).length === 2 && !isTakeoutPlaylistId(next[0] ?? '');
-  const about = hasAbout ? { header: allRows[aboutAt - 1] ?? [], row: aboutRow } : null;
-  const rows = about ? allRows.slice(aboutAt + 1) : allRows;
+  const aboutAt = aboutRowOf(allRows);
+  const [aboutHeader, aboutRow] = [allRows[aboutAt - 1], allRows[aboutAt]];
+  const about = aboutHeader && aboutRow ? { header: aboutHeader, row: aboutRow } : null;
+  const rows = allRows.slice(aboutAt + 1);
 
-  const column = about ? 0 : videoColumnOf(rows);
+  const column = Math.max(videoColumnOf(rows), about && rows.length === 1 ? 0 : -1);
   if (column < 0) return null;
   const first = rows.findIndex((row, at) => {
     const cell = row[column] ?? '';
     const isUnderLabel = VIDEO_ID_LABEL.test(rows[at - 1]?.[column] ?? '');
-    return (
-      videoIdOf(cell) !== null && (isSurelyVideo(cell) || isUnderLabel || row.some(isTimestamp))
-    );
+    return videoIdOf(cell) !== null && (isSurelyVideo(cell) || isUnderLabel || row.some(isTimestamp));
   });
   const block = blockAround(rows, column, first < 0 ? rows.length : first);
-  return first < 0 && block.body.length > 0 && !about ? null : { ...block, column, about };
+  return first < 0 && block.body.length > 0 ? null : { ...block, column, about };
+}
+
+/** A spreadsheet may have made the time a clock reading or a count of days. */
+export function hasTimes({ body }: VideoTable): boolean {
+  return body.some((row) => row.some((cell) => isTimestamp(cell) || /\d:\d\d|^\d{5}[\d.,]*$/.test(cell)));
 }
 
 /** Takeout's playlists since 2023: a video and the time it was added. */
-export function isTimedList({ header, body }: VideoTable): boolean {
-  const isTime = (cell = ''): boolean => isTimestamp(cell) || /\d:\d\d|^[\d.,]+$/.test(cell);
-  return header.length === 2 && (body.length === 0 || body.some(([, time]) => isTime(time)));
+export function isTimedList(table: VideoTable): boolean {
+  return table.header.length === 2 && (table.body.length === 0 || hasTimes(table));
 }
 
 /** Takeout's music library: a video, its title, its album, then artists. Other tables have figures. */

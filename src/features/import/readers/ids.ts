@@ -34,6 +34,10 @@ export function creatorIdOf(text: string): string | null {
   return /(?:^|\/channel\/|channel_id=|channels=)(UC[\w-]{22})(?![\w-])/.exec(text)?.[1] ?? null;
 }
 
+export function isChannelAddress(text: string): boolean {
+  return text.includes('/') && creatorIdOf(text) !== null;
+}
+
 export function creatorIdsOf(text: string): string[] {
   const creatorId = creatorIdOf(text);
   return creatorId ? [creatorId] : [];

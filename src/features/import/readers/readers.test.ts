@@ -209,7 +209,7 @@ test('past a limit the file is refused before the work is done', async () => {
   ).rejects.toMatchObject(tooLarge);
   expect(bytes).not.toHaveBeenCalled();
 
-  const bomb = Buffer.from(zip({ 'newpipe.db': 'x' }));
+  const bomb = Buffer.from(zip({ 'newpipe.db': 'x' }, 0));
   bomb.writeUInt32LE(LIMITS.unpackedBytes + 1, bomb.lastIndexOf('PK\x01\x02') + 24);
   await expect(readImport(bomb)).rejects.toMatchObject(tooLarge);
   const items = `{"name":"a","items":[${'0,'.repeat(LIMITS.items)}0]}`;
@@ -217,4 +217,12 @@ test('past a limit the file is refused before the work is done', async () => {
     ...tooLarge,
     detail: expect.stringContaining('200,000 items'),
   });
+});
+
+test('columns may be moved or added, and JSON may sit in a code fence', async () => {
+  const videos = [['Time', 'Video ID', 'Note'], [ADDED, A, 'good']];
+  const about = [['Title', 'Playlist Id', 'Channel Id', 'Visibility'], ['Old', `PL${'3'.repeat(32)}`, CHANNEL, 'Private']];
+  expect(await summaryOf(csv(videos), 'New-videos.csv')).toEqual(only('New', A));
+  expect(await summaryOf(csv([...about, ...videos]))).toEqual(only('Old', A));
+  expect(await summaryOf(`\`\`\`json\n${ownExport('Mix', [{ id: A }])}\n\`\`\`\n`)).toEqual(only('Mix', A));
 });

@@ -1,5 +1,5 @@
 import { fold } from '@/domain/text';
-import { isTimedList, titleColumnOf, type VideoTable } from './csv-videos';
+import { hasTimes, isTimedList, titleColumnOf, type VideoTable } from './csv-videos';
 import { stemOf } from './found';
 import { isTakeoutPlaylistId } from './ids';
 import { bestColumn, type Row } from './table';
@@ -28,7 +28,10 @@ function withoutSuffix(stem: string, idLabel: string): string {
 /** The name of one of Takeout's playlist files. Null for any other table of videos. */
 export function takeoutName(table: VideoTable, fileName: string): string | null {
   const stem = stemOf(fileName);
-  if (!table.about) return isTimedList(table) ? withoutSuffix(stem, table.header[0] ?? '') : null;
+  if (!table.about) {
+    const name = withoutSuffix(stem, table.header[table.column] ?? '');
+    return isTimedList(table) || (name !== stem && hasTimes(table)) ? name : null;
+  }
   const { header, row } = table.about;
   const labelled = titleColumnOf(header);
   // With a title the block has seven columns, in every language.

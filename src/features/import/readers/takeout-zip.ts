@@ -41,8 +41,8 @@ export function readTakeout(entries: [path: string, bytes: Uint8Array][], found:
   );
 
   for (const { fileName, table, videos } of files) {
-    const guess = videos && takeoutName(videos, fileName);
-    if (videos && (guess || isMusicLibrary(videos))) {
+    if (videos && (videos.about || isTimedList(videos) || isMusicLibrary(videos))) {
+      const guess = takeoutName(videos, fileName);
       const name = guess && !videos.about ? titleOfFile(fileName, guess, titles) : guess;
       readVideoTable(videos, { name, fileName }, found);
     } else if (videos || !readSubscriptionTable(table.rows, found)) {

@@ -10,7 +10,9 @@ export function linesOf(text: string): string[] {
 }
 
 /** The value of a JSON file, or a list for one object a line. Undefined for other text. */
-export function parseJson(text: string): unknown {
+export function parseJson(source: string): unknown {
+  // Pasting and editing leave a code fence or a comment around it.
+  const text = source.replace(/^\s*(?:(?:```|\/\/).*[\r\n]+){1,20}/, '').trimEnd().replace(/```$/, '');
   if (!/^\s*(\{\s*["}]|\[\s*[[{"\]])/.test(text)) return undefined;
   try {
     return JSON.parse(text);

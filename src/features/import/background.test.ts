@@ -1,0 +1,166 @@
+import { CREATORS, idFrom, video, VIDEOS } from '@e2e/stand-ins/catalogue';
+import { startHeadless } from '@test/app';
+import { afterThisTest } from '@test/cleanup';
+import { setNetwork } from '@test/fakes/expo-network';
+import { storedPlaylists } from '@test/read-import';
+import { standIns } from '@test/stand-ins';
+import { innertube } from '@e2e/stand-ins/youtube';
+import { playerReply } from '@e2e/stand-ins/youtube-replies';
+import { http, HttpResponse } from 'msw';
+import type { Session } from '@/core/session';
+import type { Scope } from '@/db/user-store';
+import type { Track } from '@/domain/track';
+import { createVideo } from '@/domain/video';
+import { detailFiller } from './detail-filler';
+import { needsReplacement, pointItemsAt, replaceVideo } from './replacement';
+import { storeImport } from './store-import';
+import { trackMatcher } from './track-matcher';
+import { countWaiting, listTracks } from './tracks';
+
+beforeEach(() => {
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] });
+  afterThisTest(() => jest.useRealTimers());
+});
+
+/** Moves the clock a quarter of a second at a time, with real turns for replies in between. */
+async function pass(seconds: number) {
+  for (let tick = 0; tick < seconds * 4; tick++) {
+    await jest.advanceTimersByTimeAsync(250);
+    await new Promise((resolve) => setImmediate(resolve));
+  }
+}
+
+function store({ store }: Session, ids: string[], tracks: Track[] = []) {
+  const videos = ids.map((videoId) => createVideo({ videoId }));
+  const playlists = [{ name: 'Mix', fileName: 'file', videos, tracks }];
+  return store.write(storeImport, { playlists, creators: [], links: [] });
+}
+
+async function titled({ db }: Scope) {
+  const rows = await db.selectFrom('videos').select('video_id').where('title', '<>', '').execute();
+  return rows.map((row) => row.video_id);
+}
+
+const idsOf = (count: number) => Array.from({ length: count }, (_, at) => idFrom(`${at}`, 11));
+const lookedUp = () => standIns.requestsTo(/\/player/).map(({ body }) => JSON.parse(body).videoId);
+const anyVideo = (id = '') => playerReply(video(`Song ${id}`, CREATORS.sine, 100, { id }));
+const knowEveryVideo = () => standIns.use(innertube('player', ({ videoId }) => anyVideo(videoId)));
+
+describe('missing details', () => {
+  test('800 items stay in file order when lookups are slow, out of order or failing', async () => {
+    const ids = idsOf(800);
+    standIns.use(
+      innertube('player', async ({ videoId = '' }) => {
+        const at = ids.indexOf(videoId);
+        await new Promise((resolve) => setTimeout(resolve, 900 - (at % 4) * 300));
+        if (at % 4 === 1) return new HttpResponse(null, { status: 400 });
+        return at % 4 === 2 ? playerReply(undefined) : anyVideo(videoId);
+      }),
+    );
+    const { session } = await startHeadless();
+    await store(session, ids);
+    await pass(60);
+    expect(await session.store.read(storedPlaylists)).toEqual({ Mix: [ids] });
+    expect(await session.store.read(titled)).toEqual(expect.arrayContaining([ids[0], ids[3], ids[19]]));
+    expect(await session.store.read(needsReplacement, ids[2])).toBe(true);
+    expect(await session.store.read(needsReplacement, ids[1])).toBe(false);
+    expect(lookedUp().length).toBeLessThanOrEqual(40);
+  });
+
+  test('visible rows come first, and a restart carries on without asking twice', async () => {
+    knowEveryVideo();
+    const ids = idsOf(14);
+    const first = await startHeadless();
+    await store(first.session, ids);
+    for (const id of ids.slice(-2)) detailFiller(first.session).watch(id);
+    await pass(3);
+    expect(lookedUp().sort()).toEqual(ids.slice(-2).sort());
+    await first.stop();
+
+    const { session } = await startHeadless();
+    await pass(40);
+    expect(await session.store.read(titled)).toHaveLength(14);
+    expect(lookedUp()).toHaveLength(14);
+  });
+
+  test('mobile data is spent only on visible rows, and the rest wait for Wi-Fi', async () => {
+    knowEveryVideo();
+    const ids = idsOf(3);
+    setNetwork('CELLULAR');
+    const { session } = await startHeadless();
+    await store(session, ids);
+    detailFiller(session).watch(ids[2]);
+    await pass(30);
+    expect(lookedUp()).toEqual([ids[2]]);
+    setNetwork('WIFI');
+    await pass(10);
+    expect(await session.store.read(titled)).toHaveLength(3);
+  });
+
+  test('refusals slow it down, mark nothing as dead, and are tried again later', async () => {
+    let isRefusing = true;
+    standIns.use(
+      innertube('player', ({ videoId }) => (isRefusing ? new HttpResponse(null, { status: 403 }) : anyVideo(videoId))),
+    );
+    const ids = idsOf(20);
+    const { session } = await startHeadless();
+    await store(session, ids);
+    await pass(90);
+    expect(new Set(lookedUp()).size).toBe(8);
+    expect(await session.store.read(needsReplacement, ids[0])).toBe(false);
+    isRefusing = false;
+    await pass(120);
+    expect(await session.store.read(titled)).toHaveLength(20);
+  });
+
+  test('a replacement takes every place of the dead video, and can be undone', async () => {
+    const { session } = await startHeadless();
+    const [dead, other, by] = idsOf(3);
+    await store(session, [dead, other, dead]);
+    const itemIds = await session.store.write(replaceVideo, dead, createVideo({ videoId: by }));
+    expect(await session.store.read(storedPlaylists)).toEqual({ Mix: [[by, other, by]] });
+    await session.store.write(pointItemsAt, itemIds, dead);
+    expect(await session.store.read(storedPlaylists)).toEqual({ Mix: [[dead, other, dead]] });
+  });
+});
+
+describe('tracks from Spotify', () => {
+  const artist = CREATORS.sine.name;
+  const tracks = [
+    { title: 'Phase Shift', artist, durationSec: 240 },
+    { title: 'Unheard', artist: 'Nobody', durationSec: 100 },
+    { title: 'Night Drive', artist, durationSec: 180 },
+  ];
+
+  test('a busy service pauses matching, and a restart finishes it in file order', async () => {
+    let isBusy = false;
+    standIns.use(http.post(/\/search/, () => (isBusy ? new HttpResponse(null, { status: 429 }) : undefined)));
+    const first = await startHeadless();
+    const { progress } = trackMatcher(first.session);
+    progress.subscribe((matching) => (isBusy ||= matching?.done === 1));
+    await store(first.session, [], tracks);
+    await pass(60);
+    expect(progress.get()).toMatchObject({ done: 1, total: 3, pausedBy: { kind: 'throttled' } });
+    await first.stop();
+
+    isBusy = false;
+    const { session } = await startHeadless();
+    await pass(15);
+    expect(await session.store.read(storedPlaylists)).toEqual({ Mix: [[VIDEOS.thirdSong.id, VIDEOS.song.id]] });
+    expect(await session.store.read(listTracks, 'unmatched')).toMatchObject([{ title: 'Unheard' }]);
+    expect(trackMatcher(session).progress.get()).toBeNull();
+  });
+
+  test('Cancel keeps what was matched, and asks for nothing more', async () => {
+    const { session } = await startHeadless();
+    const matcher = trackMatcher(session);
+    await store(session, [], tracks);
+    while (matcher.progress.get()?.done !== 1) await pass(0.25);
+    await matcher.cancel();
+    const searches = standIns.requestsTo(/\/search/).length;
+    await pass(10);
+    expect(standIns.requestsTo(/\/search/)).toHaveLength(searches);
+    expect(await session.store.read(storedPlaylists)).toEqual({ Mix: [[VIDEOS.thirdSong.id]] });
+    expect(await session.store.read(countWaiting)).toBe(0);
+  });
+});
