@@ -22,7 +22,12 @@ export async function summaryOf(content: string | Uint8Array, name?: string) {
 export async function storedPlaylists({ db }: Scope) {
   const byName: Record<string, string[][]> = {};
   for (const { id, name } of await db.selectFrom('playlists').select(['id', 'name']).execute()) {
-    const items = await db.selectFrom('playlist_items').select('video_id').where('playlist_id', '=', id).orderBy('position').execute();
+    const items = await db
+      .selectFrom('playlist_items')
+      .select('video_id')
+      .where('playlist_id', '=', id)
+      .orderBy('position')
+      .execute();
     (byName[name] ??= []).push(items.map((item) => item.video_id));
   }
   return byName;

@@ -61,7 +61,9 @@ describe('missing details', () => {
     await store(session, ids);
     await pass(60);
     expect(await session.store.read(storedPlaylists)).toEqual({ Mix: [ids] });
-    expect(await session.store.read(titled)).toEqual(expect.arrayContaining([ids[0], ids[3], ids[19]]));
+    expect(await session.store.read(titled)).toEqual(
+      expect.arrayContaining([ids[0], ids[3], ids[19]]),
+    );
     expect(await session.store.read(needsReplacement, ids[2])).toBe(true);
     expect(await session.store.read(needsReplacement, ids[1])).toBe(false);
     expect(lookedUp().length).toBeLessThanOrEqual(40);
@@ -100,7 +102,9 @@ describe('missing details', () => {
   test('refusals slow it down, mark nothing as dead, and are tried again later', async () => {
     let isRefusing = true;
     standIns.use(
-      innertube('player', ({ videoId }) => (isRefusing ? new HttpResponse(null, { status: 403 }) : anyVideo(videoId))),
+      innertube('player', ({ videoId }) =>
+        isRefusing ? new HttpResponse(null, { status: 403 }) : anyVideo(videoId),
+      ),
     );
     const ids = idsOf(20);
     const { session } = await startHeadless();
@@ -134,7 +138,9 @@ describe('tracks from Spotify', () => {
 
   test('a busy service pauses matching, and a restart finishes it in file order', async () => {
     let isBusy = false;
-    standIns.use(http.post(/\/search/, () => (isBusy ? new HttpResponse(null, { status: 429 }) : undefined)));
+    standIns.use(
+      http.post(/\/search/, () => (isBusy ? new HttpResponse(null, { status: 429 }) : undefined)),
+    );
     const first = await startHeadless();
     const { progress } = trackMatcher(first.session);
     progress.subscribe((matching) => (isBusy ||= matching?.done === 1));
@@ -146,7 +152,9 @@ describe('tracks from Spotify', () => {
     isBusy = false;
     const { session } = await startHeadless();
     await pass(15);
-    expect(await session.store.read(storedPlaylists)).toEqual({ Mix: [[VIDEOS.thirdSong.id, VIDEOS.song.id]] });
+    expect(await session.store.read(storedPlaylists)).toEqual({
+      Mix: [[VIDEOS.thirdSong.id, VIDEOS.song.id]],
+    });
     expect(await session.store.read(listTracks, 'unmatched')).toMatchObject([{ title: 'Unheard' }]);
     expect(trackMatcher(session).progress.get()).toBeNull();
   });

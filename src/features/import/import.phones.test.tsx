@@ -1,14 +1,28 @@
 import { CREATORS, VIDEOS } from '@e2e/stand-ins/catalogue';
-import { exportify, newPipeDatabase, ownExport, takeoutFiles, watchUrl, zip } from '@e2e/support/import-files';
+import {
+  exportify,
+  newPipeDatabase,
+  ownExport,
+  takeoutFiles,
+  watchUrl,
+  zip,
+} from '@e2e/support/import-files';
 import { press, renderApp } from '@test/app';
 import { willPick } from '@test/fakes/expo-document-picker';
 import { filesUnder, Paths } from '@test/fakes/expo-file-system';
 import { setNetwork } from '@test/fakes/expo-network';
+import { sharedFiles } from '@test/fakes/expo-sharing';
 import { storedPlaylists } from '@test/read-import';
 import { standIns } from '@test/stand-ins';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { sql } from 'kysely';
 import { countFollows } from '@/db/follows';
+import { saveBackupFile } from '@/features/backup';
+
+jest.mock('expo-sqlite', () => ({
+  ...require('@test/fakes/expo-sqlite'),
+  deserializeDatabaseAsync: require('../../../scripts/lib/open-sqlite').openSqlite,
+}));
 
 const { song, secondSong, thirdSong } = VIDEOS;
 
@@ -44,7 +58,8 @@ test('the same playlist again asks first, and can be passed over or doubled', as
   const { session } = await renderApp();
   const old = { name: 'Old', videos: [song] };
   const links = [{ id: `PL${'0'.repeat(32)}`, name: 'Saved list' }];
-  const backup = (...playlists: (typeof old)[]) => zip({ 'newpipe.db': newPipeDatabase({ playlists, links }) });
+  const backup = (...playlists: (typeof old)[]) =>
+    zip({ 'newpipe.db': newPipeDatabase({ playlists, links }) });
   await choose('one.zip', backup(old));
   await press('Import');
   await screen.findByRole('button', { name: 'Fetch Saved list' });
@@ -80,8 +95,13 @@ test('a file that is no playlist gets the cause, and rows left out get theirs', 
 
 test('a disk that fills up half way leaves nothing behind, and says so', async () => {
   const { session } = await renderApp();
-  const many = Array.from({ length: 3000 }, (_, at) => ({ id: `aB${String(at).padStart(9, '0')}` }));
-  const playlists = [{ name: 'Small', videos: [song] }, { name: 'Large', videos: many }];
+  const many = Array.from({ length: 3000 }, (_, at) => ({
+    id: `aB${String(at).padStart(9, '0')}`,
+  }));
+  const playlists = [
+    { name: 'Small', videos: [song] },
+    { name: 'Large', videos: many },
+  ];
   await choose('takeout.zip', zip(takeoutFiles({ playlists })));
   await session.database.read(async (db) => {
     const { rows } = await sql<{ page_count: number }>`pragma page_count`.execute(db);
@@ -100,4 +120,11 @@ test('a Spotify track that is not matched is listed, and can be found by hand', 
   await press(`Use ${song.title}`);
   await screen.findByText('Added to the playlist');
   expect(await session.store.read(storedPlaylists)).toEqual({ Road: [[song.id]] });
+});
+
+test("the app's own backup is offered for restoring", async () => {
+  const { session } = await renderApp();
+  await act(() => saveBackupFile(session));
+  await choose('backup.json', sharedFiles[0].text);
+  expect(await screen.findByText(/^Restore the backup of/)).toBeOnTheScreen();
 });

@@ -1,6 +1,7 @@
 import type { Track } from '@/domain/track';
 import type { Found } from './found';
 import { bestColumn, blockAround, describeRow, type Block, type Row } from './table';
+import { secondsOf } from './text';
 
 const TRACK_URI = /^spotify:(?:track|local|episode):|^https:\/\/open\.spotify\.com\/track\//;
 const TITLE_LABEL = /^(?:track|song)[ _]?(?:name|title)$/i;
@@ -50,7 +51,7 @@ export function readTrackTable(rows: Row[], fileName: string, found: Found): boo
     const artist = artistUriColumn < 0 ? artists.replace(/; ?/g, ', ') : artists;
     // A whole number, however a spreadsheet has grouped its digits.
     const milliseconds = Number(row[lengthColumn]?.replace(/[.,]\d\d?$|\D/g, ''));
-    const durationSec = milliseconds < 1e11 ? Math.round(milliseconds / 1000) || null : null;
+    const durationSec = secondsOf(milliseconds / 1000);
     return [{ title, artist: artist.replaceAll('\\,', ','), durationSec }];
   });
   found.addPlaylist({ fileName, tracks });

@@ -1,7 +1,14 @@
 import { createVideo, type Video } from '@/domain/video';
 import { NOT_A_VIDEO, type Found, type FoundPlaylist } from './found';
-import { isChannelAddress, isTakeoutPlaylistId, isSurelyVideo, linkedVideoId, videoIdOf } from './ids';
+import {
+  isChannelAddress,
+  isTakeoutPlaylistId,
+  isSurelyVideo,
+  linkedVideoId,
+  videoIdOf,
+} from './ids';
 import { bestColumn, blockAround, describeRow, isTimestamp, type Block, type Row } from './table';
+import { secondsOf } from './text';
 
 export interface VideoTable extends Block {
   /** Where the ids or links are. */
@@ -33,7 +40,8 @@ function videoColumnOf(rows: Row[]): number {
   const linked = bestColumn(rows, (cell) => linkedVideoId(cell) !== null);
   if (linked >= 0) return linked;
   const bare = bestColumn(rows, isSurelyVideo);
-  if (top.some((row) => /\bid\b/i.test(row[bare] ?? '') && !isSurelyVideo(row[bare] ?? ''))) return bare;
+  if (top.some((row) => /\bid\b/i.test(row[bare] ?? '') && !isSurelyVideo(row[bare] ?? '')))
+    return bare;
   if (bestColumn(rows, isChannelAddress) >= 0) return -1;
   const startsWithVideo = ([id = '', time = '']: Row): boolean =>
     isSurelyVideo(id) || (videoIdOf(id) !== null && isTimestamp(time));
@@ -44,7 +52,8 @@ function videoColumnOf(rows: Row[]): number {
 function aboutRowOf(rows: Row[]): number {
   const at = rows.slice(0, TOP_ROWS).findIndex((row) => row.some(isTakeoutPlaylistId));
   const [above, next] = [rows[at - 1], rows[at + 1]];
-  if (!above || !next || next.some((cell) => isTakeoutPlaylistId(cell) || isSurelyVideo(cell))) return -1;
+  if (!above || !next || next.some((cell) => isTakeoutPlaylistId(cell) || isSurelyVideo(cell)))
+    return -1;
   return next.filter(Boolean).length < above.filter(Boolean).length ? at : -1;
 }
 
@@ -63,7 +72,9 @@ export function findVideoTable(allRows: Row[]): VideoTable | null {
   const first = rows.findIndex((row, at) => {
     const cell = row[column] ?? '';
     const isUnderLabel = VIDEO_ID_LABEL.test(rows[at - 1]?.[column] ?? '');
-    return videoIdOf(cell) !== null && (isSurelyVideo(cell) || isUnderLabel || row.some(isTimestamp));
+    return (
+      videoIdOf(cell) !== null && (isSurelyVideo(cell) || isUnderLabel || row.some(isTimestamp))
+    );
   });
   const block = blockAround(rows, column, first < 0 ? rows.length : first);
   return first < 0 && block.body.length > 0 ? null : { ...block, column, about };
@@ -71,7 +82,9 @@ export function findVideoTable(allRows: Row[]): VideoTable | null {
 
 /** A spreadsheet may have made the time a clock reading or a count of days. */
 export function hasTimes({ body }: VideoTable): boolean {
-  return body.some((row) => row.some((cell) => isTimestamp(cell) || /\d:\d\d|^\d{5}[\d.,]*$/.test(cell)));
+  return body.some((row) =>
+    row.some((cell) => isTimestamp(cell) || /\d:\d\d|^\d{5}[\d.,]*$/.test(cell)),
+  );
 }
 
 /** Takeout's playlists since 2023: a video and the time it was added. */
@@ -103,7 +116,7 @@ function detailColumns(table: VideoTable): { title: number; creators: number[] }
 
 /** An export writes `'` before text that a spreadsheet would run as a formula. */
 function textIn(cell = ''): string {
-  return cell.replace(/^'(?=[=+\-@])/, '');
+  return cell.replace(/^'(?=\s*[=+\-@＝＋－＠])/, '');
 }
 
 export function readVideoTable(
@@ -112,6 +125,7 @@ export function readVideoTable(
   found: Found,
 ): void {
   const { title, creators } = detailColumns(table);
+  const seconds = table.header.findIndex((label) => /^seconds$/i.test(label));
   const videos = table.body.flatMap((row): Video[] => {
     const videoId = videoIdOf(row[table.column] ?? '') ?? row.map(linkedVideoId).find(Boolean);
     if (!videoId) {
@@ -122,7 +136,8 @@ export function readVideoTable(
       .map((column) => textIn(row[column]))
       .filter(Boolean)
       .join(', ');
-    return [createVideo({ videoId, title: textIn(row[title]), creatorName })];
+    const durationSec = secondsOf(row[seconds]);
+    return [createVideo({ videoId, title: textIn(row[title]), creatorName, durationSec })];
   });
   found.addPlaylist({ ...naming, videos });
 }

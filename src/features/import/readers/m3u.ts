@@ -1,7 +1,7 @@
-import { createVideo, type Video } from '@/domain/video';
+import { createVideo, displayTitle, type Video } from '@/domain/video';
 import { NOT_A_VIDEO, requireCount, type Found } from './found';
 import { videoIdOf } from './ids';
-import { linesOf } from './text';
+import { linesOf, secondsOf } from './text';
 
 /** `#EXTINF:seconds attributes,Artist - Title`, where a quoted attribute may hold commas. */
 const INFO = /^#EXTINF:\s*(-?[\d.]+)?(?:"[^"]*"|[^",])*,?(.*)$/i;
@@ -12,7 +12,7 @@ function detailsOf(info: string): Pick<Video, 'title' | 'creatorName' | 'duratio
   return {
     title: title.trim(),
     creatorName: creatorName.trim(),
-    durationSec: Number(seconds) > 0 ? Number(seconds) : null,
+    durationSec: secondsOf(seconds),
   };
 }
 
@@ -26,6 +26,8 @@ export function readM3u(text: string, fileName: string, found: Found): void {
   function take(location: string): void {
     const videoId = videoIdOf(location);
     const details = detailsOf(info);
+    // Our own export writes a stand-in for a title that is not known yet.
+    if (videoId && details.title === displayTitle({ videoId, title: '' })) details.title = '';
     if (videoId) videos.push(createVideo({ videoId, ...details }));
     else found.leaveOut(details.title || location, NOT_A_VIDEO);
     requireCount(videos.length, 'items');

@@ -220,9 +220,17 @@ test('past a limit the file is refused before the work is done', async () => {
 });
 
 test('columns may be moved or added, and JSON may sit in a code fence', async () => {
-  const videos = [['Time', 'Video ID', 'Note'], [ADDED, A, 'good']];
-  const about = [['Title', 'Playlist Id', 'Channel Id', 'Visibility'], ['Old', `PL${'3'.repeat(32)}`, CHANNEL, 'Private']];
+  const videos = [
+    ['Time', 'Video ID', 'Note'],
+    [ADDED, A, 'good'],
+  ];
+  const about = [
+    ['Title', 'Playlist Id', 'Channel Id', 'Visibility'],
+    ['Old', `PL${'3'.repeat(32)}`, CHANNEL, 'Private'],
+  ];
   expect(await summaryOf(csv(videos), 'New-videos.csv')).toEqual(only('New', A));
   expect(await summaryOf(csv([...about, ...videos]))).toEqual(only('Old', A));
-  expect(await summaryOf(`\`\`\`json\n${ownExport('Mix', [{ id: A }])}\n\`\`\`\n`)).toEqual(only('Mix', A));
+  expect(await summaryOf(`\`\`\`json\n${ownExport('Mix', [{ id: A }])}\n\`\`\`\n`)).toEqual(
+    only('Mix', A),
+  );
 });

@@ -3,7 +3,6 @@ import {
   channelUrl,
   csv,
   newPipeDatabase,
-  ownExport,
   takeoutFiles,
   takeoutPlaylistRows,
   watchUrl,
@@ -11,6 +10,8 @@ import {
 } from '@e2e/support/import-files';
 import { readImport, summaryOf } from '@test/read-import';
 import fc from 'fast-check';
+import { createVideo } from '@/domain/video';
+import { EXPORT_FORMATS } from '@/features/library/export-formats';
 
 const RUNS = { seed: 7, numRuns: 40 };
 
@@ -89,7 +90,6 @@ const LIST_WRITERS: Record<
   string,
   (name: string, list: { id: string; title: string }[]) => string
 > = {
-  'our own export': ownExport,
   M3U: (name, list) =>
     `#EXTM3U\n#PLAYLIST:${name}\n${list.map(({ id, title }) => `#EXTINF:9,By - ${title}\n${watchUrl(id)}\n`).join('')}`,
   "NewPipe's shared list": (name, list) =>
@@ -177,3 +177,35 @@ test('a zip with a byte of a playlist changed, or its end cut off, is refused wh
     }),
     RUNS,
   ));
+
+const ownVideo = fc
+  .record({
+    videoId: base64(8),
+    title: fc.oneof(
+      name,
+      name.map((text) => `=${text}`),
+      fc.constant(''),
+    ),
+    creatorName: fc.constantFrom('Band', '@band', 'A, B', 'Band - Topic'),
+    durationSec: fc.option(fc.integer({ min: 1, max: 9000 })),
+  })
+  .map(createVideo);
+
+test.each(Object.entries(EXPORT_FORMATS))(
+  'any playlist comes back from our own %s export',
+  (extension, format) =>
+    fc.assert(
+      fc.asyncProperty(name, fc.array(ownVideo, { minLength: 1 }), async (listName, list) => {
+        const found = await readImport(format.write({ name: listName, videos: list, now: 0 }));
+        // The JSON export holds no lengths, and the CSV export no name.
+        const kept = list.map((video) =>
+          extension === 'json' ? createVideo({ ...video, durationSec: null }) : video,
+        );
+        expect(found.playlists).toMatchObject([
+          { name: extension === 'csv' ? null : listName, videos: kept },
+        ]);
+        expect(found.leftOut).toEqual([]);
+      }),
+      RUNS,
+    ),
+);

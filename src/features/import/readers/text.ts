@@ -12,7 +12,10 @@ export function linesOf(text: string): string[] {
 /** The value of a JSON file, or a list for one object a line. Undefined for other text. */
 export function parseJson(source: string): unknown {
   // Pasting and editing leave a code fence or a comment around it.
-  const text = source.replace(/^\s*(?:(?:```|\/\/).*[\r\n]+){1,20}/, '').trimEnd().replace(/```$/, '');
+  const text = source
+    .replace(/^\s*(?:(?:```|\/\/).*[\r\n]+){1,20}/, '')
+    .trimEnd()
+    .replace(/```$/, '');
   if (!/^\s*(\{\s*["}]|\[\s*[[{"\]])/.test(text)) return undefined;
   try {
     return JSON.parse(text);
@@ -37,4 +40,12 @@ export function isRecord(value: unknown): value is Record<string, unknown> {
 
 export function textOf(value: unknown): string {
   return typeof value === 'string' ? value : '';
+}
+
+const LONGEST_SEC = 1e8;
+
+/** A length from a number or its text. Null for zero, and for anything that is no length. */
+export function secondsOf(value: unknown): number | null {
+  const seconds = typeof value === 'string' || typeof value === 'number' ? Number(value) : 0;
+  return seconds >= 1 && seconds < LONGEST_SEC ? Math.round(seconds) : null;
 }
