@@ -1,1 +1,3 @@
 export { addToPlaylist, saveAsPlaylist } from './add-to-playlist';
+export { removeFromFavorites } from './favorite-commands';
+export { FavoritesScreen } from './FavoritesScreen';

@@ -10,6 +10,10 @@ export interface Entry {
   video: StoredVideo;
 }
 
+export function videosOf(entries: readonly Entry[]): StoredVideo[] {
+  return entries.map(({ video }) => video);
+}
+
 // `search_text` is the folded title, then the folded creator. Unknown details go last.
 const SORTS = {
   title: `videos.title = '', substr(search_text, 1, length(videos.title)), search_text`,

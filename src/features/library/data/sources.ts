@@ -5,6 +5,8 @@ export type EntryKey = number | string;
 
 /** A stored list, as pieces of SQL. Its rows are called `list`. */
 export interface ListSource {
+  /** Absent for Favorites. */
+  playlistId?: string;
   table: RawBuilder<unknown>;
   key: RawBuilder<unknown>;
   /** The list's own order, which an index gives without a sort. */
@@ -19,6 +21,7 @@ export function playlistSource(playlistId: string): ListSource {
   const ownedId = (userId: string): RawBuilder<unknown> =>
     sql`(select id from playlists where id = ${playlistId} and user_id = ${userId})`;
   return {
+    playlistId,
     table: sql`${sql.table('playlist_items')} as list`,
     key: sql`list.id`,
     order: sql`list.position, list.id`,

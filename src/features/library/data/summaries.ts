@@ -74,3 +74,22 @@ export interface Contents {
 export async function readContents(scope: Scope): Promise<Contents> {
   return { folders: await listFolders(scope), playlists: await listPlaylists(scope) };
 }
+
+export async function summariseFavorites({ db, userId }: Scope): Promise<ListSummary> {
+  const favorites = db
+    .selectFrom('favorites')
+    .crossJoin('videos')
+    .whereRef('videos.video_id', '=', 'favorites.video_id')
+    .whereRef('videos.user_id', '=', 'favorites.user_id')
+    .where('favorites.user_id', '=', userId);
+  const totals = await favorites
+    .select([sql<number>`count(*)`.as('count'), sql<number>`total(duration_sec)`.as('durationSec')])
+    .executeTakeFirstOrThrow();
+  const covers = await favorites
+    .select(['videos.video_id as videoId', 'thumbnail_url as thumbnailUrl'])
+    .orderBy('added_at', 'desc')
+    .orderBy('favorites.video_id')
+    .limit(4)
+    .execute();
+  return { name: 'Favorites', ...totals, covers };
+}

@@ -1,0 +1,80 @@
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import FolderIcon from 'lucide-react-native/icons/folder';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import type { ScreenProps } from '@/core/navigation';
+import { useSession } from '@/core/session';
+import { Button, IconButton } from '@/ui/Button';
+import { showActions } from '@/ui/dialogs';
+import { Screen } from '@/ui/Screen';
+import { Inset, Section } from '@/ui/Section';
+import { EmptyState, FailureState, SkeletonRows } from '@/ui/states';
+import { attempt } from '@/ui/Toast';
+import { Gone } from './Gone';
+import { playlistItems, playlistsIn, sumTotals } from './library-items';
+import { LibraryList } from './LibraryList';
+import { ListHeading } from './ListHeading';
+import { PlayKeys } from './PlayKeys';
+import { folderActions, newPlaylist, playable } from './playlist-actions';
+import { useContents } from './use-contents';
+
+export function FolderScreen({ route, navigation }: ScreenProps<'Folder'>): ReactElement {
+  const session = useSession();
+  const { data: contents, failure } = useContents();
+  if (failure || !contents) {
+    return (
+      <Screen title="Folder">
+        {failure ? <FailureState failure={failure} /> : <SkeletonRows count={3} />}
+      </Screen>
+    );
+  }
+  const folder = contents.folders.find(({ id }) => id === route.params.id);
+  if (!folder) return <Gone title="Folder" />;
+
+  const playlists = playlistsIn(contents, folder.id);
+  const summary = { name: folder.name, covers: [], ...sumTotals(playlists) };
+  const create = (): void => attempt(() => newPlaylist(session, folder.id));
+  const showMenu = (): void =>
+    showActions({
+      title: folder.name,
+      actions: folderActions(session, folder, playlists.length, () => navigation.goBack()),
+    });
+
+  return (
+    <Screen
+      title="Folder"
+      actions={
+        <>
+          <IconButton label="New playlist" icon={Plus} onPress={create} />
+          <IconButton
+            label={`Actions for ${folder.name}`}
+            icon={EllipsisVertical}
+            onPress={showMenu}
+          />
+        </>
+      }
+    >
+      <LibraryList
+        items={playlistItems(playlists)}
+        header={
+          <>
+            <Inset>
+              <ListHeading summary={summary} icon={FolderIcon} />
+              {summary.count > 0 && <PlayKeys list={playable(session, playlists)} />}
+            </Inset>
+            {playlists.length > 0 && <Section title="Playlists" />}
+          </>
+        }
+        empty={
+          <EmptyState
+            icon={FolderIcon}
+            title="This folder is empty"
+            hint="Start a playlist here, or choose Move to folder in a playlist's menu."
+          >
+            <Button label="Create" kind="primary" onPress={create} />
+          </EmptyState>
+        }
+      />
+    </Screen>
+  );
+}

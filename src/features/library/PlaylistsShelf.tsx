@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useQuery } from '@/core/hooks';
+import { goTo } from '@/core/navigation';
+import { useSession } from '@/core/session';
+import { countOf } from '@/domain/text';
+import { VideoShelf } from '@/features/videos';
+import { Section } from '@/ui/Section';
+import { Text } from '@/ui/Text';
+import { space } from '@/ui/theme';
+import { Touchable } from '@/ui/Touchable';
+import { listPlaylists } from './data/summaries';
+import { Mosaic } from './Mosaic';
+import { showPlaylistMenu } from './playlist-actions';
+
+const CARD_WIDTH = 112;
+
+/** The playlists changed most recently, on Home. */
+export function PlaylistsShelf(): ReactElement | null {
+  const session = useSession();
+  const { data: playlists } = useQuery(listPlaylists, { limit: 8 });
+  if (!playlists?.length) return null;
+  return (
+    <Section title="Playlists" action={{ label: 'See all', onPress: () => goTo('Library') }}>
+      <VideoShelf>
+        {playlists.map((playlist) => (
+          <Touchable
+            key={playlist.id}
+            aria-label={`Open ${playlist.name}`}
+            onPress={() => goTo('Playlist', { id: playlist.id })}
+            onLongPress={() => showPlaylistMenu(session, playlist)}
+            style={styles.card}
+          >
+            <Mosaic covers={playlist.covers} size={CARD_WIDTH} />
+            <Text variant="title" numberOfLines={1} style={styles.name}>
+              {playlist.name}
+            </Text>
+            <Text variant="detail" tone="muted" numberOfLines={1}>
+              {countOf(playlist.count, 'song')}
+            </Text>
+          </Touchable>
+        ))}
+      </VideoShelf>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({ card: { width: CARD_WIDTH }, name: { marginTop: space.sm } });

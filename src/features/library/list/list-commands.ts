@@ -1,0 +1,135 @@
+import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
+import ArrowUpToLine from 'lucide-react-native/icons/arrow-up-to-line';
+import FolderInput from 'lucide-react-native/icons/folder-input';
+import ListEnd from 'lucide-react-native/icons/list-end';
+import ListMinus from 'lucide-react-native/icons/list-minus';
+import ListPlus from 'lucide-react-native/icons/list-plus';
+import type { Session } from '@/core/session';
+import { removeItems, restoreItems } from '@/db/playlists';
+import { countOf } from '@/domain/text';
+import { playList, queueList } from '@/features/queue';
+import type { SheetAction } from '@/ui/dialogs';
+import { addToPlaylist } from '../add-to-playlist';
+import { readEntries, readKeys, videosOf, type Arrangement, type Entry } from '../data/entries';
+import { keepOrder, moveItem, moveToEnd, setPositions } from '../data/order';
+import type { EntryKey, ListSource } from '../data/sources';
+import { removeFromFavorites } from '../favorite-commands';
+import { offerUndo } from '../undo';
+
+/** What can be done with a playlist or with Favorites, as it is sorted and filtered now. */
+export class ListCommands {
+  private readonly session: Session;
+  private readonly source: ListSource;
+  private readonly arrangement: Arrangement;
+  private readonly onReordered: () => void;
+
+  constructor(
+    session: Session,
+    source: ListSource,
+    arrangement: Arrangement,
+    onReordered: () => void,
+  ) {
+    this.session = session;
+    this.source = source;
+    this.arrangement = arrangement;
+    this.onReordered = onReordered;
+  }
+
+  async play({ from, shuffle }: { from?: EntryKey; shuffle?: boolean } = {}): Promise<void> {
+    const entries = await this.entries();
+    const startIndex =
+      from === undefined ? undefined : entries.findIndex(({ key }) => key === from);
+    if (startIndex === -1) return;
+    await playList(this.session, videosOf(entries), {
+      startIndex,
+      shuffle,
+      sourcePlaylistId: this.source.playlistId,
+    });
+  }
+
+  async queue(entries?: Entry[]): Promise<void> {
+    await queueList(this.session, videosOf(entries ?? (await this.entries())), {
+      sourcePlaylistId: this.source.playlistId,
+    });
+  }
+
+  shownKeys(): Promise<EntryKey[]> {
+    return this.session.store.read(readKeys, this.source, this.arrangement);
+  }
+
+  async remove(keys: readonly EntryKey[]): Promise<void> {
+    if (!this.source.playlistId) return removeFromFavorites(this.session, keys as string[]);
+    const removed = await this.session.store.write(removeItems, keys as number[]);
+    offerUndo(this.session, `Removed ${countOf(removed.length, 'song')}`, restoreItems, removed);
+  }
+
+  async move(key: EntryKey, to: number): Promise<void> {
+    const { playlistId } = this.source;
+    if (playlistId) await this.session.store.write(moveItem, playlistId, key as number, to);
+  }
+
+  async keepOrder(): Promise<void> {
+    const before = await this.session.store.write(keepOrder, (await this.shownKeys()) as number[]);
+    offerUndo(this.session, 'Order saved', setPositions, before);
+  }
+
+  /** Favorites add none: every video's sheet can already remove it from there. */
+  rowActions(entry: Entry): SheetAction[] {
+    if (!this.source.playlistId) return [];
+    return [
+      { label: 'Remove from playlist', icon: ListMinus, run: () => this.remove([entry.key]) },
+      ...this.moveActions(async () => [entry]),
+    ];
+  }
+
+  /** `onDone` is not called if the user backs out. */
+  selectionActions(keys: ReadonlySet<EntryKey>, onDone: () => void): SheetAction[] {
+    // A selection can hold rows that the filter hides now.
+    const selected = async (): Promise<Entry[]> =>
+      (await this.entries({ ...this.arrangement, filter: '' })).filter(({ key }) => keys.has(key));
+    const actions: SheetAction[] = [
+      { label: 'Add to queue', icon: ListEnd, run: async () => this.queue(await selected()) },
+      {
+        label: 'Copy to playlist',
+        icon: ListPlus,
+        run: async () => addToPlaylist(this.session, videosOf(await selected())),
+      },
+      ...this.moveActions(selected),
+    ];
+    return actions.map((action) => ({
+      ...action,
+      run: async () => (await action.run()) !== false && onDone(),
+    }));
+  }
+
+  private moveActions(chosen: () => Promise<Entry[]>): SheetAction[] {
+    const { playlistId } = this.source;
+    if (!playlistId) return [];
+    const idsOf = (entries: Entry[]): number[] => entries.map(({ key }) => key as number);
+    const toEnd = (end: 'top' | 'bottom'): SheetAction => ({
+      label: `Move to ${end}`,
+      icon: end === 'top' ? ArrowUpToLine : ArrowDownToLine,
+      run: async () => {
+        await this.session.store.write(moveToEnd, playlistId, idsOf(await chosen()), end);
+        this.onReordered();
+      },
+    });
+    const toPlaylist: SheetAction = {
+      label: 'Move to playlist',
+      icon: FolderInput,
+      run: async () => {
+        const entries = await chosen();
+        const origin = { playlistId, itemIds: idsOf(entries) };
+        return addToPlaylist(this.session, videosOf(entries), origin);
+      },
+    };
+    return [
+      ...(this.arrangement.sort === 'own' ? [toEnd('top'), toEnd('bottom')] : []),
+      toPlaylist,
+    ];
+  }
+
+  private entries(arrangement = this.arrangement): Promise<Entry[]> {
+    return this.session.store.read(readEntries, this.source, arrangement);
+  }
+}

@@ -1,0 +1,40 @@
+import { useCallback, useMemo, useState } from 'react';
+import { useQuery } from '@/core/hooks';
+import type { Failure } from '@/domain/failure';
+import type { Rows } from '@/ui/ReorderList';
+import { stretchReader, type Arrangement, type Entry } from '../data/entries';
+import type { ListSource } from '../data/sources';
+import { useLastResult } from '../hooks';
+
+/** Rows are read in whole pages, with at least one to spare on each side of the screen. */
+const PAGE = 25;
+
+function pagesAround(first: number, end: number): { first: number; end: number } {
+  return {
+    first: Math.max(0, Math.floor(first / PAGE) - 1) * PAGE,
+    end: (Math.ceil(Math.max(1, end) / PAGE) + 1) * PAGE,
+  };
+}
+
+interface Entries {
+  rows: Rows<Entry> | undefined;
+  failure: Failure | undefined;
+  onRangeChange(first: number, end: number): void;
+}
+
+/** A live list of any length, of which only the rows near the screen are in memory. */
+export function useEntries(source: ListSource, arrangement: Arrangement): Entries {
+  const [range, setRange] = useState(() => pagesAround(0, 0));
+  const read = useMemo(() => stretchReader(source, arrangement), [source, arrangement]);
+  const { data, failure } = useLastResult(useQuery(read, range.first, range.end));
+
+  const rows = useMemo(
+    () => data && { length: data.length, at: (index: number) => data.entries[index - data.first] },
+    [data],
+  );
+  const onRangeChange = useCallback((first: number, end: number) => {
+    const next = pagesAround(first, end);
+    setRange((old) => (old.first === next.first && old.end === next.end ? old : next));
+  }, []);
+  return { rows, failure, onRangeChange };
+}
