@@ -1,0 +1,131 @@
+import { press, renderApp } from '@test/app';
+import { setNetwork } from '@test/fakes/expo-network';
+import { sharedFiles } from '@test/fakes/expo-sharing';
+import { statements } from '@test/fakes/expo-sqlite';
+import { addPlaylist, song, songs, titlesIn } from '@test/library';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import type { Video } from '@/domain/video';
+import { listPlaylists } from './data/summaries';
+
+async function openPlaylist(videos: Video[]) {
+  const { session } = await renderApp();
+  const id = await act(() => addPlaylist(session.store, 'Night', videos));
+  await press('Open Night');
+  await screen.findByLabelText('Filter songs');
+  return { session, id, stored: () => titlesIn(session.store, id) };
+}
+
+const shown = () =>
+  screen
+    .queryAllByRole('slider', { name: /^Reorder / })
+    .map(({ props }) => props['aria-label'].replace('Reorder ', ''));
+
+async function name(text: string, confirm = 'Create') {
+  await fireEvent.changeText(await screen.findByLabelText('Name'), text);
+  await press(confirm);
+}
+
+test('names are checked, and a playlist made offline is there after a restart', async () => {
+  setNetwork('NONE');
+  const first = await renderApp();
+  await press('Library');
+  await screen.findByText('No playlists yet');
+  await press('Create');
+  await name('  ');
+  await screen.findByText('Enter a name');
+  await name('x'.repeat(81));
+  await screen.findByText('Use at most 80 characters');
+  await name('Night');
+  await press('New folder');
+  await name('x'.repeat(61));
+  await screen.findByText('Use at most 60 characters');
+  await first.stop();
+
+  await renderApp();
+  await press('Library');
+  expect(await screen.findByRole('button', { name: 'Night, 0 songs' })).toBeOnTheScreen();
+});
+
+test('2,000 CJK titles open by the screenful, and queue and export whole', async () => {
+  const videos = songs(2000, (index) => `夜に駆ける 第${index}曲`);
+  const { session } = await openPlaylist(videos);
+  expect(shown().length).toBeGreaterThan(5);
+  expect(shown().length).toBeLessThan(50);
+
+  await fireEvent.scroll(screen.getByTestId('row-list'), {
+    nativeEvent: { contentOffset: { x: 0, y: 1e7 } },
+  });
+  await screen.findByText('夜に駆ける 第1999曲');
+  expect(shown().length).toBeLessThan(50);
+
+  await press('Actions for Night');
+  await press('Export');
+  await press(/^JSON/);
+  await waitFor(() => expect(sharedFiles).toHaveLength(1));
+  expect(sharedFiles[0]).toMatchObject({ name: 'Night.json', mimeType: 'application/json' });
+  const titles = videos.map(({ title }) => title);
+  expect(JSON.parse(sharedFiles[0].text).items.map(({ title }: Video) => title)).toEqual(titles);
+
+  await press('Add all to queue');
+  await waitFor(() =>
+    expect(session.playback.queue.get().items.map(({ video }) => video.title)).toEqual(titles),
+  );
+});
+
+test('a removal is stored at once, reads no whole list, and can be undone', async () => {
+  const { stored } = await openPlaylist(songs(500));
+  await press('Actions for Song 1');
+  const remove = await screen.findByRole('button', { name: 'Remove from playlist' });
+  const before = statements.length;
+  await fireEvent.press(remove);
+  await waitFor(() => expect(shown().slice(0, 2)).toEqual(['Song 0', 'Song 2']));
+  const onItems = statements.slice(before).filter((text) => /playlist_items"? as list/.test(text));
+  expect(onItems).toEqual([expect.stringContaining('limit')]);
+  expect(await stored()).toHaveLength(499);
+  await press('Undo');
+  await waitFor(() => expect(shown().slice(0, 3)).toEqual(['Song 0', 'Song 1', 'Song 2']));
+});
+
+test('a screen reader moves a row down', async () => {
+  const { stored } = await openPlaylist([song('A'), song('B'), song('C')]);
+  await fireEvent(screen.getByRole('slider', { name: 'Reorder A' }), 'accessibilityAction', {
+    nativeEvent: { actionName: 'increment' },
+  });
+  await waitFor(() => expect(shown()).toEqual(['B', 'A', 'C']));
+  expect(await stored()).toEqual(['B', 'A', 'C']);
+});
+
+test('a long press selects, and a move can leave out what the target has', async () => {
+  const { session, stored } = await openPlaylist([song('A'), song('B'), song('C')]);
+  const day = await act(() => addPlaylist(session.store, 'Day', [song('A')]));
+  await fireEvent(screen.getByRole('button', { name: /^Play C/ }), 'longPress');
+  await fireEvent.press(await screen.findByRole('checkbox', { name: 'A' }));
+  await press('Actions for selected');
+  await press('Move to playlist');
+  await press(/^Day/);
+  await screen.findByText('“Day” already has 1 of these songs.');
+  await press('Add only the 1 new song');
+  await waitFor(() => expect(shown()).toEqual(['B']));
+  expect(await titlesIn(session.store, day)).toEqual(['A', 'C']);
+  await press('Undo');
+  await waitFor(() => expect(shown()).toEqual(['A', 'B', 'C']));
+  expect([await stored(), await titlesIn(session.store, day)]).toEqual([['A', 'B', 'C'], ['A']]);
+});
+
+test('Back ends selecting before it leaves the playlist', async () => {
+  await openPlaylist([song('A')]);
+  await press('Select');
+  await screen.findByText('0 selected');
+  await press('Back');
+  await waitFor(() => expect(shown()).toEqual(['A']));
+});
+
+test('deleting the open playlist leaves its screen, and Undo brings it back', async () => {
+  const { session } = await openPlaylist([song('A')]);
+  await press('Actions for Night');
+  await press('Delete playlist');
+  await screen.findByRole('button', { name: 'Library' });
+  expect(await session.store.read(listPlaylists)).toEqual([]);
+  await press('Undo');
+  expect(await screen.findByRole('button', { name: 'Open Night' })).toHaveTextContent(/1 song/);
+});
