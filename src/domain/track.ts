@@ -100,3 +100,24 @@ export function rankMatches(track: Track, candidates: readonly Video[]): Video[]
     .sort((a, b) => b.points - a.points)
     .map(({ video }) => video);
 }
+
+function identities(title: ParsedTitle): string[] {
+  const version = versionKey(title);
+  return songKeys(title).flatMap((song) => artistKeys(title).map((artist) => `${song}|${version}|${artist}`));
+}
+
+/** Leaves out the tracks that one of these videos plays, and a track's second mention. */
+export function withoutKnown<Item extends Track>(tracks: readonly Item[], videos: readonly Video[]): Item[] {
+  const known = new Set(
+    videos.flatMap((video) => {
+      const title = parseTitle(video);
+      return title.isOrderSure ? identities(title) : [...identities(title), ...identities(reversed(title))];
+    }),
+  );
+  return tracks.filter((track) => {
+    const own = identities(parseTrack(track));
+    const isNew = !own.some((identity) => known.has(identity));
+    for (const identity of own) known.add(identity);
+    return isNew;
+  });
+}

@@ -1,4 +1,5 @@
 import type { Feature } from '@/core/feature';
+import { DuplicatesScreen } from './DuplicatesScreen';
 
 declare module '@/core/navigation' {
   interface Routes {
@@ -7,4 +8,6 @@ declare module '@/core/navigation' {
   }
 }
 
-export const duplicates: Feature = {};
+export const duplicates: Feature = {
+  screens: { Duplicates: { component: DuplicatesScreen, path: 'duplicates/:playlistId?', title: 'Duplicates' } },
+};

@@ -1,1 +1,3 @@
+export { tracksLike } from './artists';
 export { matchTrack } from './match-track';
+export { trackBans } from './queries';

@@ -1,0 +1,114 @@
+import { FlashList } from '@shopify/flash-list';
+import CopyCheck from 'lucide-react-native/icons/copy-check';
+import { useMemo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useQuery } from '@/core/hooks';
+import { useSession } from '@/core/session';
+import { countOf } from '@/domain/text';
+import { Button } from '@/ui/Button';
+import { Inset, Section } from '@/ui/Section';
+import { EmptyState, FailureState, SkeletonRows } from '@/ui/states';
+import { Text } from '@/ui/Text';
+import { attempt } from '@/ui/Toast';
+import { removeDuplicates } from './actions';
+import type { Report } from './check';
+import { GroupHeader, OptionRow } from './GroupRows';
+import { keep, openGroups, type Group } from './groups';
+import { existingItems, forgetVerdicts, readVerdicts } from './queries';
+
+type Line = { key: string } & (
+  | { kind: Group['tier']; groups: Group[] }
+  | { kind: 'group'; group: Group }
+  | { kind: 'option'; group: Group; index: number }
+);
+
+function addLines(lines: Line[], tier: Group['tier'], groups: Group[]): void {
+  if (groups.length > 0) lines.push({ key: tier, kind: tier, groups });
+  for (const group of groups) {
+    const keyAt = (index: number): string => `${tier} ${group.options[index]?.[0]?.id}`;
+    lines.push({ key: `${keyAt(0)} group`, kind: 'group', group });
+    group.options.forEach((_, index) => lines.push({ key: keyAt(index), kind: 'option', group, index }));
+  }
+}
+
+/** Follows removals, Undo and verdicts as they are stored, without checking again. */
+export function Findings({ report: { lists, findings } }: { report: Report }): ReactElement {
+  const { store } = useSession();
+  const itemIds = useMemo(() => findings.flatMap(({ songs }) => songs.flat().map(({ id }) => id)), [findings]);
+  const existing = useQuery(existingItems, itemIds);
+  const verdicts = useQuery(readVerdicts);
+  const lines = useMemo(() => {
+    if (!existing.data || !verdicts.data) return null;
+    const { same, probable } = openGroups(findings, existing.data, verdicts.data);
+    const all: Line[] = [];
+    addLines(all, 'same', same);
+    addLines(all, 'probable', probable);
+    return all;
+  }, [findings, existing.data, verdicts.data]);
+
+  const failure = existing.failure ?? verdicts.failure;
+  if (failure) return <FailureState failure={failure} />;
+  if (!lines) return <SkeletonRows count={4} />;
+  const checked = countOf(lists.reduce((sum, { size }) => sum + size, 0), 'song');
+  const place = lists.length === 1 ? `“${lists[0]?.name}”` : countOf(lists.length, 'playlist');
+  if (lines.length === 0) {
+    return (
+      <EmptyState icon={CopyCheck} title="No duplicates" hint={`Checked ${checked} in ${place}.`}>
+        {Boolean(verdicts.data?.size) && (
+          <Button label="Show dismissed groups again" onPress={() => attempt(() => store.write(forgetVerdicts))} />
+        )}
+      </EmptyState>
+    );
+  }
+  return (
+    <FlashList
+      data={lines}
+      keyExtractor={({ key }) => key}
+      getItemType={({ kind }) => kind}
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={styles.list}
+      ListHeaderComponent={
+        <Inset>
+          <Text tone="muted">{`Checked ${checked} in ${place}.`}</Text>
+        </Inset>
+      }
+      renderItem={({ item }) => {
+        if (item.kind === 'option') return <OptionRow group={item.group} index={item.index} />;
+        if (item.kind === 'group') return <GroupHeader group={item.group} namesList={lists.length > 1} />;
+        return item.kind === 'same' ? <SameHeader groups={item.groups} /> : <ProbableHeader groups={item.groups} />;
+      }}
+    />
+  );
+}
+
+function SameHeader({ groups }: { groups: Group[] }): ReactElement {
+  const { store } = useSession();
+  return (
+    <Section title={`Same song · ${countOf(groups.length, 'group')}`}>
+      {groups.length > 1 && (
+        <Inset>
+          <Button
+            label="Keep first in all groups"
+            kind="primary"
+            onPress={() => attempt(() => removeDuplicates(store, groups.map((group) => keep(group))))}
+          />
+        </Inset>
+      )}
+    </Section>
+  );
+}
+
+function ProbableHeader({ groups }: { groups: Group[] }): ReactElement {
+  return (
+    <Section title={`Probably the same · ${countOf(groups.length, 'group')}`}>
+      <Inset>
+        <Text variant="detail" tone="muted">
+          Tap a song to listen. Keep removes the others in its group.
+        </Text>
+      </Inset>
+    </Section>
+  );
+}
+
+// The last row scrolls clear of the Undo toast.
+const styles = StyleSheet.create({ list: { paddingBottom: 80 } });

@@ -1,0 +1,110 @@
+import Play from 'lucide-react-native/icons/play';
+import AudioLines from 'lucide-react-native/icons/audio-lines';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useRedux } from '@/core/redux';
+import { useSession } from '@/core/session';
+import { countOf } from '@/domain/text';
+import { formatClock } from '@/domain/time';
+import { artworkUrl, createVideo, displayTitle } from '@/domain/video';
+import { Artwork } from '@/ui/Artwork';
+import { Button } from '@/ui/Button';
+import { Icon } from '@/ui/Icon';
+import { Row } from '@/ui/Row';
+import { Text } from '@/ui/Text';
+import { radius, space, themedStyles, TOUCH_TARGET } from '@/ui/theme';
+import { attempt } from '@/ui/Toast';
+import { dismissGroup, removeDuplicates } from './actions';
+import type { Copy } from './check';
+import { keep, shownVideoIds, type Group } from './groups';
+
+export function GroupHeader({ group, namesList }: { group: Group; namesList: boolean }): ReactElement {
+  const styles = useStyles();
+  const { store } = useSession();
+  const isSame = group.tier === 'same';
+  return (
+    <View testID="duplicate-group" style={styles.header}>
+      <View style={styles.caption}>
+        <Text variant="title">
+          {isSame ? countOf(group.options.length, 'copy', 'copies') : countOf(group.options.length, 'upload')}
+        </Text>
+        {namesList && (
+          <Text variant="detail" tone="muted" numberOfLines={1}>
+            {group.list.name}
+          </Text>
+        )}
+      </View>
+      {shownVideoIds(group).length > 1 && (
+        <Button
+          label="Not duplicates"
+          kind={isSame ? 'plain' : 'secondary'}
+          style={styles.key}
+          onPress={() => attempt(() => dismissGroup(store, group))}
+        />
+      )}
+      {isSame && (
+        <Button
+          label="Keep first"
+          style={styles.key}
+          onPress={() => attempt(() => removeDuplicates(store, [keep(group)]))}
+        />
+      )}
+    </View>
+  );
+}
+
+/** Shows the whole title, since its last words are often all that tells two uploads apart. */
+export function OptionRow({ group, index }: { group: Group; index: number }): ReactElement {
+  const styles = useStyles();
+  const { store, playback } = useSession();
+  const copy = group.options[index]?.[0] as Copy;
+  const video = createVideo(copy);
+  const isPlaying = useRedux((state) => state.playback.video?.videoId === video.videoId);
+  const title = displayTitle(video);
+  const length = video.durationSec !== null && formatClock(video.durationSec);
+  const detail = [video.creatorName, length, `#${copy.number}`].filter(Boolean).join(' · ');
+  return (
+    <Row
+      aria-label={`Play ${title}, ${detail}`}
+      title={title}
+      detail={detail}
+      tone={isPlaying ? 'accentText' : undefined}
+      onPress={() => playback.playNow(video)}
+      leading={
+        <Artwork url={artworkUrl(video)} style={styles.picture}>
+          <View style={styles.play}>
+            <Icon glyph={isPlaying ? AudioLines : Play} size={14} filled={!isPlaying} />
+          </View>
+        </Artwork>
+      }
+      trailing={
+        <Button
+          label="Keep"
+          aria-label={`Keep only number ${copy.number}, ${title}`}
+          kind="plain"
+          style={styles.keep}
+          onPress={() => attempt(() => removeDuplicates(store, [keep(group, index)]))}
+        />
+      }
+    />
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: space.xs,
+    marginHorizontal: space.lg,
+    marginTop: space.md,
+    paddingTop: space.md,
+    borderTopWidth: 1,
+    borderColor: colors.line,
+  },
+  caption: { flex: 1, minWidth: 72, minHeight: TOUCH_TARGET, justifyContent: 'center' },
+  key: { paddingHorizontal: space.md },
+  picture: { width: 80, height: 45, alignItems: 'center', justifyContent: 'center' },
+  play: { padding: 5, borderRadius: radius.round, backgroundColor: colors.panel },
+  keep: { paddingLeft: space.sm },
+}));

@@ -1,0 +1,24 @@
+import { restoreItems } from '@/db/playlists';
+import type { UserStore } from '@/db/user-store';
+import { countOf } from '@/domain/text';
+import { showToast } from '@/ui/Toast';
+import { shownVideoIds, type Group } from './groups';
+import { applyChoices, forgetVerdicts, markDistinct, type Choice } from './queries';
+
+export async function removeDuplicates(store: UserStore, choices: Choice[]): Promise<void> {
+  const removed = await store.write(applyChoices, choices);
+  // A second tap removes nothing, and must not take away the first one's Undo.
+  if (removed.length === 0) return;
+  showToast(`Removed ${countOf(removed.length, 'duplicate')}`, {
+    label: 'Undo',
+    run: () => store.write(restoreItems, removed),
+  });
+}
+
+export async function dismissGroup(store: UserStore, group: Group): Promise<void> {
+  const verdictId = await store.write(markDistinct, shownVideoIds(group));
+  showToast('Marked as not duplicates', {
+    label: 'Undo',
+    run: () => store.write(forgetVerdicts, verdictId),
+  });
+}

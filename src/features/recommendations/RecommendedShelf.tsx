@@ -1,0 +1,50 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { goTo } from '@/core/navigation';
+import { trackKey } from '@/domain/track';
+import { VideoShelf } from '@/features/videos';
+import type { DeezerTrack } from '@/services/deezer/deezer';
+import { Section } from '@/ui/Section';
+import { Text } from '@/ui/Text';
+import { space } from '@/ui/theme';
+import { Touchable } from '@/ui/Touchable';
+import { Cover } from './Cover';
+import { useRecommendations } from './use-recommendations';
+import { useTrackActions } from './use-track-actions';
+
+const CARDS = 10;
+const CARD_WIDTH = 116;
+
+/** Hidden until there is something to show, and when Deezer fails. */
+export function RecommendedShelf(): ReactElement | null {
+  const { tracks, failure, refresh } = useRecommendations();
+  useFocusEffect(useCallback(() => void refresh(), [refresh]));
+  if (failure || !tracks?.length) return null;
+  return (
+    <Section title="Recommended" action={{ label: 'See all', onPress: () => goTo('Recommendations') }}>
+      <VideoShelf>
+        {tracks.slice(0, CARDS).map((track) => (
+          <TrackCard key={trackKey(track)} track={track} />
+        ))}
+      </VideoShelf>
+    </Section>
+  );
+}
+
+function TrackCard({ track }: { track: DeezerTrack }): ReactElement {
+  const { isMatching, play, showMenu } = useTrackActions(track);
+  return (
+    <Touchable aria-label={`Play ${track.title} by ${track.artist}`} onPress={play} onLongPress={showMenu} style={styles.card}>
+      <Cover url={track.coverUrl} size={CARD_WIDTH} isBusy={isMatching} />
+      <Text variant="title" numberOfLines={2} style={styles.title}>
+        {track.title}
+      </Text>
+      <Text variant="detail" tone="muted" numberOfLines={1}>
+        {track.artist}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({ card: { width: CARD_WIDTH }, title: { marginTop: space.sm } });

@@ -1,0 +1,45 @@
+import { useState } from 'react';
+import { perSession, useSession } from '@/core/session';
+import { withoutBanned } from '@/db/bans';
+import { trackKey, type Track } from '@/domain/track';
+import type { Video } from '@/domain/video';
+import { addToPlaylist } from '@/features/library';
+import { useVideoMenu } from '@/features/videos';
+import { attempt, showToast } from '@/ui/Toast';
+import { matchTrack } from './match-track';
+
+interface TrackActions {
+  isMatching: boolean;
+  play(): void;
+  add(): void;
+  showMenu(): void;
+}
+
+const tapsOf = perSession(() => ({ count: 0 }));
+
+/** A track becomes a video only when it is used, since each match costs a search. */
+export function useTrackActions(track: Track): TrackActions {
+  const session = useSession();
+  const openMenu = useVideoMenu();
+  const [matchingKey, setMatchingKey] = useState<string | null>(null);
+
+  async function withVideo(use: (video: Video) => unknown): Promise<void> {
+    const tap = ++tapsOf(session).count;
+    setMatchingKey(trackKey(track));
+    const match = await matchTrack(session, track).finally(() => setMatchingKey(null));
+    const [video] = await session.store.read(withoutBanned, match ? [match] : []);
+    // A slow search must not overrule a later tap.
+    if (tap !== tapsOf(session).count) return;
+    if (video) await use(video);
+    else showToast(match ? 'Only a banned creator has this song' : `No video matches “${track.title}”`);
+  }
+
+  const on = (use: (video: Video) => unknown) => (): void => attempt(() => withVideo(use));
+  const play = (video: Video): void => session.playback.playNow(video);
+  return {
+    isMatching: matchingKey === trackKey(track),
+    play: on(play),
+    add: on((video) => addToPlaylist(session, [video])),
+    showMenu: on((video) => openMenu(video, { play: () => play(video) })),
+  };
+}
