@@ -50,7 +50,7 @@ export function Findings({ report: { lists, findings } }: { report: Report }): R
   if (failure) return <FailureState failure={failure} />;
   if (!lines) return <SkeletonRows count={4} />;
   const checked = countOf(lists.reduce((sum, { size }) => sum + size, 0), 'song');
-  const place = lists.length === 1 ? `“${lists[0]?.name}”` : countOf(lists.length, 'playlist');
+  const place = lists.length === 1 ? `“${lists[0]?.name}”` : 'your library';
   if (lines.length === 0) {
     return (
       <EmptyState icon={CopyCheck} title="No duplicates" hint={`Checked ${checked} in ${place}.`}>

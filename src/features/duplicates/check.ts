@@ -24,7 +24,7 @@ const SLICE_MS = 60;
 /** Reading from SQLite, against grouping. */
 const READING_SHARE = 0.2;
 
-/** Checks each playlist by itself: one song in two playlists is no fault. Null once aborted. */
+/** Checks each list by itself: one song in two playlists is no fault. Null once aborted. */
 export async function checkPlaylists(
   store: UserStore,
   playlistId: string | null,

@@ -1,5 +1,5 @@
 import type { Copy, Finding } from './check';
-import type { Choice, List, Verdicts } from './queries';
+import type { Choice, ItemId, List, Verdicts } from './queries';
 
 export interface Group {
   tier: 'same' | 'probable';
@@ -29,7 +29,7 @@ function apart(options: Copy[][], verdicts: Verdicts): Copy[][][] {
 /** What is left to decide, given the items that still exist and the user's verdicts. */
 export function openGroups(
   findings: readonly Finding[],
-  existing: ReadonlySet<number>,
+  existing: ReadonlySet<ItemId>,
   verdicts: Verdicts,
 ): Record<Group['tier'], Group[]> {
   const same: Group[] = [];

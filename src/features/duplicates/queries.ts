@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
+import { removeFavorites, restoreFavorites, type RemovedFavorite } from '@/db/favorites';
 import { newId } from '@/db/ids';
-import { anyOf, removeItems, type RemovedItem } from '@/db/playlists';
+import { anyOf, removeItems, restoreItems, type RemovedItem } from '@/db/playlists';
 import type { Scope } from '@/db/user-store';
 import type { Facts } from '@/domain/fingerprint';
 
@@ -17,37 +18,51 @@ export interface List {
   size: number;
 }
 
+/** A playlist item's id, or a favorite's video id. */
+export type ItemId = number | string;
+
 export interface Item extends Facts {
-  id: number;
+ id: ItemId;
   position: number;
 }
 
-/** One playlist, or all of them for null. */
-export function readLists({ db, userId }: Scope, playlistId: string | null): Promise<List[]> {
-  return db
+const FAVORITES = 'favorites';
+
+/** One playlist, or for null all of them and Favorites. */
+export async function readLists({ db, userId }: Scope, playlistId: string | null): Promise<List[]> {
+  const playlists = await db
     .selectFrom('playlists')
     .innerJoin('playlist_totals', 'playlist_id', 'id')
     .select(['id', 'name', 'item_count as size'])
     .where('user_id', '=', userId)
     .$if(playlistId !== null, (query) => query.where('id', '=', playlistId))
-    .orderBy(sql`name collate nocase`)
-    .execute();
+    .orderBy(sql`name collate nocase`).execute();
+  if (playlistId !== null) return playlists;
+  const { size } = await db
+    .selectFrom('favorites')
+    .select(({ fn }) => fn.countAll<number>().as('size'))
+    .where('user_id', '=', userId)
+    .executeTakeFirstOrThrow();
+  return size > 0 ? [...playlists, { id: FAVORITES, name: 'Favorites', size }] : playlists;
 }
 
 export const PAGE_SIZE = 5000;
 
-type Cells = [number, number, string, string, string, string, number | null];
+type Cells = [ItemId, number, string, string, string, string, number | null];
 
-/** A page of a playlist, in order. Rows cross from SQLite many times faster as one JSON text. */
-export async function readItems({ db }: Scope, playlistId: string, after?: Item): Promise<Item[]> {
+/** A page of a list, in order. Rows cross from SQLite many times faster as one JSON text. */
+export async function readItems({ db, userId }: Scope, listId: string, after?: Item): Promise<Item[]> {
+  const items =
+    listId === FAVORITES
+      ? sql`select video_id as id, -added_at as position, user_id, video_id from favorites where user_id = ${userId}`
+      : sql`select id, position, user_id, video_id from playlist_items where playlist_id = ${listId}`;
   const { rows } = await sql<{ json: string }>`
     select json_group_array(json_array(
       id, position, video_id, title, creator_ids, creator_name, duration_sec)) as json
     from (
       select id, position, video_id, title, creator_ids, creator_name, duration_sec
-      from playlist_items cross join videos using (user_id, video_id)
-      where playlist_id = ${playlistId}
-        ${after ? sql`and (position, id) > (${after.position}, ${after.id})` : sql``}
+      from (${items}) cross join videos using (user_id, video_id)
+      ${after ? sql`where (position, id) > (${after.position}, ${after.id})` : sql``}
       order by position, id limit ${PAGE_SIZE}
     )
   `.execute(db);
@@ -62,25 +77,40 @@ export async function readItems({ db }: Scope, playlistId: string, after?: Item)
   }));
 }
 
+const isInPlaylist = (id: ItemId): id is number => typeof id === 'number';
+const isFavorite = (id: ItemId): id is string => typeof id === 'string';
+
 /** Those of the items that still exist. */
-export async function existingItems({ db }: Scope, itemIds: number[]): Promise<Set<number>> {
-  const { json } = await db
-    .selectFrom('playlist_items')
-    .select(sql<string>`json_group_array(id)`.as('json'))
-    .where('id', 'in', anyOf(itemIds))
-    .executeTakeFirstOrThrow();
-  return new Set(JSON.parse(json) as number[]);
+export async function existingItems({ db, userId }: Scope, ids: ItemId[]): Promise<Set<ItemId>> {
+  const { rows } = await sql<{ json: string }>`
+    select json_group_array(id) as json from (
+      select id from playlist_items where id in ${anyOf(ids.filter(isInPlaylist))}
+      union all
+      select video_id from favorites
+      where user_id = ${userId} and video_id in ${anyOf(ids.filter(isFavorite))}
+    )
+  `.execute(db);
+  return new Set(JSON.parse(rows[0]?.json ?? '[]') as ItemId[]);
 }
 
 export interface Choice {
-  keepId: number;
-  removeIds: number[];
-}
+  keepId: ItemId; removeIds: ItemId[]; }
+
+interface Removed { items: RemovedItem[]; favorites: RemovedFavorite[] }
 
 /** A choice whose kept item has gone meanwhile is passed over, so the last copy always stays. */
-export async function applyChoices(scope: Scope, choices: Choice[]): Promise<RemovedItem[]> {
+export async function applyChoices(scope: Scope, choices: Choice[]): Promise<Removed> {
   const kept = await existingItems(scope, choices.map(({ keepId }) => keepId));
-  return removeItems(scope, choices.flatMap(({ keepId, removeIds }) => (kept.has(keepId) ? removeIds : [])));
+  const ids = choices.flatMap(({ keepId, removeIds }) => (kept.has(keepId) ? removeIds : []));
+  return {
+    items: await removeItems(scope, ids.filter(isInPlaylist)),
+    favorites: await removeFavorites(scope, ids.filter(isFavorite)),
+  };
+}
+
+export async function undoChoices(scope: Scope, { items, favorites }: Removed): Promise<void> {
+  await restoreItems(scope, items);
+  await restoreFavorites(scope, favorites);
 }
 
 /** For each video, the verdicts that it is in. */

@@ -19,9 +19,7 @@ interface State {
 export function useRecommendations(): State {
   const session = useSession();
   const { data, error, isValidating, mutate } = useSWR(
-    ['recommendations', session.store.userId],
-    () => recommend(session),
-    { revalidateIfStale: false },
+    'recommendations', () => recommend(session)
   );
   const { data: bans } = useQuery(trackBans);
   const tracks = useMemo(() => bans && data?.tracks.filter((track) => !bans.covers(track)), [data, bans]);
