@@ -1,10 +1,17 @@
 import { http, HttpResponse } from 'msw';
-import { ALL_CREATORS, ALL_VIDEOS, isSong, type StandInCreator, type StandInVideo } from './catalogue';
+import {
+  ALL_CREATORS,
+  ALL_VIDEOS,
+  isSong,
+  type StandInCreator,
+  type StandInVideo,
+} from './catalogue';
 
 export const DEEZER_URL = 'https://api.deezer.com';
 
 const SONGS = ALL_VIDEOS.filter((video) => isSong(video) && video.seconds >= 60 && !video.refusal);
-const songsBy = (creator?: StandInCreator) => SONGS.filter(({ creators }) => creators[0] === creator);
+const songsBy = (creator?: StandInCreator) =>
+  SONGS.filter(({ creators }) => creators[0] === creator);
 const ARTISTS = ALL_CREATORS.filter((creator) => songsBy(creator).length > 0);
 
 function artistRow(creator: StandInCreator) {
@@ -37,11 +44,15 @@ function page(request: Request, rows: object[], byDefault: number) {
 
 export function deezerHandlers() {
   return [
-    http.get(`${DEEZER_URL}/chart/0/tracks`, ({ request }) => page(request, SONGS.map(trackRow), 10)),
+    http.get(`${DEEZER_URL}/chart/0/tracks`, ({ request }) =>
+      page(request, SONGS.map(trackRow), 10),
+    ),
     // Like the real search, it also offers artists whose names are merely alike.
     http.get(`${DEEZER_URL}/search/artist`, ({ request }) => {
       const words = (new URL(request.url).searchParams.get('q') ?? '').toLowerCase().split(' ');
-      const found = ARTISTS.filter(({ name }) => words.some((word) => name.toLowerCase().includes(word)));
+      const found = ARTISTS.filter(({ name }) =>
+        words.some((word) => name.toLowerCase().includes(word)),
+      );
       return page(request, found.map(artistRow), 25);
     }),
     http.get(`${DEEZER_URL}/artist/:id/:list`, ({ request, params }) => {
@@ -50,7 +61,9 @@ export function deezerHandlers() {
       const others = ARTISTS.filter((other) => other !== artist);
       if (params.list === 'related') return page(request, others.map(artistRow), 20);
       if (params.list === 'top') return page(request, songsBy(artist).map(trackRow), 5);
-      return HttpResponse.json({ data: [artist, ...others].flatMap(songsBy).slice(0, 25).map(trackRow) });
+      return HttpResponse.json({
+        data: [artist, ...others].flatMap(songsBy).slice(0, 25).map(trackRow),
+      });
     }),
   ];
 }

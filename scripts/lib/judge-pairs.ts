@@ -12,7 +12,9 @@ const Row = v.pipe(
     creatorName: v.nullish(v.string(), ''),
     durationSec: v.nullish(v.number()),
   }),
-  v.transform(({ creatorId, ...row }) => createVideo({ ...row, creatorIds: creatorId ? [creatorId] : [] })),
+  v.transform(({ creatorId, ...row }) =>
+    createVideo({ ...row, creatorIds: creatorId ? [creatorId] : [] }),
+  ),
 );
 const Pairs = v.pipe(v.string(), v.parseJson(), v.array(v.object({ a: Row, b: Row })));
 

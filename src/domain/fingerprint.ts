@@ -96,7 +96,8 @@ function numbersIn(notes: string): string {
 
 /** An import may know a creator by name alone. */
 function isSameCreator({ video: a }: Fingerprint, { video: b }: Fingerprint): boolean {
-  if (a.creatorIds.length > 0 && b.creatorIds.length > 0) return a.creatorIds[0] === b.creatorIds[0];
+  if (a.creatorIds.length > 0 && b.creatorIds.length > 0)
+    return a.creatorIds[0] === b.creatorIds[0];
   return a.creatorName !== '' && a.creatorName === b.creatorName;
 }
 
@@ -117,13 +118,30 @@ export function isProbablySame(a: Fingerprint, b: Fingerprint): boolean {
   const differ = (x: string, y: string): boolean => x !== y && x !== '' && y !== '';
   const isSameOwner = channelKey(a.title.channel) === channelKey(b.title.channel);
   // "(Live)" or "(Cover)" on two channels is two performances, more often than not.
-  const isUnnamedVersion = a.details.version !== '' && (!a.details.version.includes(' ') || /cover/.test(a.details.version));
+  const isUnnamedVersion =
+    a.details.version !== '' &&
+    (!a.details.version.includes(' ') || /cover/.test(a.details.version));
   if (differ(numbersIn(a.details.notes), numbersIn(b.details.notes))) return false;
-  if (differ(a.details.notes, b.details.notes) || differ(a.details.guests, b.details.guests) || (isUnnamedVersion && !isSameOwner)) {
+  if (
+    differ(a.details.notes, b.details.notes) ||
+    differ(a.details.guests, b.details.guests) ||
+    (isUnnamedVersion && !isSameOwner)
+  ) {
     return gap !== null && gap <= GAP.exact;
   }
   if (gap === null) return true;
   if (areTracks) return gap <= GAP.track;
-  if (a.details.version || a.details.notes !== b.details.notes || a.details.guests !== b.details.guests) return gap <= GAP.upload;
-  return gap <= Math.min(GAP.video, LARGEST_SHARE * Math.max(a.video.durationSec ?? 0, b.video.durationSec ?? 0));
+  if (
+    a.details.version ||
+    a.details.notes !== b.details.notes ||
+    a.details.guests !== b.details.guests
+  )
+    return gap <= GAP.upload;
+  return (
+    gap <=
+    Math.min(
+      GAP.video,
+      LARGEST_SHARE * Math.max(a.video.durationSec ?? 0, b.video.durationSec ?? 0),
+    )
+  );
 }

@@ -21,7 +21,10 @@ export function wordsOf(text: string): string[] {
 /** Equal for two spellings that differ only in case, accents, spacing or punctuation. */
 export function keyOf(text: string): string {
   const lower = text.toLowerCase();
-  return (NOT_ASCII.test(text) ? fold(text).replace(NOT_WORD, '') : lower.replace(/[^a-z\d]+/g, '')) || lower;
+  return (
+    (NOT_ASCII.test(text) ? fold(text).replace(NOT_WORD, '') : lower.replace(/[^a-z\d]+/g, '')) ||
+    lower
+  );
 }
 
 export function splitNames(credit: string): string[] {

@@ -54,7 +54,7 @@ function scan(text: string, first: Piece['kind'], pieces: Piece[]): void {
   let kind = first;
   let from = 0;
   let hasText = false;
-  
+
   for (;;) {
     BOUNDARY.lastIndex = from;
     const match = BOUNDARY.exec(text);

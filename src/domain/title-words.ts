@@ -60,11 +60,11 @@ export interface Remark {
   isStock: boolean;
 }
 
-
 const TEXT: Remark = { kind: 'text', words: [], isStock: false };
 
 const isStock = (word: string): boolean => LABELS.has(word) || FILLERS.has(word);
-const isStockOrYear = (word: string): boolean => isStock(word) || (word.length === 4 && YEAR.test(word));
+const isStockOrYear = (word: string): boolean =>
+  isStock(word) || (word.length === 4 && YEAR.test(word));
 
 /** A few hundred remarks make up most of what titles hold. */
 const remembered = new Map<string, Remark>();
@@ -85,7 +85,11 @@ export function readRemark(text: string): Remark {
 export function mayBeRemark(text: string): boolean {
   const space = text.indexOf(' ');
   const first = (space < 0 ? text : text.slice(0, space)).toLowerCase();
-  return isStockOrYear(first) || VERSIONS.has(first) || /^[#\d\u2000-\u2bff\ud83c-\ud83e]|^m\/v/.test(first);
+  return (
+    isStockOrYear(first) ||
+    VERSIONS.has(first) ||
+    /^[#\d\u2000-\u2bff\ud83c-\ud83e]|^m\/v/.test(first)
+  );
 }
 
 function classify(text: string): Remark {
@@ -98,7 +102,8 @@ function classify(text: string): Remark {
   );
   const words = phrase.split(' ').filter(Boolean);
   if (words.every(isStockOrYear)) {
-    const isClear = words.length === 0 || words.some((word) => LABELS.has(word)) || /. song/.test(phrase);
+    const isClear =
+      words.length === 0 || words.some((word) => LABELS.has(word)) || /. song/.test(phrase);
     return isClear || words.length > 1 ? { kind: 'label', words: [], isStock: isClear } : TEXT;
   }
   const isVersion =

@@ -1,4 +1,12 @@
-import { channelKey, keyOf, namesChannel, readChannel, splitNames, wordsOf, type Channel } from './title-names';
+import {
+  channelKey,
+  keyOf,
+  namesChannel,
+  readChannel,
+  splitNames,
+  wordsOf,
+  type Channel,
+} from './title-names';
 import { splitTitle, type Piece } from './title-pieces';
 import { mayBeRemark, readRemark, withoutTrailingLabel } from './title-words';
 
@@ -30,7 +38,8 @@ interface Findings {
   notes: string[];
 }
 
-const CREDIT = /(?:^| )(?:(feat|ft|featuring)|prod|pro(?=\.)|produced by|dir(?=\.)|directed by|توزيع)(?:\. ?| )/i;
+const CREDIT =
+  /(?:^| )(?:(feat|ft|featuring)|prod|pro(?=\.)|produced by|dir(?=\.)|directed by|توزيع)(?:\. ?| )/i;
 const HASHTAGS = /(?: +#[^\s\d#][^\s#]*)+$/;
 /** Version words that are safe to cut from the end of a name, which "Long Live" is not. */
 const TRAILING_VERSION =

@@ -28,7 +28,8 @@ export function trackKey({ title, artist }: Track): string {
 export function artistKeys({ artist, aliases, featured, channel }: ParsedTitle): string[] {
   const keys = nameKeys(artist);
   // The channel may spell the name in a second script.
-  if (artist !== channel.artist && namesChannel(artist, channel)) keys.push(...nameKeys(channel.artist));
+  if (artist !== channel.artist && namesChannel(artist, channel))
+    keys.push(...nameKeys(channel.artist));
   for (const name of aliases) keys.push(...nameKeys(name));
   for (const name of featured) keys.push(keyOf(name));
   return keys;
@@ -43,7 +44,7 @@ export function songKeys({ song, notes }: ParsedTitle): string[] {
   const keys = withEachScript(key);
   if (notes.length !== 1) return keys;
   const note = keyOf(notes[0] ?? '');
-  if (((isLatin(key) && isOther(note)) || (isOther(key) && isLatin(note)))) keys.push(note);
+  if ((isLatin(key) && isOther(note)) || (isOther(key) && isLatin(note))) keys.push(note);
   return keys;
 }
 
@@ -103,15 +104,22 @@ export function rankMatches(track: Track, candidates: readonly Video[]): Video[]
 
 function identities(title: ParsedTitle): string[] {
   const version = versionKey(title);
-  return songKeys(title).flatMap((song) => artistKeys(title).map((artist) => `${song}|${version}|${artist}`));
+  return songKeys(title).flatMap((song) =>
+    artistKeys(title).map((artist) => `${song}|${version}|${artist}`),
+  );
 }
 
 /** Leaves out the tracks that one of these videos plays, and a track's second mention. */
-export function withoutKnown<Item extends Track>(tracks: readonly Item[], videos: readonly Video[]): Item[] {
+export function withoutKnown<Item extends Track>(
+  tracks: readonly Item[],
+  videos: readonly Video[],
+): Item[] {
   const known = new Set(
     videos.flatMap((video) => {
       const title = parseTitle(video);
-      return title.isOrderSure ? identities(title) : [...identities(title), ...identities(reversed(title))];
+      return title.isOrderSure
+        ? identities(title)
+        : [...identities(title), ...identities(reversed(title))];
     }),
   );
   return tracks.filter((track) => {

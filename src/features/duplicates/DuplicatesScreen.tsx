@@ -18,17 +18,30 @@ export function DuplicatesScreen({ route }: ScreenProps<'Duplicates'>): ReactEle
   const playlistId = route.params?.playlistId ?? null;
   return (
     <Screen title="Duplicates">
-      <Check key={`${playlistId} ${tries}`} playlistId={playlistId} onRetry={() => setTries(tries + 1)} />
+      <Check
+        key={`${playlistId} ${tries}`}
+        playlistId={playlistId}
+        onRetry={() => setTries(tries + 1)}
+      />
     </Screen>
   );
 }
 
-function Check({ playlistId, onRetry }: { playlistId: string | null; onRetry(): void }): ReactElement {
+function Check({
+  playlistId,
+  onRetry,
+}: {
+  playlistId: string | null;
+  onRetry(): void;
+}): ReactElement {
   const { store } = useSession();
   const [state, setState] = useState<State>({ share: 0 });
   useEffect(() => {
     const abort = new AbortController();
-    checkPlaylists(store, playlistId, { signal: abort.signal, onProgress: (share) => setState({ share }) }).then(
+    checkPlaylists(store, playlistId, {
+      signal: abort.signal,
+      onProgress: (share) => setState({ share }),
+    }).then(
       (report) => report && setState({ report }),
       (error: unknown) => setState({ failure: toFailure(error) }),
     );
@@ -37,7 +50,12 @@ function Check({ playlistId, onRetry }: { playlistId: string | null; onRetry(): 
 
   if ('report' in state) return <Findings report={state.report} />;
   if ('share' in state) return <Progress percent={Math.round(state.share * 100)} />;
-  return <FailureState failure={state.failure} onRetry={state.failure.kind === 'gone' ? undefined : onRetry} />;
+  return (
+    <FailureState
+      failure={state.failure}
+      onRetry={state.failure.kind === 'gone' ? undefined : onRetry}
+    />
+  );
 }
 
 function Progress({ percent }: { percent: number }): ReactElement {

@@ -27,14 +27,19 @@ function addLines(lines: Line[], tier: Group['tier'], groups: Group[]): void {
   for (const group of groups) {
     const keyAt = (index: number): string => `${tier} ${group.options[index]?.[0]?.id}`;
     lines.push({ key: `${keyAt(0)} group`, kind: 'group', group });
-    group.options.forEach((_, index) => lines.push({ key: keyAt(index), kind: 'option', group, index }));
+    group.options.forEach((_, index) =>
+      lines.push({ key: keyAt(index), kind: 'option', group, index }),
+    );
   }
 }
 
 /** Follows removals, Undo and verdicts as they are stored, without checking again. */
 export function Findings({ report: { lists, findings } }: { report: Report }): ReactElement {
   const { store } = useSession();
-  const itemIds = useMemo(() => findings.flatMap(({ songs }) => songs.flat().map(({ id }) => id)), [findings]);
+  const itemIds = useMemo(
+    () => findings.flatMap(({ songs }) => songs.flat().map(({ id }) => id)),
+    [findings],
+  );
   const existing = useQuery(existingItems, itemIds);
   const verdicts = useQuery(readVerdicts);
   const lines = useMemo(() => {
@@ -49,13 +54,19 @@ export function Findings({ report: { lists, findings } }: { report: Report }): R
   const failure = existing.failure ?? verdicts.failure;
   if (failure) return <FailureState failure={failure} />;
   if (!lines) return <SkeletonRows count={4} />;
-  const checked = countOf(lists.reduce((sum, { size }) => sum + size, 0), 'song');
+  const checked = countOf(
+    lists.reduce((sum, { size }) => sum + size, 0),
+    'song',
+  );
   const place = lists.length === 1 ? `“${lists[0]?.name}”` : 'your library';
   if (lines.length === 0) {
     return (
       <EmptyState icon={CopyCheck} title="No duplicates" hint={`Checked ${checked} in ${place}.`}>
         {Boolean(verdicts.data?.size) && (
-          <Button label="Show dismissed groups again" onPress={() => attempt(() => store.write(forgetVerdicts))} />
+          <Button
+            label="Show dismissed groups again"
+            onPress={() => attempt(() => store.write(forgetVerdicts))}
+          />
         )}
       </EmptyState>
     );
@@ -74,8 +85,13 @@ export function Findings({ report: { lists, findings } }: { report: Report }): R
       }
       renderItem={({ item }) => {
         if (item.kind === 'option') return <OptionRow group={item.group} index={item.index} />;
-        if (item.kind === 'group') return <GroupHeader group={item.group} namesList={lists.length > 1} />;
-        return item.kind === 'same' ? <SameHeader groups={item.groups} /> : <ProbableHeader groups={item.groups} />;
+        if (item.kind === 'group')
+          return <GroupHeader group={item.group} namesList={lists.length > 1} />;
+        return item.kind === 'same' ? (
+          <SameHeader groups={item.groups} />
+        ) : (
+          <ProbableHeader groups={item.groups} />
+        );
       }}
     />
   );
@@ -90,7 +106,14 @@ function SameHeader({ groups }: { groups: Group[] }): ReactElement {
           <Button
             label="Keep first in all groups"
             kind="primary"
-            onPress={() => attempt(() => removeDuplicates(store, groups.map((group) => keep(group))))}
+            onPress={() =>
+              attempt(() =>
+                removeDuplicates(
+                  store,
+                  groups.map((group) => keep(group)),
+                ),
+              )
+            }
           />
         </Inset>
       )}

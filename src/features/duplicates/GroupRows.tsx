@@ -18,7 +18,13 @@ import { dismissGroup, removeDuplicates } from './actions';
 import type { Copy } from './check';
 import { keep, shownVideoIds, type Group } from './groups';
 
-export function GroupHeader({ group, namesList }: { group: Group; namesList: boolean }): ReactElement {
+export function GroupHeader({
+  group,
+  namesList,
+}: {
+  group: Group;
+  namesList: boolean;
+}): ReactElement {
   const styles = useStyles();
   const { store } = useSession();
   const isSame = group.tier === 'same';
@@ -26,7 +32,9 @@ export function GroupHeader({ group, namesList }: { group: Group; namesList: boo
     <View testID="duplicate-group" style={styles.header}>
       <View style={styles.caption}>
         <Text variant="title">
-          {isSame ? countOf(group.options.length, 'copy', 'copies') : countOf(group.options.length, 'upload')}
+          {isSame
+            ? countOf(group.options.length, 'copy', 'copies')
+            : countOf(group.options.length, 'upload')}
         </Text>
         {namesList && (
           <Text variant="detail" tone="muted" numberOfLines={1}>

@@ -1,4 +1,3 @@
-
 import type { UserStore } from '@/db/user-store';
 import { countOf } from '@/domain/text';
 import { showToast } from '@/ui/Toast';
@@ -8,7 +7,7 @@ import { applyChoices, forgetVerdicts, markDistinct, undoChoices, type Choice } 
 export async function removeDuplicates(store: UserStore, choices: Choice[]): Promise<void> {
   const removed = await store.write(applyChoices, choices);
   const count = removed.items.length + removed.favorites.length;
-// A second tap removes nothing, and must not take away the first one's Undo.
+  // A second tap removes nothing, and must not take away the first one's Undo.
   if (count === 0) return;
   showToast(`Removed ${countOf(count, 'duplicate')}`, {
     label: 'Undo',

@@ -47,7 +47,7 @@ export async function checkPlaylists(
 
   for (const list of lists.filter(({ size }) => size > 1)) {
     let items: Item[] = [];
-    for (let isFull = true; isFull && !signal.aborted; ) {
+    for (let isFull = true; isFull && !signal.aborted;) {
       const page = await store.read(readItems, list.id, items.at(-1));
       items = items.concat(page);
       isFull = page.length === PAGE_SIZE;
@@ -60,7 +60,8 @@ export async function checkPlaylists(
       if (signal.aborted) return null;
     }
     const copyAt = (place: number): Copy => ({ ...(items[place] as Item), number: place + 1 });
-    for (const family of step.value) findings.push({ list, songs: family.map((copies) => copies.map(copyAt)) });
+    for (const family of step.value)
+      findings.push({ list, songs: family.map((copies) => copies.map(copyAt)) });
     done += list.size;
   }
   return signal.aborted ? null : { lists, findings };

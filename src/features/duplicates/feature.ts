@@ -9,5 +9,11 @@ declare module '@/core/navigation' {
 }
 
 export const duplicates: Feature = {
-  screens: { Duplicates: { component: DuplicatesScreen, path: 'duplicates/:playlistId?', title: 'Duplicates' } },
+  screens: {
+    Duplicates: {
+      component: DuplicatesScreen,
+      path: 'duplicates/:playlistId?',
+      title: 'Duplicates',
+    },
+  },
 };

@@ -10,7 +10,8 @@ export interface Group {
 
 /** Splits options so that no part holds two videos that the user has told apart. */
 function apart(options: Copy[][], verdicts: Verdicts): Copy[][][] {
-  if (!options.some((copies) => copies.some(({ videoId }) => verdicts.has(videoId)))) return [options];
+  if (!options.some((copies) => copies.some(({ videoId }) => verdicts.has(videoId))))
+    return [options];
   const parts: { options: Copy[][]; videoByVerdict: Map<string, string> }[] = [];
   for (const option of options) {
     const marks = option.flatMap(({ videoId }) =>

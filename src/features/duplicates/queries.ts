@@ -22,7 +22,7 @@ export interface List {
 export type ItemId = number | string;
 
 export interface Item extends Facts {
- id: ItemId;
+  id: ItemId;
   position: number;
 }
 
@@ -36,7 +36,8 @@ export async function readLists({ db, userId }: Scope, playlistId: string | null
     .select(['id', 'name', 'item_count as size'])
     .where('user_id', '=', userId)
     .$if(playlistId !== null, (query) => query.where('id', '=', playlistId))
-    .orderBy(sql`name collate nocase`).execute();
+    .orderBy(sql`name collate nocase`)
+    .execute();
   if (playlistId !== null) return playlists;
   const { size } = await db
     .selectFrom('favorites')
@@ -51,7 +52,11 @@ export const PAGE_SIZE = 5000;
 type Cells = [ItemId, number, string, string, string, string, number | null];
 
 /** A page of a list, in order. Rows cross from SQLite many times faster as one JSON text. */
-export async function readItems({ db, userId }: Scope, listId: string, after?: Item): Promise<Item[]> {
+export async function readItems(
+  { db, userId }: Scope,
+  listId: string,
+  after?: Item,
+): Promise<Item[]> {
   const items =
     listId === FAVORITES
       ? sql`select video_id as id, -added_at as position, user_id, video_id from favorites where user_id = ${userId}`
@@ -94,13 +99,21 @@ export async function existingItems({ db, userId }: Scope, ids: ItemId[]): Promi
 }
 
 export interface Choice {
-  keepId: ItemId; removeIds: ItemId[]; }
+  keepId: ItemId;
+  removeIds: ItemId[];
+}
 
-interface Removed { items: RemovedItem[]; favorites: RemovedFavorite[] }
+interface Removed {
+  items: RemovedItem[];
+  favorites: RemovedFavorite[];
+}
 
 /** A choice whose kept item has gone meanwhile is passed over, so the last copy always stays. */
 export async function applyChoices(scope: Scope, choices: Choice[]): Promise<Removed> {
-  const kept = await existingItems(scope, choices.map(({ keepId }) => keepId));
+  const kept = await existingItems(
+    scope,
+    choices.map(({ keepId }) => keepId),
+  );
   const ids = choices.flatMap(({ keepId, removeIds }) => (kept.has(keepId) ? removeIds : []));
   return {
     items: await removeItems(scope, ids.filter(isInPlaylist)),
@@ -117,9 +130,14 @@ export async function undoChoices(scope: Scope, { items, favorites }: Removed): 
 export type Verdicts = ReadonlyMap<string, readonly string[]>;
 
 export async function readVerdicts({ db, userId }: Scope): Promise<Verdicts> {
-  const rows = await db.selectFrom('distinct_videos').selectAll().where('user_id', '=', userId).execute();
+  const rows = await db
+    .selectFrom('distinct_videos')
+    .selectAll()
+    .where('user_id', '=', userId)
+    .execute();
   const verdicts = new Map<string, string[]>();
-  for (const row of rows) verdicts.set(row.video_id, [...(verdicts.get(row.video_id) ?? []), row.verdict_id]);
+  for (const row of rows)
+    verdicts.set(row.video_id, [...(verdicts.get(row.video_id) ?? []), row.verdict_id]);
   return verdicts;
 }
 

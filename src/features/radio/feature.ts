@@ -1,3 +1,21 @@
+import Radio from 'lucide-react-native/icons/radio';
 import type { Feature } from '@/core/feature';
+import { AutoplaySection } from './AutoplaySection';
+import { suitsRadio } from './more-like';
+import { stationOf } from './station';
 
-export const radio: Feature = {};
+export const radio: Feature = {
+  videoActions: (video, session) =>
+    suitsRadio(video)
+      ? [
+          {
+            order: 50,
+            label: 'Start radio',
+            icon: Radio,
+            run: () => stationOf(session).start(video),
+          },
+        ]
+      : [],
+  settingsSections: [{ order: 35, component: AutoplaySection }],
+  start: (session) => stationOf(session).connect(),
+};

@@ -14,19 +14,29 @@ export function suitsRadio({ kind, isLive }: Video): boolean {
   return kind !== 'longform' && !isLive;
 }
 
-async function playable({ store }: Session, candidates: Video[], queued: readonly Video[]): Promise<Video[]> {
+async function playable(
+  { store }: Session,
+  candidates: Video[],
+  queued: readonly Video[],
+): Promise<Video[]> {
   const queuedIds = new Set(queued.map(({ videoId }) => videoId));
   const songs = await store.read(
     withoutBanned,
     candidates.filter((video) => suitsRadio(video) && !queuedIds.has(video.videoId)),
   );
   const recent = queued.slice(-MEMORY);
-  const repeats = new Set(findDuplicatesAtOnce([...recent, ...songs]).flatMap((family) => family.flat().slice(1)));
+  const repeats = new Set(
+    findDuplicatesAtOnce([...recent, ...songs]).flatMap((family) => family.flat().slice(1)),
+  );
   return songs.filter((_, at) => !repeats.has(recent.length + at));
 }
 
 /** One song at a time, so that no search is spent on a song that nobody hears. */
-async function fromDeezer(session: Session, seed: Video, queued: readonly Video[]): Promise<Video[]> {
+async function fromDeezer(
+  session: Session,
+  seed: Video,
+  queued: readonly Video[],
+): Promise<Video[]> {
   const tracks = withoutKnown(await tracksLike(session, seed), queued.slice(-MEMORY));
   const bans = await session.store.read(trackBans);
   for (const track of tracks.filter((each) => !bans.covers(each)).slice(0, MOST_TRIES)) {
@@ -38,7 +48,11 @@ async function fromDeezer(session: Session, seed: Video, queued: readonly Video[
 }
 
 /** Songs to follow `seed`: YouTube's own mix, or Deezer's where that has nothing new. */
-export async function moreLike(session: Session, seed: Video, queued: readonly Video[]): Promise<Video[]> {
+export async function moreLike(
+  session: Session,
+  seed: Video,
+  queued: readonly Video[],
+): Promise<Video[]> {
   const mix = await playable(session, await session.catalogue.radio(seed.videoId), queued);
   return mix.length > 0 ? mix : fromDeezer(session, seed, queued);
 }

@@ -31,7 +31,11 @@ function Tracks(): ReactElement {
   if (!tracks) return <SkeletonRows />;
   if (tracks.length === 0) {
     return (
-      <EmptyState icon={Sparkles} title="No recommendations" hint="Deezer has nothing new to suggest. It does not serve every country.">
+      <EmptyState
+        icon={Sparkles}
+        title="No recommendations"
+        hint="Deezer has nothing new to suggest. It does not serve every country."
+      >
         <Button label="Search for songs" kind="primary" onPress={() => goTo('Search')} />
       </EmptyState>
     );
@@ -68,8 +72,19 @@ function TrackRow({ track }: { track: DeezerTrack }): ReactElement {
       onLongPress={showMenu}
       trailing={
         <>
-          <IconButton label={`Add ${title} to playlist`} icon={ListPlus} tone="muted" onPress={add} />
-          <IconButton label={`Actions for ${title}`} icon={EllipsisVertical} size={19} tone="muted" onPress={showMenu} />
+          <IconButton
+            label={`Add ${title} to playlist`}
+            icon={ListPlus}
+            tone="muted"
+            onPress={add}
+          />
+          <IconButton
+            label={`Actions for ${title}`}
+            icon={EllipsisVertical}
+            size={19}
+            tone="muted"
+            onPress={showMenu}
+          />
         </>
       }
     />

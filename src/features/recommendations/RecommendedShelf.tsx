@@ -22,7 +22,10 @@ export function RecommendedShelf(): ReactElement | null {
   useFocusEffect(useCallback(() => void refresh(), [refresh]));
   if (failure || !tracks?.length) return null;
   return (
-    <Section title="Recommended" action={{ label: 'See all', onPress: () => goTo('Recommendations') }}>
+    <Section
+      title="Recommended"
+      action={{ label: 'See all', onPress: () => goTo('Recommendations') }}
+    >
       <VideoShelf>
         {tracks.slice(0, CARDS).map((track) => (
           <TrackCard key={trackKey(track)} track={track} />
@@ -35,7 +38,12 @@ export function RecommendedShelf(): ReactElement | null {
 function TrackCard({ track }: { track: DeezerTrack }): ReactElement {
   const { isMatching, play, showMenu } = useTrackActions(track);
   return (
-    <Touchable aria-label={`Play ${track.title} by ${track.artist}`} onPress={play} onLongPress={showMenu} style={styles.card}>
+    <Touchable
+      aria-label={`Play ${track.title} by ${track.artist}`}
+      onPress={play}
+      onLongPress={showMenu}
+      style={styles.card}
+    >
       <Cover url={track.coverUrl} size={CARD_WIDTH} isBusy={isMatching} />
       <Text variant="title" numberOfLines={2} style={styles.title}>
         {track.title}

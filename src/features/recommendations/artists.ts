@@ -13,7 +13,10 @@ export function artistNames(video: Pick<Video, 'title' | 'creatorName'>): string
   return [...new Set(names)].filter((name): name is string => Boolean(name));
 }
 
-export async function findArtist(deezer: Deezer, names: string[]): Promise<DeezerArtist | undefined> {
+export async function findArtist(
+  deezer: Deezer,
+  names: string[],
+): Promise<DeezerArtist | undefined> {
   for (const name of names) {
     const artist = await deezer.findArtist(name);
     if (artist) return artist;

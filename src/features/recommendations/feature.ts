@@ -10,7 +10,11 @@ declare module '@/core/navigation' {
 
 export const recommendations: Feature = {
   screens: {
-    Recommendations: { component: RecommendationsScreen, path: 'recommendations', title: 'Recommendations' },
+    Recommendations: {
+      component: RecommendationsScreen,
+      path: 'recommendations',
+      title: 'Recommendations',
+    },
   },
   homeShelves: [{ order: 30, component: RecommendedShelf }],
 };

@@ -81,6 +81,7 @@ export async function trackBans(scope: Scope): Promise<{ covers(track: Track): b
       .map((match) => match.track_key),
   );
   return {
-    covers: (track) => tracks.has(trackKey(track)) || artistKeys(parseTrack(track)).some((key) => names.has(key)),
+    covers: (track) =>
+      tracks.has(trackKey(track)) || artistKeys(parseTrack(track)).some((key) => names.has(key)),
   };
 }

@@ -18,12 +18,15 @@ const MOST_BY_ONE_ARTIST = 4;
 /** The first of each list, then the second of each, and so on. */
 function inTurns<Item>(lists: Item[][]): Item[] {
   const longest = Math.max(0, ...lists.map(({ length }) => length));
-  return Array.from({ length: longest }, (_, at) => lists.flatMap((list) => list.slice(at, at + 1))).flat();
+  return Array.from({ length: longest }, (_, at) =>
+    lists.flatMap((list) => list.slice(at, at + 1)),
+  ).flat();
 }
 
 function varied(tracks: DeezerTrack[]): DeezerTrack[] {
   const byArtist = new Map<string, DeezerTrack[]>();
-  for (const track of tracks) byArtist.set(track.artist, [...(byArtist.get(track.artist) ?? []), track]);
+  for (const track of tracks)
+    byArtist.set(track.artist, [...(byArtist.get(track.artist) ?? []), track]);
   return inTurns([...byArtist.values()].map((own) => own.slice(0, MOST_BY_ONE_ARTIST)));
 }
 
@@ -41,8 +44,12 @@ async function fromLibrary(session: Session): Promise<DeezerTrack[]> {
     if (names[0] && seeds.size < SEEDS) seeds.set(keyOf(names[0]), names);
   }
   // One artist that fails costs only its own tracks.
-  const results = await Promise.allSettled([...seeds.values()].map((names) => tracksAround(deezerOf(session), names)));
-  const tracks = inTurns(results.map((result) => (result.status === 'fulfilled' ? result.value : [])));
+  const results = await Promise.allSettled(
+    [...seeds.values()].map((names) => tracksAround(deezerOf(session), names)),
+  );
+  const tracks = inTurns(
+    results.map((result) => (result.status === 'fulfilled' ? result.value : [])),
+  );
   const failed = results.find((result) => result.status === 'rejected');
   if (failed && tracks.length === 0) throw failed.reason;
   return tracks;
@@ -50,7 +57,10 @@ async function fromLibrary(session: Session): Promise<DeezerTrack[]> {
 
 async function offerable({ store }: Session, tracks: DeezerTrack[]): Promise<DeezerTrack[]> {
   if (tracks.length === 0) return [];
-  const owned = await store.read(ownedSongsBy, tracks.map(({ artist }) => artist));
+  const owned = await store.read(
+    ownedSongsBy,
+    tracks.map(({ artist }) => artist),
+  );
   const bans = await store.read(trackBans);
   return varied(withoutKnown(tracks, owned).filter((track) => !bans.covers(track)));
 }

@@ -18,11 +18,12 @@ interface State {
 /** A ban takes effect at once. A song just added stays in place until `refresh`. */
 export function useRecommendations(): State {
   const session = useSession();
-  const { data, error, isValidating, mutate } = useSWR(
-    'recommendations', () => recommend(session)
-  );
+  const { data, error, isValidating, mutate } = useSWR('recommendations', () => recommend(session));
   const { data: bans } = useQuery(trackBans);
-  const tracks = useMemo(() => bans && data?.tracks.filter((track) => !bans.covers(track)), [data, bans]);
+  const tracks = useMemo(
+    () => bans && data?.tracks.filter((track) => !bans.covers(track)),
+    [data, bans],
+  );
   return {
     source: data?.source,
     tracks,

@@ -31,7 +31,10 @@ export function useTrackActions(track: Track): TrackActions {
     // A slow search must not overrule a later tap.
     if (tap !== tapsOf(session).count) return;
     if (video) await use(video);
-    else showToast(match ? 'Only a banned creator has this song' : `No video matches “${track.title}”`);
+    else
+      showToast(
+        match ? 'Only a banned creator has this song' : `No video matches “${track.title}”`,
+      );
   }
 
   const on = (use: (video: Video) => unknown) => (): void => attempt(() => withVideo(use));

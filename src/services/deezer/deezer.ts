@@ -19,14 +19,12 @@ const TrackRow = v.pipe(
     artist: v.object({ name: v.pipe(v.string(), v.nonEmpty()) }),
     album: v.nullish(v.object({ cover_medium: v.nullish(v.string()) })),
   }),
-  v.transform(
-    (row): DeezerTrack => ({
-      title: row.title,
-      artist: row.artist.name,
-      durationSec: row.duration || null,
-      coverUrl: row.album?.cover_medium || null,
-    }),
-  ),
+  v.transform((row): DeezerTrack => ({
+    title: row.title,
+    artist: row.artist.name,
+    durationSec: row.duration || null,
+    coverUrl: row.album?.cover_medium || null,
+  })),
 );
 
 /** Deezer reports its errors with status 200. */
@@ -56,7 +54,9 @@ export class Deezer {
   /** The best-known artist of exactly this name. The search itself offers any that is alike. */
   async findArtist(name: string): Promise<DeezerArtist | undefined> {
     const artists = await this.list(`search/artist?q=${encodeURIComponent(name)}`, Artist);
-    return artists.filter((artist) => keyOf(artist.name) === keyOf(name)).sort((a, b) => b.nb_fan - a.nb_fan)[0];
+    return artists
+      .filter((artist) => keyOf(artist.name) === keyOf(name))
+      .sort((a, b) => b.nb_fan - a.nb_fan)[0];
   }
 
   topTracks({ id }: DeezerArtist): Promise<DeezerTrack[]> {
@@ -84,7 +84,8 @@ export class Deezer {
 
   private cached(path: string): Promise<unknown[]> {
     const now = this.clock();
-    for (const [known, { at }] of this.replies) if (now - at > REPLY_LASTS_MS) this.replies.delete(known);
+    for (const [known, { at }] of this.replies)
+      if (now - at > REPLY_LASTS_MS) this.replies.delete(known);
     let reply = this.replies.get(path);
     if (!reply) {
       reply = { at: now, rows: this.fetchRows(path) };
@@ -95,10 +96,12 @@ export class Deezer {
   }
 
   private async fetchRows(path: string): Promise<unknown[]> {
-    const reply = await this.http.json(`https://api.deezer.com/${path}`, Reply).catch((error: Failure) => {
-      // The message for a refusal names YouTube.
-      throw error.kind === 'refused' ? new Failure('server') : error;
-    });
+    const reply = await this.http
+      .json(`https://api.deezer.com/${path}`, Reply)
+      .catch((error: Failure) => {
+        // The message for a refusal names YouTube.
+        throw error.kind === 'refused' ? new Failure('server') : error;
+      });
     if ('data' in reply) return reply.data;
     if (reply.error.code === NO_DATA) return [];
     throw new Failure(FAILURES[reply.error.code] ?? 'server');

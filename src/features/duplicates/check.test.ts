@@ -1,0 +1,84 @@
+import { openStore } from '@test/store';
+import { appendToPlaylist, createPlaylist } from '@/db/playlists';
+import { createVideo } from '@/domain/video';
+import { checkPlaylists } from './check';
+import { keep, openGroups } from './groups';
+import { applyChoices, markDistinct, PAGE_SIZE, readVerdicts } from './queries';
+
+async function check(
+  songs: [videoId: string, title: string][],
+  signal = new AbortController().signal,
+) {
+  const store = await openStore();
+  const id = await store.write(createPlaylist, { name: 'Night' });
+  const videos = songs.map(([videoId, title]) =>
+    createVideo({ videoId, title, creatorName: 'Ada' }),
+  );
+  await store.write(appendToPlaylist, id, videos);
+  const report = await checkPlaylists(store, id, { signal, onProgress: () => undefined });
+  const findings = report?.findings ?? [];
+  const all = new Set(findings.flatMap(({ songs }) => songs.flat().map((copy) => copy.id)));
+  const groups = async () => openGroups(findings, all, await store.read(readVerdicts));
+  return { store, report, groups };
+}
+
+test('a repeat is found across the pages that a long playlist is read in', async () => {
+  const songs = Array.from({ length: PAGE_SIZE }, (_, at): [string, string] => [
+    `v${at}`,
+    `Song ${at}`,
+  ]);
+  const { groups } = await check([...songs, ['last', 'song 0 (Audio)']]);
+  const { same } = await groups();
+  expect(same.map(({ options }) => options.flat().map(({ number }) => number))).toEqual([
+    [1, PAGE_SIZE + 1],
+  ]);
+});
+
+test('videos told apart never share a group again, while their own repeats still do', async () => {
+  const { store, groups } = await check([
+    ['a', 'Glass'],
+    ['b', 'Glass'],
+    ['c', 'Glass'],
+    ['b', 'Glass'],
+  ]);
+  await store.write(markDistinct, ['a', 'b']);
+  const { same, probable } = await groups();
+  expect(same.map(({ options }) => options.flat().map(({ videoId }) => videoId))).toEqual([
+    ['a', 'c'],
+    ['b', 'b'],
+  ]);
+  expect(probable).toEqual([]);
+});
+
+test('two quick taps on different copies cannot remove both', async () => {
+  const { store, groups } = await check([
+    ['a', 'Glass'],
+    ['b', 'Glass'],
+  ]);
+  const { same } = await groups();
+  const removed = await Promise.all(
+    [0, 1].map((index) =>
+      store.write(
+        applyChoices,
+        same.map((group) => keep(group, index)),
+      ),
+    ),
+  );
+  expect(removed.map(({ items }) => items.length)).toEqual([1, 0]);
+});
+
+test('leaving the screen stops the check', async () => {
+  const abort = new AbortController();
+  abort.abort();
+  expect(
+    (
+      await check(
+        [
+          ['a', 'Glass'],
+          ['b', 'Glass'],
+        ],
+        abort.signal,
+      )
+    ).report,
+  ).toBeNull();
+});

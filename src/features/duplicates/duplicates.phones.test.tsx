@@ -1,0 +1,82 @@
+import { VIDEOS } from '@e2e/stand-ins/catalogue';
+import { nativePlayer, press, renderApp } from '@test/app';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { goTo } from '@/core/navigation';
+import type { Session } from '@/core/session';
+import { addFavorites } from '@/db/favorites';
+import { appendToPlaylist, createPlaylist } from '@/db/playlists';
+import { createVideo, type Video } from '@/domain/video';
+import { readItems } from './queries';
+
+const video = (videoId: string, title: string, creatorName: string) =>
+  createVideo({ videoId, title, creatorName, creatorIds: [creatorName], durationSec: 180 });
+const official = video(VIDEOS.song.id, 'Ada - Glass (Official Video)', 'Ada');
+const audio = video('audio', 'Glass', 'Ada');
+const lyrics = video('lyrics', 'Ada - Glass (Lyrics)', 'Words');
+const other = video('other', 'Stone', 'Ada');
+
+async function playlistOf({ store }: Session, name: string, videos: Video[]) {
+  const id = await store.write(createPlaylist, { name });
+  await store.write(appendToPlaylist, id, videos);
+  return id;
+}
+
+const idsIn = async ({ store }: Session, listId: string) =>
+  (await store.read(readItems, listId)).map(({ videoId }) => videoId);
+
+test('Keep first in all groups tidies each list by itself, leaves probable ones, and is undone', async () => {
+  const { session } = await renderApp();
+  const night = await playlistOf(session, 'Night', [official, other, audio, lyrics, other]);
+  const day = await playlistOf(session, 'Day', [official, other]);
+  await session.store.write(addFavorites, [audio, official]);
+  await act(() => goTo('Duplicates'));
+  await press('Keep first in all groups');
+  await screen.findByText('Removed 3 duplicates');
+  expect(await idsIn(session, night)).toEqual([official.videoId, 'other', 'lyrics']);
+  expect(await idsIn(session, day)).toEqual([official.videoId, 'other']);
+  expect(await idsIn(session, 'favorites')).toEqual(['audio']);
+
+  await press('Undo');
+  await screen.findByText('Same song · 3 groups');
+  expect(await idsIn(session, night)).toEqual([
+    official.videoId,
+    'other',
+    'audio',
+    'lyrics',
+    'other',
+  ]);
+  expect(await idsIn(session, 'favorites')).toEqual(['audio', official.videoId]);
+});
+
+test('the user listens to a probable pair and keeps the second', async () => {
+  const { session } = await renderApp();
+  const playlistId = await playlistOf(session, 'Night', [official, lyrics]);
+  await act(() => goTo('Duplicates', { playlistId }));
+  await press('Play Ada - Glass (Official Video), Ada · 3:00 · #1');
+  await waitFor(() => expect(nativePlayer().playing).toBe(true));
+  expect(screen.queryByText(/Keep first/)).toBeNull();
+  await press(/^Keep only number 2/);
+  await screen.findByText('No duplicates');
+  expect(await idsIn(session, playlistId)).toEqual(['lyrics']);
+});
+
+test('Not duplicates holds after a restart and in other playlists, until it is taken back', async () => {
+  const first = await renderApp();
+  await playlistOf(first.session, 'Night', [official, lyrics]);
+  await act(() => goTo('Duplicates'));
+  await press('Not duplicates');
+  await screen.findByText('No duplicates');
+  await first.stop();
+
+  const { session } = await renderApp();
+  const playlistId = await playlistOf(session, 'Day', [lyrics, official]);
+  await act(() => goTo('Duplicates', { playlistId }));
+  await press('Show dismissed groups again');
+  expect(await screen.findByText('Probably the same · 1 group')).toBeOnTheScreen();
+});
+
+test('a deleted playlist is named as gone', async () => {
+  await renderApp();
+  await act(() => goTo('Duplicates', { playlistId: 'deleted' }));
+  expect(await screen.findByText('This playlist no longer exists')).toBeOnTheScreen();
+});
