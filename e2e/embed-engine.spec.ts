@@ -1,6 +1,8 @@
 import { ENGINE_CONTRACT } from '@test/engine-contract';
+import { http } from 'msw';
 import { VIDEOS } from './stand-ins/catalogue';
 import { EMBED_LOADS, embedShows } from './stand-ins/embed';
+import { ANY_STREAM } from './stand-ins/media';
 import { embedRig, type Phone } from './support/embed-rig';
 import { test as base, expect } from './support/test';
 
@@ -82,10 +84,13 @@ test('leaving the screen while the video loads still ends in silence', async ({
   rig,
   standIns,
 }) => {
-  standIns.latencyMs = 400;
+  const loading = Promise.withResolvers<undefined>();
+  standIns.use(http.get(ANY_STREAM, () => loading.promise));
   rig.play(song, { startSec: 20 });
-  await expect.poll(() => standIns.requestsTo(EMBED_LOADS).length, { intervals: [20] }).toBe(1);
+  await expect.poll(() => standIns.requestsTo(ANY_STREAM).length).toBe(1);
   rig.isOnScreen.set(false);
+  await rig.tick();
+  loading.resolve(undefined);
   await expect.poll(async () => (await rig.output()).positionSec).toBeGreaterThan(20);
   await expect.poll(rig.output).toMatchObject({ isAudible: false });
   await status(rig).toBe('paused');

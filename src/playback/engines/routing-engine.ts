@@ -28,9 +28,6 @@ interface Dependencies {
   clock: Clock;
 }
 
-/** Stream addresses are tied to a network, so a refusal this soon after a change proves nothing. */
-const NETWORK_SETTLES_MS = 60_000;
-
 const REFUSED_OFF_SCREEN =
   'Stopped, because YouTube refused the stream and its own player cannot play with the screen off';
 
@@ -48,10 +45,9 @@ export class RoutingEngine implements Engine {
   /** What the other engine would need to carry on from here. */
   private current: LoadRequest | null = null;
   private hasDetails = false;
-  private networkChangedAt = -Infinity;
 
   constructor(dependencies: Dependencies) {
-    const { direct, embed, choices, connection, clock } = dependencies;
+    const { direct, embed, choices, clock } = dependencies;
     this.dependencies = dependencies;
     this.refusals = new Refusals(clock);
     this.active = this.preferred();
@@ -65,7 +61,6 @@ export class RoutingEngine implements Engine {
         chosen = JSON.stringify(choices.get());
         if (chosen !== before) this.followChoices();
       }),
-      connection.subscribe(() => (this.networkChangedAt = clock())),
     ];
   }
 
@@ -112,7 +107,8 @@ export class RoutingEngine implements Engine {
   }
 
   setTickInterval(seconds: number): void {
-    this.active.setTickInterval(seconds);
+    this.dependencies.direct.setTickInterval(seconds);
+    this.dependencies.embed.setTickInterval(seconds);
   }
 
   stop(): void {
@@ -193,12 +189,8 @@ export class RoutingEngine implements Engine {
   }
 
   private onRefused(current: LoadRequest, refusal: Failure): void {
-    const { direct, embed, choices, connection, isOnScreen, clock } = this.dependencies;
+    const { embed, choices, connection, isOnScreen } = this.dependencies;
     if (connection.get() === 'none') return this.fail(current, new Failure('offline'));
-    if (clock() - this.networkChangedAt < NETWORK_SETTLES_MS) {
-      this.networkChangedAt = -Infinity;
-      return this.carryOnIn(direct);
-    }
     if (!choices.get().mayFallBack) return this.fail(current, refusal);
     this.refusals.add(current.video.videoId);
     if (isOnScreen()) this.carryOnIn(embed);
