@@ -1,4 +1,4 @@
-import { VIDEOS } from '../stand-ins/catalogue';
+import { KIDS_VIDEO, VIDEOS } from '../stand-ins/catalogue';
 import { EMBED_LOADS } from '../stand-ins/embed';
 import { expectEmbedToPlay, expectEmbedUncovered } from '../support/embed';
 import { expect, test } from '../support/test';
@@ -33,13 +33,19 @@ test('it asks for consent, then searches and plays with the API and the embed al
   await expect(page.getByRole('radio', { name: 'Audio' })).toHaveCount(0);
   await app.screenshot('official-only-player');
 
-  // Only a look-up that says "not made for kids" gives this player.
-  expect(standIns.requestsTo(EMBED_LOADS).map(({ url }) => url.search)).toEqual([
-    '?host=www.youtube.com',
-  ]);
+  await app.back();
+  await app.search(KIDS_VIDEO.title);
+  await app.tapRow(KIDS_VIDEO.title);
+  await expect
+    .poll(() =>
+      standIns
+        .requestsTo(EMBED_LOADS)
+        .slice(0, 2)
+        .map(({ url }) => url.searchParams.get('host')),
+    )
+    .toEqual(['www.youtube.com', 'www.youtube-nocookie.com']);
   expect(standIns.requestsTo(/youtubei|suggestqueries|sw\.js_data|\.m3u8/)).toEqual([]);
 
-  await app.back();
   await app.back();
   await app.button('Settings').click();
   await expect(app.button('Terms and privacy')).toBeVisible();
