@@ -1,6 +1,6 @@
 import { Observable } from '@/domain/emitter';
 import { createVideo } from '@/domain/video';
-import type { EngineEvent } from '../../engine';
+import type { EngineEvent } from '@/playback/engine';
 import { EmbedEngine } from './embed-engine';
 
 const video = createVideo({ videoId: 'AAAAAAAAAAA', durationSec: 180 });
@@ -9,10 +9,11 @@ beforeEach(() => void jest.useFakeTimers());
 afterEach(() => void jest.useRealTimers());
 
 async function loaded({ isOnScreen = true, play = true } = {}) {
+  const factsOf = jest.fn(async () => ({ video, allowsTracking: true }));
   const engine = new EmbedEngine({
     isOnScreen: new Observable(isOnScreen),
     canSetVolume: true,
-    factsOf: async () => ({ video, allowsTracking: true }),
+    factsOf,
   });
   const events: EngineEvent[] = [];
   engine.subscribe((event) => events.push(event));
@@ -21,7 +22,7 @@ async function loaded({ isOnScreen = true, play = true } = {}) {
   const say = (message: object) =>
     engine.page.get()?.receive(JSON.stringify({ loadId: 1, ...message }));
   say({ type: 'ready' });
-  return { engine, say, last: () => events.at(-1) };
+  return { engine, say, factsOf, last: () => events.at(-1) };
 }
 
 test.each([
@@ -67,4 +68,13 @@ test('the page serves the next video, and goes when none follows', async () => {
   say({ type: 'error', code: 100, loadId: 2 });
   jest.advanceTimersByTime(5000);
   expect(engine.page.get()).toBeNull();
+});
+
+test('a prepared video is looked up once', async () => {
+  const { engine, factsOf } = await loaded();
+  const next = createVideo({ videoId: 'BBBBBBBBBBB' });
+  engine.prepare(next);
+  engine.prepare(next);
+  engine.load({ video: next, startSec: 0, speed: 1, view: 'video', play: true });
+  expect(factsOf.mock.calls).toEqual([[video], [next]]);
 });

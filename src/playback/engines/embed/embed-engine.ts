@@ -8,7 +8,7 @@ import {
   type EngineEvent,
   type EngineStatus,
   type LoadRequest,
-} from '../../engine';
+} from '@/playback/engine';
 import type { EmbedFacts } from './facts';
 import { failureForCode, offScreenFailure, PLAYBACK_FAULT } from './failures';
 import { PageLink, STATE, type PageCommand, type PageMessage, type Report } from './link';
@@ -46,6 +46,7 @@ export class EmbedEngine implements Engine {
   private stopWatchingScreen: Unsubscribe | null = null;
   private isPageReady = false;
   private current: Current | null = null;
+  private prepared: { videoId: string; facts: Promise<EmbedFacts> } | null = null;
   private loadId = 0;
   private status: EngineStatus | null = null;
   private volume = 1;
@@ -83,7 +84,7 @@ export class EmbedEngine implements Engine {
   }
 
   prepare(video: Video): void {
-    void this.dependencies.factsOf(video);
+    this.prepared = { videoId: video.videoId, facts: this.factsOf(video) };
   }
 
   play(): void {
@@ -144,9 +145,15 @@ export class EmbedEngine implements Engine {
     this.pause();
   }
 
+  /** Each look-up spends quota. */
+  private factsOf(video: Video): Promise<EmbedFacts> {
+    const { prepared, dependencies } = this;
+    return prepared?.videoId === video.videoId ? prepared.facts : dependencies.factsOf(video);
+  }
+
   private async learnFacts(current: Current): Promise<void> {
     if (!isVideoId(current.video.videoId)) return this.fail(new Failure('removed'));
-    const { video, allowsTracking } = await this.dependencies.factsOf(current.video);
+    const { video, allowsTracking } = await this.factsOf(current.video);
     if (current !== this.current) return;
     current.video = video;
     this.events.emit({ type: 'details', details: { video, description: '', loudnessDb: null } });

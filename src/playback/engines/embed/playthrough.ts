@@ -1,5 +1,5 @@
 import type { Video } from '@/domain/video';
-import type { EngineEvent, EngineStatus } from '../../engine';
+import type { EngineEvent, EngineStatus } from '@/playback/engine';
 import { ContentClock } from './content-clock';
 import { STATE, type PageCommand, type Report } from './link';
 
