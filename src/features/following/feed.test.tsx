@@ -3,6 +3,7 @@ import type { StandInCreator } from '@e2e/stand-ins/catalogue';
 import { API_KEY, apiError, dataApi } from '@e2e/stand-ins/data-api';
 import { innertube } from '@e2e/stand-ins/youtube';
 import { serveCreator } from '@e2e/stand-ins/youtube-browse';
+import { channelReply, gridRows } from '@e2e/stand-ins/youtube-browse-replies';
 import { startHeadless } from '@test/app';
 import { afterThisTest } from '@test/cleanup';
 import { setNetwork } from '@test/fakes/expo-network';
@@ -112,12 +113,11 @@ test('300 creators give 20 videos each, stored as they arrive, with progress', a
   const creators = Array.from({ length: 300 }, (_, index) => creator(`Creator ${index}`));
   const { refresher, feed, store } = await following(creators);
   standIns.use(
-    ...creators.map((one) =>
-      serveCreator(
-        one,
-        Array.from({ length: 22 }, (_, index) => video(`Song ${index}`, one, 100)),
-      ),
-    ),
+    innertube('browse', ({ browseId }) => {
+      const one = creators.find(({ id }) => id === browseId) as StandInCreator;
+      const videos = Array.from({ length: 22 }, (_, index) => video(`Song ${index}`, one, 100));
+      return channelReply(one, gridRows(videos));
+    }),
   );
   let halfway: Promise<unknown[]> | undefined;
   refresher.state.subscribe(({ progress }) => {

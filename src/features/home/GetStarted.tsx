@@ -32,7 +32,7 @@ export function GetStarted(): ReactElement | null {
     <Section title="Get started">
       <Row
         title="Bring your library"
-        detail="From NewPipe, LibreTube, YouTube or a backup"
+        detail="From NewPipe, LibreTube or YouTube"
         icon={FileDown}
         accessory={chevron}
         onPress={() => attempt(() => startImport(session))}
