@@ -1,17 +1,21 @@
 import { perSession, type Session } from '@/core/session';
 import { Observable } from '@/domain/emitter';
 import { Failure, toFailure, type FailureKind } from '@/domain/failure';
-import { pruneFeed, readChecks, saveChecks, saveUploads, type FeedCheck } from './feed-store';
+import { Batcher } from './batcher';
+import { pruneFeed, readChecks, saveReplies, type FeedCheck, type FeedReply } from './feed-store';
 import { withBackOff, type Outcome } from './with-back-off';
 
 export const FRESH_FOR_MS = 30 * 60_000;
 /** YouTube's policy for what is fetched with an API key. */
 const OFFICIAL_KEEP_MS = 30 * 24 * 60 * 60_000;
 
+/** Each write redraws the feed and loads its pictures. */
+const WRITE_EVERY_MS = 1000;
+
 /** The service wants fewer requests. */
 const PUSHBACK: FailureKind[] = ['throttled', 'refused', 'timeout'];
 /** No other creator would fare better. */
-const FATAL: FailureKind[] = ['offline', 'quota', 'bad-key', 'disk-full'];
+const FATAL: FailureKind[] = ['offline', 'quota', 'bad-key'];
 
 interface RefreshState {
   progress: { done: number; total: number } | null;
@@ -83,15 +87,31 @@ class FeedRefresher {
     let pushback: FailureKind = 'throttled';
     const report = (): void =>
       this.state.set({ progress: { done, total: ids.length }, failure: null });
-    const work = async (creatorId: string): Promise<Outcome> => {
-      const failure = await this.fetchCreator(creatorId);
-      if (failure && FATAL.includes(failure.kind)) fatal = failure;
-      if (fatal || this.isClosed) return 'stop';
-      if (failure && PUSHBACK.includes(failure.kind)) {
-        pushback = failure.kind;
-        return 'later';
+    const replies = new Batcher<FeedReply>(WRITE_EVERY_MS, async (batch) => {
+      try {
+        if (!this.isClosed) await store.write(saveReplies, batch);
+      } catch (error) {
+        fatal = toFailure(error);
       }
-      if (failure) await store.write(saveChecks, [creatorId], failure.kind);
+    });
+
+    const work = async (creatorId: string): Promise<Outcome> => {
+      if (this.isClosed || fatal) return 'stop';
+      try {
+        const { creator, page } = await catalogue.creatorVideos(creatorId);
+        replies.add({ creatorId, failure: null, creator, uploads: page.items });
+      } catch (error) {
+        const failure = toFailure(error);
+        if (FATAL.includes(failure.kind)) {
+          fatal = failure;
+          return 'stop';
+        }
+        if (PUSHBACK.includes(failure.kind)) {
+          pushback = failure.kind;
+          return 'later';
+        }
+        replies.add({ creatorId, failure: failure.kind });
+      }
       done++;
       report();
       return 'done';
@@ -103,25 +123,12 @@ class FeedRefresher {
       work,
       (ms) => new Promise((resolve) => (this.pauseTimer = setTimeout(resolve, ms))),
     );
+    for (const creatorId of givenUp) replies.add({ creatorId, failure: pushback });
+    await replies.finish();
     if (this.isClosed) return;
     const isOfficial = catalogue.capabilities.route === 'official';
-    await store.write(async (scope) => {
-      await saveChecks(scope, givenUp, pushback);
-      await pruneFeed(scope, isOfficial ? clock() - OFFICIAL_KEEP_MS : 0);
-    });
+    await store.write(pruneFeed, isOfficial ? clock() - OFFICIAL_KEEP_MS : 0);
     if (fatal) throw fatal;
-  }
-
-  private async fetchCreator(creatorId: string): Promise<Failure | null> {
-    try {
-      const { creator, page } = await this.session.catalogue.creatorVideos(creatorId);
-      // YouTube can answer with another id, as for an artist whose channels were merged.
-      if (!this.isClosed)
-        await this.session.store.write(saveUploads, { ...creator, creatorId }, page.items);
-      return null;
-    } catch (error) {
-      return toFailure(error);
-    }
   }
 }
 

@@ -95,54 +95,49 @@ export async function readChecks({ db, userId }: Scope): Promise<FeedCheck[]> {
   return rows;
 }
 
-export async function saveChecks(
-  { db, userId, now }: Scope,
-  creatorIds: readonly string[],
-  failure: FailureKind | null,
-): Promise<void> {
-  await sql`
-    replace into feed_checks (user_id, creator_id, checked_at, failure)
-    select ${userId}, value, ${now}, ${failure} from json_each(${JSON.stringify(creatorIds)})
-  `.execute(db);
-}
+/** What came of asking for one creator's videos. */
+export type FeedReply =
+  | { creatorId: string; failure: FailureKind }
+  | { creatorId: string; failure: null; creator: Creator; uploads: readonly Upload[] };
 
-/** Replaces one creator's part of the feed. */
-export async function saveUploads(
-  scope: Scope,
-  creator: Creator,
-  uploads: readonly Upload[],
-): Promise<void> {
+/** Replaces the videos of each creator who answered. Those who failed keep theirs. */
+export async function saveReplies(scope: Scope, replies: readonly FeedReply[]): Promise<void> {
   const { db, userId, now } = scope;
-  const theirs = { user_id: userId, creator_id: creator.creatorId };
-  const stored = await db
-    .selectFrom('feed_items')
-    .select(['video_id', 'published_at', 'is_dated'])
-    .where((eb) => eb.and(theirs))
-    .execute();
+  const answers = replies.filter((reply) => reply.failure === null);
+  const theirs = sql`user_id = ${userId} and creator_id in
+    (select value from json_each(${JSON.stringify(answers.map(({ creatorId }) => creatorId))}))`;
+  const stored = await sql<{ videoId: string; publishedAt: number; isDated: Flag }>`
+    select video_id as videoId, published_at as publishedAt, is_dated as isDated
+    from feed_items where ${theirs}
+  `.execute(db);
   const known = new Map(
-    stored.map((row) => [
-      row.video_id,
-      { publishedAt: row.published_at, isDated: row.is_dated === 1 },
+    stored.rows.map((row) => [row.videoId, { ...row, isDated: row.isDated === 1 }]),
+  );
+  const rows = answers.flatMap(({ creatorId, uploads }) =>
+    settleDates(uploads, known, now).map(({ video, publishedAt, isDated }) => [
+      creatorId,
+      video.videoId,
+      Math.round(publishedAt),
+      Number(isDated),
+      video,
     ]),
   );
-  const rows = settleDates(uploads, known, now).map(({ video, publishedAt, isDated }) => [
-    video.videoId,
-    Math.round(publishedAt),
-    Number(isDated),
-    JSON.stringify(video),
-  ]);
-  await db
-    .deleteFrom('feed_items')
-    .where((eb) => eb.and(theirs))
-    .execute();
+  await sql`delete from feed_items where ${theirs}`.execute(db);
   await sql`
     insert or ignore into feed_items
-      (user_id, creator_id, video_id, published_at, is_dated, fetched_at, video)
-    select ${userId}, ${creator.creatorId}, value ->> 0, value ->> 1, value ->> 2, ${now}, value ->> 3
+      (user_id, creator_id, video_id, published_at, is_dated, video, fetched_at)
+    select ${userId}, value ->> 0, value ->> 1, value ->> 2, value ->> 3, value -> 4, ${now}
     from json_each(${JSON.stringify(rows)})
   `.execute(db);
-  await saveCreators(scope, [creator]);
-  await saveChecks(scope, [creator.creatorId], null);
+  await saveCreators(
+    scope,
+    answers.map(({ creator, creatorId }) => ({ ...creator, creatorId })),
+  );
+  await sql`
+    replace into feed_checks (user_id, creator_id, failure, checked_at)
+    select ${userId}, value ->> 0, value ->> 1, ${now}
+    from json_each(${JSON.stringify(replies.map(({ creatorId, failure }) => [creatorId, failure]))})
+  `.execute(db);
 }
 
 /** Unfollowing leaves a creator's rows for Undo. They go here, with any fetched before `cutoff`. */
