@@ -1,16 +1,38 @@
+import type { Chapter } from '@/domain/chapters';
+import { Observable } from '@/domain/emitter';
 import type { FailureKind } from '@/domain/failure';
+import type { Segment } from '@/domain/segments';
 import type { Video } from '@/domain/video';
 import type { EngineCapabilities, EngineStatus, PlayerView } from './engine';
+import type { Repeat } from './rules/queue';
+
+export type SleepTimerState = { mode: 'minutes'; endsAt: number } | { mode: 'endOfItem' };
+
+/** A moment of listening that can be gone back to. */
+export interface Place {
+  itemId: number;
+  video: Video;
+  positionSec: number;
+}
 
 /** What screens show of playback. It changes only when something happens. */
 export interface PlayerState {
   video: Video | null;
   status: EngineStatus;
   view: PlayerView;
+  /** The speed really in use. */
   speed: number;
-  hasNext: boolean;
   failure: { kind: FailureKind; message: string } | null;
   capabilities: EngineCapabilities | null;
+  /** Those in the categories that the user skips. */
+  segments: readonly Segment[];
+  chapters: readonly Chapter[];
+  hasNext: boolean;
+  isShuffled: boolean;
+  repeat: Repeat;
+  timer: SleepTimerState | null;
+  /** Where the timer that last ran out was started. */
+  timerStartedFrom: Place | null;
 }
 
 /** Changes several times a second, so it is kept apart from the rest. */
@@ -25,9 +47,24 @@ export const IDLE_PLAYER: PlayerState = {
   status: 'paused',
   view: 'audio',
   speed: 1,
-  hasNext: false,
   failure: null,
   capabilities: null,
+  segments: [],
+  chapters: [],
+  hasNext: false,
+  isShuffled: false,
+  repeat: 'off',
+  timer: null,
+  timerStartedFrom: null,
 };
 
 export const NO_PROGRESS: Progress = { positionSec: 0, durationSec: null, bufferedSec: 0 };
+
+/** A record whose watchers hear only of real changes. */
+export class Published<Value extends object> extends Observable<Value> {
+  update(change: Partial<Value>): void {
+    const value = this.get();
+    const keys = Object.keys(change) as (keyof Value)[];
+    if (keys.some((key) => change[key] !== value[key])) this.set({ ...value, ...change });
+  }
+}

@@ -1,6 +1,5 @@
-import type { ReactElement } from 'react';
+import { useSyncExternalStore, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { useObservable } from '@/core/hooks';
 import { goTo } from '@/core/navigation';
 import { useRedux } from '@/core/redux';
 import { useSession } from '@/core/session';
@@ -10,6 +9,7 @@ import { Text } from '@/ui/Text';
 import { space, themedStyles } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
 import { PlayButton } from './PlayButton';
+import { NextKey } from './Transport';
 
 export function MiniPlayer(): ReactElement | null {
   const styles = useStyles();
@@ -40,6 +40,7 @@ export function MiniPlayer(): ReactElement | null {
           </View>
         </Touchable>
         <PlayButton />
+        <NextKey />
       </View>
     </View>
   );
@@ -47,8 +48,12 @@ export function MiniPlayer(): ReactElement | null {
 
 function ProgressLine(): ReactElement {
   const styles = useStyles();
-  const { positionSec, durationSec } = useObservable(useSession().playback.progress);
-  const share = durationSec ? Math.min(1, positionSec / durationSec) : 0;
+  const { progress } = useSession().playback;
+  // In thousandths, so that it is drawn again only when it has visibly moved.
+  const share = useSyncExternalStore(progress.subscribe, () => {
+    const { positionSec, durationSec } = progress.get();
+    return durationSec ? Math.round(Math.min(1, positionSec / durationSec) * 1000) / 1000 : 0;
+  });
   return (
     <View style={styles.track}>
       <View style={[styles.heard, { transform: [{ scaleX: share }] }]} />

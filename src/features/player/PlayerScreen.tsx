@@ -15,9 +15,11 @@ import { Segments } from '@/ui/Segments';
 import { EmptyState, FailureBanner } from '@/ui/states';
 import { Text } from '@/ui/Text';
 import { space } from '@/ui/theme';
-import { PlayButton } from './PlayButton';
+import { JumpRow } from './JumpRow';
 import { SeekBar } from './SeekBar';
 import { Stage } from './Stage';
+import { TimerReturn } from './TimerReturn';
+import { Transport } from './Transport';
 
 const VIEWS = [
   { value: 'audio', label: 'Audio' },
@@ -26,7 +28,7 @@ const VIEWS = [
 
 export function PlayerScreen(): ReactElement {
   const { playback } = useSession();
-  const { video, view, failure } = useRedux((state) => state.playback);
+  const { video, view, failure, capabilities } = useRedux((state) => state.playback);
   const tools = useSlot('playerTools');
   const openMenu = useVideoMenu();
 
@@ -40,29 +42,38 @@ export function PlayerScreen(): ReactElement {
     );
   }
 
+  // YouTube's own player is docked above every screen.
+  const hasStage = capabilities?.route !== 'official';
   return (
     <Screen
       scrolls
       backIcon={ChevronDown}
       title={
-        <View style={styles.views}>
-          <Segments
-            label="View"
-            options={VIEWS}
-            value={view}
-            onChange={(next) => playback.setView(next)}
-          />
-        </View>
+        hasStage && capabilities?.audioView ? (
+          <View style={styles.views}>
+            <Segments
+              label="View"
+              options={VIEWS}
+              value={view}
+              onChange={(next) => playback.setView(next)}
+            />
+          </View>
+        ) : (
+          'Now playing'
+        )
       }
       actions={
         <IconButton label="More actions" icon={EllipsisVertical} onPress={() => openMenu(video)} />
       }
     >
-      <View style={styles.stage}>
-        <Stage video={video} />
-      </View>
+      {hasStage && (
+        <View style={styles.stage}>
+          <Stage video={video} />
+        </View>
+      )}
       {failure && <FailureBanner failure={failure} onRetry={() => playback.play()} />}
       <View style={styles.panel}>
+        <TimerReturn />
         <View>
           <Text role="heading" variant="display" numberOfLines={2} style={styles.title}>
             {displayTitle(video)}
@@ -71,10 +82,17 @@ export function PlayerScreen(): ReactElement {
             {video.creatorName}
           </Text>
         </View>
-        <SeekBar isLive={video.isLive} />
-        <View style={styles.keys}>
-          <PlayButton isLarge />
-        </View>
+        {video.isLive ? (
+          <Text variant="legend" tone="danger" style={styles.live}>
+            Live
+          </Text>
+        ) : (
+          <View>
+            <SeekBar />
+            <JumpRow />
+          </View>
+        )}
+        <Transport />
         <View style={styles.keys}>
           {tools.map(({ order, component: Tool }) => (
             <Tool key={order} video={video} />
@@ -88,7 +106,8 @@ export function PlayerScreen(): ReactElement {
 const styles = StyleSheet.create({
   views: { width: 190, maxWidth: '100%', alignSelf: 'center' },
   stage: { flexGrow: 1, justifyContent: 'center', padding: space.lg },
-  panel: { gap: space.md, paddingHorizontal: space.xl },
+  panel: { gap: space.sm, paddingHorizontal: space.xl },
+  live: { textAlign: 'center', paddingVertical: space.xl },
   title: { fontSize: 26, lineHeight: 31 },
   keys: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'center' },
 });

@@ -1,33 +1,32 @@
-import { useState, type ReactElement } from 'react';
+import { useState, useSyncExternalStore, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useObservable } from '@/core/hooks';
 import { useSession } from '@/core/session';
 import { formatClock } from '@/domain/time';
 import { Slider } from '@/ui/Slider';
 import { Text } from '@/ui/Text';
+import { SeekMarks } from './SeekMarks';
 
-export function SeekBar({ isLive }: { isLive: boolean }): ReactElement {
+export function SeekBar(): ReactElement {
   const { playback } = useSession();
-  const { positionSec, durationSec } = useObservable(playback.progress);
+  const { subscribe, get } = playback.progress;
+  // In quarters of a second, so that the fast ticks before a segment draw nothing more.
+  const positionSec = useSyncExternalStore(subscribe, () => Math.floor(get().positionSec * 4) / 4);
+  const durationSec = useSyncExternalStore(subscribe, () => get().durationSec ?? 0);
   const [draggedSec, setDraggedSec] = useState<number | null>(null);
-  if (isLive)
-    return (
-      <Text variant="legend" tone="danger" style={styles.live}>
-        Live
-      </Text>
-    );
-  const length = formatClock(durationSec ?? 0);
+  const length = formatClock(durationSec);
   return (
     <View>
       <Slider
         label="Seek bar"
         value={positionSec}
-        max={durationSec ?? 0}
+        max={durationSec}
         step={5}
         describe={(seconds) => `${formatClock(seconds)} of ${length}`}
         onDrag={setDraggedSec}
         onChange={(seconds) => playback.seek(seconds)}
-      />
+      >
+        {durationSec > 0 && <SeekMarks durationSec={durationSec} />}
+      </Slider>
       <View style={styles.times} aria-hidden>
         <Text variant="figure" tone="accentText">
           {formatClock(draggedSec ?? positionSec)}
@@ -41,6 +40,5 @@ export function SeekBar({ isLive }: { isLive: boolean }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  live: { textAlign: 'center', paddingVertical: 24 },
   times: { flexDirection: 'row', justifyContent: 'space-between' },
 });

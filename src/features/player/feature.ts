@@ -1,3 +1,4 @@
+import { AppState } from 'react-native';
 import type { Feature } from '@/core/feature';
 import { PlayerScreen } from './PlayerScreen';
 
@@ -15,5 +16,13 @@ export const player: Feature = {
       title: 'Player',
       options: { animation: 'slide_from_bottom' },
     },
+  },
+  start({ playback }) {
+    const listener = AppState.addEventListener('change', (appState) => {
+      // A suspended app hears no ticks, so the timer may have run out meanwhile.
+      if (appState === 'active') playback.timer.check();
+      else playback.savePosition();
+    });
+    return () => listener.remove();
   },
 };

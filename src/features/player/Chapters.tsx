@@ -1,0 +1,76 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useSyncExternalStore, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useRedux } from '@/core/redux';
+import { useSession } from '@/core/session';
+import { chapterAt, type Chapter } from '@/domain/chapters';
+import { formatClock } from '@/domain/time';
+import { Icon } from '@/ui/Icon';
+import { openOverlay } from '@/ui/Overlay';
+import { Row } from '@/ui/Row';
+import { Text } from '@/ui/Text';
+import { space, TOUCH_TARGET } from '@/ui/theme';
+import { Touchable } from '@/ui/Touchable';
+
+function useChapters(): { chapters: readonly Chapter[]; current: Chapter | undefined } {
+  const { progress } = useSession().playback;
+  const chapters = useRedux((state) => state.playback.chapters);
+  const current = useSyncExternalStore(progress.subscribe, () =>
+    chapterAt(chapters, progress.get().positionSec),
+  );
+  return { chapters, current };
+}
+
+/** Names the chapter that is playing, and opens the list. */
+export function ChapterKey(): ReactElement | null {
+  const { current } = useChapters();
+  if (!current) return null;
+  return (
+    <Touchable
+      aria-label={`Chapters, ${current.title}`}
+      style={styles.key}
+      onPress={() =>
+        void openOverlay({ title: 'Chapters', render: (close) => <ChapterList close={close} /> })
+      }
+    >
+      <Text variant="title" numberOfLines={1} style={styles.title}>
+        {current.title}
+      </Text>
+      <Icon glyph={ChevronRight} size={17} tone="muted" />
+    </Touchable>
+  );
+}
+
+function ChapterList({ close }: { close(): void }): ReactElement[] {
+  const { playback } = useSession();
+  const { chapters, current } = useChapters();
+  return chapters.map((chapter) => (
+    <Row
+      key={chapter.startSec}
+      aria-label={`${chapter.title}, ${formatClock(chapter.startSec)}`}
+      title={chapter.title}
+      lines={2}
+      tone={chapter === current ? 'accentText' : undefined}
+      accessory={
+        <Text variant="figure" tone={chapter === current ? 'accentText' : 'muted'}>
+          {formatClock(chapter.startSec)}
+        </Text>
+      }
+      onPress={() => {
+        playback.seek(chapter.startSec);
+        close();
+      }}
+    />
+  ));
+}
+
+const styles = StyleSheet.create({
+  key: {
+    flexShrink: 1,
+    minHeight: TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+  },
+  title: { flexShrink: 1 },
+});

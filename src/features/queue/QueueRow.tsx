@@ -1,0 +1,51 @@
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import ListX from 'lucide-react-native/icons/list-x';
+import { memo, type ReactElement } from 'react';
+import { useSession } from '@/core/session';
+import { displayTitle } from '@/domain/video';
+import { VideoRow } from '@/features/videos';
+import type { QueueItem } from '@/playback/rules/queue';
+import type { SheetAction } from '@/ui/dialogs';
+import { DragHandle } from '@/ui/ReorderList';
+import { showToast } from '@/ui/Toast';
+
+interface Props {
+  item: QueueItem;
+  isCurrent: boolean;
+}
+
+export const QueueRow = memo(function QueueRow({ item, isCurrent }: Props): ReactElement {
+  const { playback } = useSession();
+  // Looked up when needed, since the queue can change while the sheet is open.
+  const indexNow = (): number => playback.queue.get().items.findIndex(({ id }) => id === item.id);
+
+  function actions(): SheetAction[] {
+    const steps = [
+      { label: 'Move up', icon: ArrowUp, by: -1 },
+      { label: 'Move down', icon: ArrowDown, by: 1 },
+    ].filter(({ by }) => playback.queue.get().items[indexNow() + by]);
+    return [
+      {
+        label: 'Remove from queue',
+        icon: ListX,
+        run: () => showToast('Removed from queue', { label: 'Undo', run: playback.remove([item]) }),
+      },
+      ...steps.map(({ by, ...step }) => ({
+        ...step,
+        run: () => playback.move(indexNow(), indexNow() + by),
+      })),
+    ];
+  }
+
+  return (
+    <VideoRow
+      video={item.video}
+      isCurrent={isCurrent}
+      detail={item.origin === 'suggested' ? 'Autoplay' : undefined}
+      onPress={() => playback.playItem(item.id)}
+      actions={actions}
+      trailing={<DragHandle label={`Reorder ${displayTitle(item.video)}`} />}
+    />
+  );
+});

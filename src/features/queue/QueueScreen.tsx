@@ -1,0 +1,94 @@
+import ListMusic from 'lucide-react-native/icons/list-music';
+import { useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useObservable } from '@/core/hooks';
+import { goTo } from '@/core/navigation';
+import { useSession } from '@/core/session';
+import { countOf } from '@/domain/text';
+import { formatClock } from '@/domain/time';
+import { RepeatKey, ShuffleKey } from '@/features/player';
+import type { Queue } from '@/playback/rules/queue';
+import { Button } from '@/ui/Button';
+import { ReorderList } from '@/ui/ReorderList';
+import { Screen } from '@/ui/Screen';
+import { EmptyState, SkeletonRows } from '@/ui/states';
+import { Text } from '@/ui/Text';
+import { space } from '@/ui/theme';
+import { showToast } from '@/ui/Toast';
+import { QueueRow } from './QueueRow';
+
+export function QueueScreen(): ReactElement {
+  const { playback } = useSession();
+  const queue = useObservable(playback.queue);
+  const isRestoring = useObservable(playback.isRestoring);
+
+  if (isRestoring || queue.items.length === 0) {
+    return (
+      <Screen title="Queue">
+        {isRestoring ? (
+          <SkeletonRows />
+        ) : (
+          <EmptyState
+            icon={ListMusic}
+            title="The queue is empty"
+            hint="Choose Play next or Add to queue on any song."
+          >
+            <Button label="Search" kind="primary" onPress={() => goTo('Search')} />
+          </EmptyState>
+        )}
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen
+      title="Queue"
+      actions={
+        <>
+          <ShuffleKey />
+          <RepeatKey />
+        </>
+      }
+    >
+      <Summary queue={queue} />
+      <ReorderList
+        data={queue.items}
+        keyExtractor={(item) => item.id}
+        renderItem={({ item, index }) => <QueueRow item={item} isCurrent={index === queue.index} />}
+        onMove={(from, to) => playback.move(from, to)}
+        initialScrollIndex={Math.max(0, queue.index - 1)}
+      />
+    </Screen>
+  );
+}
+
+function Summary({ queue: { items, index } }: { queue: Queue }): ReactElement {
+  const session = useSession();
+  const totalSec = useMemo(
+    () => items.reduce((sum, { video }) => sum + (video.durationSec ?? 0), 0),
+    [items],
+  );
+  return (
+    <View style={styles.summary}>
+      <Text variant="detail" tone="muted">
+        {`${index + 1} of ${countOf(items.length, 'song')} · ${formatClock(totalSec)}`}
+      </Text>
+      <View style={styles.keys}>
+        <Button
+          label="Clear"
+          disabled={items.length < 2}
+          style={styles.key}
+          onPress={() =>
+            showToast('Queue cleared', { label: 'Undo', run: session.playback.clear() })
+          }
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.sm },
+  keys: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  key: { flexGrow: 1 },
+});

@@ -1,0 +1,1 @@
+export { playList, queueList } from './actions';

@@ -1,0 +1,78 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useRedux } from '@/core/redux';
+import { useSession } from '@/core/session';
+import { Button } from '@/ui/Button';
+import { askForText } from '@/ui/dialogs';
+import { Row } from '@/ui/Row';
+import { Inset } from '@/ui/Section';
+import { Text } from '@/ui/Text';
+import { space } from '@/ui/theme';
+import { useCountdown } from './use-countdown';
+
+const LENGTHS = [15, 30, 45, 60, 90];
+const EXTENSIONS = [5, 15];
+const MOST_MINUTES = 720;
+
+function checkMinutes(text: string): string | null {
+  const isValid = /^\d+$/.test(text) && Number(text) >= 1 && Number(text) <= MOST_MINUTES;
+  return isValid ? null : `Enter a whole number from 1 to ${MOST_MINUTES}`;
+}
+
+export function TimerSheet({ close }: { close(): void }): ReactElement {
+  const { timer } = useSession().playback;
+  const isRunning = useRedux((state) => state.playback.timer !== null);
+  const isLive = useRedux((state) => state.playback.video?.isLive);
+  const countdown = useCountdown();
+
+  function start(length: number | 'endOfItem'): void {
+    timer.start(length);
+    close();
+  }
+
+  async function askForLength(): Promise<void> {
+    const text = await askForText({
+      title: 'Sleep timer',
+      label: 'Minutes',
+      confirmLabel: 'Start',
+      inputMode: 'numeric',
+      check: checkMinutes,
+    });
+    if (text) start(Number(text));
+  }
+
+  return (
+    <>
+      {isRunning && (
+        <Inset>
+          <Text role="timer" variant="display" tone="accentText" style={styles.countdown}>
+            {countdown ?? 'Stops after this item'}
+          </Text>
+          <View style={styles.keys}>
+            {countdown &&
+              EXTENSIONS.map((minutes) => (
+                <Button
+                  key={minutes}
+                  label={`+${minutes} min`}
+                  style={styles.key}
+                  onPress={() => timer.extend(minutes)}
+                />
+              ))}
+            <Button label="Cancel" style={styles.key} onPress={() => timer.cancel()} />
+          </View>
+        </Inset>
+      )}
+      {LENGTHS.map((minutes) => (
+        <Row key={minutes} title={`${minutes} minutes`} onPress={() => start(minutes)} />
+      ))}
+      {!isLive && <Row title="End of current item" onPress={() => start('endOfItem')} />}
+      <Row title="Custom length" onPress={() => void askForLength()} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  countdown: { textAlign: 'center', fontVariant: ['tabular-nums'] },
+  keys: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  key: { flexGrow: 1 },
+});

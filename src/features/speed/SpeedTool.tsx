@@ -1,0 +1,78 @@
+import Gauge from 'lucide-react-native/icons/gauge';
+import type { ReactElement } from 'react';
+import { useQuery } from '@/core/hooks';
+import { useRedux } from '@/core/redux';
+import { useSession } from '@/core/session';
+import type { Video } from '@/domain/video';
+import { PlayerTool } from '@/features/player';
+import { readCreatorSpeeds } from '@/playback/memory/creator-speeds';
+import { creatorSpeed, MAX_SPEED } from '@/playback/rules/speed';
+import { Button } from '@/ui/Button';
+import { openOverlay } from '@/ui/Overlay';
+import { Inset } from '@/ui/Section';
+import { Text } from '@/ui/Text';
+import { attempt } from '@/ui/Toast';
+import { creatorLabel, saveSpeedFor } from './creator-speed';
+import { formatSpeed, SpeedDial } from './SpeedDial';
+
+export function SpeedTool({ video }: { video: Video }): ReactElement | null {
+  const speed = useRedux((state) => state.playback.speed);
+  if (video.isLive) return null;
+  return (
+    <PlayerTool
+      label={`Speed, ${formatSpeed(speed)}`}
+      caption={formatSpeed(speed)}
+      icon={Gauge}
+      isOn={speed !== 1}
+      onPress={() =>
+        void openOverlay({
+          title: 'Playback speed',
+          render: (close) => <SpeedSheet close={close} />,
+        })
+      }
+    />
+  );
+}
+
+/** A change is heard at once. Saving it for the creator is offered, and can be ignored. */
+function SpeedSheet({ close }: { close(): void }): ReactElement {
+  const session = useSession();
+  const { video, speed, capabilities } = useRedux((state) => state.playback);
+  const savedSpeeds = useQuery(readCreatorSpeeds).data;
+  const maxSpeed = capabilities?.maxSpeed ?? MAX_SPEED;
+  const creatorId = video?.creatorIds[0];
+  const creator = creatorId && {
+    creatorId,
+    // A collaboration is labelled with all its names.
+    name: video.creatorIds.length === 1 ? video.creatorName : '',
+    avatarUrl: null,
+  };
+  const isSaved =
+    !video || !savedSpeeds || Math.min(creatorSpeed(video, savedSpeeds), maxSpeed) === speed;
+  return (
+    <Inset>
+      <SpeedDial
+        speed={speed}
+        maxSpeed={maxSpeed}
+        onChange={(next) => session.playback.setSpeed(next)}
+      />
+      {maxSpeed < MAX_SPEED && (
+        <Text variant="detail" tone="muted">
+          YouTube’s own player goes up to {formatSpeed(maxSpeed)}.
+        </Text>
+      )}
+      {creator && (
+        <Button
+          label={`Save for ${creatorLabel(creator)}`}
+          kind={isSaved ? 'secondary' : 'primary'}
+          disabled={isSaved}
+          onPress={() => {
+            close();
+            attempt(() => saveSpeedFor(session, creator, speed));
+          }}
+        />
+      )}
+      <Button label="Done" kind="plain" onPress={() => close()} />
+    </Inset>
+  );
+}

@@ -1,0 +1,1 @@
+export { chooseCreatorSpeed } from './creator-speed';

@@ -1,0 +1,327 @@
+import type { Settings } from '@/db/settings';
+import type { LiveQuery } from '@/db/user-store';
+import { parseChapters } from '@/domain/chapters';
+import type { Unsubscribe } from '@/domain/emitter';
+import type { Failure } from '@/domain/failure';
+import type { Segment } from '@/domain/segments';
+import type { Clock } from '@/domain/time';
+import { mergeVideo, type Video } from '@/domain/video';
+import type { VideoDetails } from '@/services/catalogue/streams';
+import { DEFAULT_TICK_SEC, type Engine, type EngineEvent, type EngineStatus } from './engine';
+import type { ResumePositions } from './memory/resume-positions';
+import { Playhead } from './playhead';
+import type { QueueItem } from './rules/queue';
+import { rewindSec, SAVE_EVERY_SEC } from './rules/resume';
+import { chosenSegments, skipCategoriesSetting, Skipper, type Span } from './rules/skipper';
+import { creatorSpeed } from './rules/speed';
+import { IDLE_PLAYER, type Place, type PlayerState, type Published } from './state';
+
+export interface Cue {
+  play: boolean;
+  /** By default where a long video was left, or else the beginning. */
+  startSec?: number;
+  /** The user chose this spot, so a segment there plays through. */
+  isExact?: boolean;
+  pausedAt?: number;
+}
+
+interface Dependencies {
+  engine: Engine;
+  state: Published<PlayerState>;
+  clock: Clock;
+  settings: Settings;
+  resumePositions: ResumePositions;
+  creatorSpeeds: LiveQuery<Map<string, number>>;
+  segmentsOf(videoId: string): Promise<Segment[]>;
+  onDetails(video: Video): void;
+  onFirstSound(video: Video): void;
+  onTick(): void;
+  /** The position is worth saving. */
+  onCheckpoint(video: Video, positionSec: number): void;
+  onSkipped(span: Span, from: Place): void;
+  onEnded(): void;
+  onFailed(failure: Failure): void;
+}
+
+/** One play of one queue item. */
+interface Take {
+  itemId: number;
+  video: Video;
+  skipper: Skipper;
+  segments: Segment[];
+  /** Set in the Player, and forgotten with the item. */
+  chosenSpeed: number | null;
+  /** `cued` has not been given to the engine. `stopped` has, and failed. */
+  stage: 'cued' | 'loaded' | 'stopped' | 'ended';
+  hasSounded: boolean;
+  /** Until something else decides the position, a resume point that is read late still can. */
+  mayResume: boolean;
+  pausedAt: number | null;
+  savedAtSec: number;
+}
+
+/** Under 100 ms of a video even at three times the speed. */
+const FINE_TICK_SEC = 0.025;
+
+/** Plays the current item: its position, its speed and its segments. It knows nothing of the rest. */
+export class Deck {
+  readonly playhead: Playhead;
+  private readonly io: Dependencies;
+  private readonly subscriptions: Unsubscribe[];
+  private take: Take | null = null;
+  private tickSec: number | null = null;
+
+  constructor(io: Dependencies) {
+    this.io = io;
+    this.playhead = new Playhead(io.engine);
+    this.subscriptions = [
+      io.engine.subscribe((event) => this.onEngineEvent(event)),
+      io.settings.subscribe(() => this.applySegments()),
+      io.creatorSpeeds.subscribe(() => this.applySpeed()),
+      io.resumePositions.subscribe(() => this.applyResumePosition()),
+    ];
+  }
+
+  get current(): Readonly<Pick<Take, 'itemId' | 'stage' | 'hasSounded'>> | null {
+    return this.take;
+  }
+
+  place(): Place | null {
+    const { take } = this;
+    return take && { itemId: take.itemId, video: take.video, positionSec: this.playhead.sec };
+  }
+
+  put(item: QueueItem | undefined, { play, startSec, isExact, pausedAt }: Cue): void {
+    this.savePosition();
+    const last = this.take;
+    this.take = item ? newTake(item, startSec, pausedAt) : null;
+    if (this.take && last?.itemId === this.take.itemId) this.take.chosenSpeed = last.chosenSpeed;
+    if (isExact) this.take?.skipper.spare(startSec ?? 0);
+    this.playhead.reset(startSec ?? 0, item?.video.durationSec ?? null);
+    this.applyResumePosition();
+    const { segments, chapters } = IDLE_PLAYER;
+    const status = item && play ? 'buffering' : 'paused';
+    const speed = this.wantedSpeed();
+    if (status === 'paused') this.io.engine.stop();
+    const video = item?.video ?? null;
+    this.io.state.update({ video, status, speed, segments, chapters, failure: null });
+    if (play) this.play();
+  }
+
+  play(): void {
+    const { take, playhead } = this;
+    const { engine, state, segmentsOf } = this.io;
+    if (take?.stage === 'loaded') return engine.play();
+    if (!take || take.stage === 'ended') return;
+    const { video } = take;
+    playhead.reset(video.isLive ? 0 : this.rewound(take), playhead.get().durationSec);
+    take.stage = 'loaded';
+    this.tickSec = null;
+    const speed = this.wantedSpeed();
+    state.update({ status: 'buffering', failure: null, speed });
+    engine.load({ video, startSec: playhead.sec, speed, view: state.get().view, play: true });
+    if (video.isLive) return;
+    void segmentsOf(video.videoId).then((segments) => {
+      take.segments = segments;
+      if (take === this.take) this.applySegments();
+    });
+  }
+
+  pause(): void {
+    if (this.take?.stage === 'loaded') this.io.engine.pause();
+    else this.io.state.update({ status: 'paused' });
+  }
+
+  seek(seconds: number, { isExact = false } = {}): void {
+    const { take, playhead } = this;
+    if (!take || take.stage === 'ended' || take.video.isLive || Number.isNaN(seconds)) return;
+    const positionSec = playhead.within(seconds);
+    if (positionSec === playhead.get().durationSec) return this.finish(take, { isEarly: true });
+    take.skipper.sought(playhead.sec, positionSec);
+    if (isExact) take.skipper.spare(positionSec);
+    take.pausedAt = null;
+    this.jump(take, positionSec);
+    this.checkpoint(take, positionSec);
+    this.steer();
+  }
+
+  chooseSpeed(speed: number): void {
+    if (this.take) this.take.chosenSpeed = speed;
+    this.applySpeed();
+  }
+
+  /** Does nothing before the first sound, so a load that fails leaves the resume point alone. */
+  savePosition(): void {
+    const { take, playhead } = this;
+    if (take?.hasSounded && take.stage !== 'ended' && take.savedAtSec !== playhead.sec)
+      this.checkpoint(take, playhead.sec);
+  }
+
+  close(): void {
+    for (const unsubscribe of this.subscriptions) unsubscribe();
+    this.put(undefined, { play: false });
+  }
+
+  private onEngineEvent(event: EngineEvent): void {
+    const { take } = this;
+    if (event.type === 'capabilities') {
+      this.io.state.update({ capabilities: event.capabilities });
+      return this.applySpeed();
+    }
+    if (take?.stage !== 'loaded') return;
+    switch (event.type) {
+      case 'details':
+        return this.onDetails(take, event.details);
+      case 'status':
+        return this.onStatus(take, event.status);
+      case 'speed':
+        return this.io.state.update({ speed: event.speed });
+      case 'time':
+        this.playhead.tick(event);
+        // Counted in the video's own seconds, so it needs no clock.
+        if (
+          Math.abs(this.playhead.sec - take.savedAtSec) >=
+          SAVE_EVERY_SEC * Math.min(1, this.io.state.get().speed)
+        )
+          this.savePosition();
+        this.io.onTick();
+        return this.steer();
+      case 'ended':
+        return this.finish(take, { isEarly: false });
+      case 'failed':
+        return this.onFailed(take, event.failure);
+    }
+  }
+
+  private onDetails(take: Take, { video: fetched, description }: VideoDetails): void {
+    const video = (take.video = mergeVideo(take.video, fetched));
+    this.playhead.update({ durationSec: video.durationSec });
+    this.io.state.update({ video, chapters: parseChapters(description, video.durationSec) });
+    this.io.onDetails(video);
+    this.applySpeed();
+    this.applySegments();
+  }
+
+  private onStatus(take: Take, status: EngineStatus): void {
+    if (status === 'paused') {
+      take.pausedAt ??= this.io.clock();
+      this.savePosition();
+    } else {
+      const positionSec = this.rewound(take);
+      if (positionSec !== this.playhead.sec) this.jump(take, positionSec);
+    }
+    const isFirstSound = status === 'playing' && !take.hasSounded;
+    take.hasSounded ||= isFirstSound;
+    this.io.state.update({ status });
+    if (isFirstSound) this.io.onFirstSound(take.video);
+    this.steer();
+  }
+
+  private onFailed(take: Take, failure: Failure): void {
+    take.stage = 'stopped';
+    this.savePosition();
+    if (take.hasSounded) take.pausedAt ??= this.io.clock();
+    this.io.onFailed(failure);
+    const { kind, message } = failure;
+    // Unless the owner has moved on, or tried again.
+    if (this.take?.stage === 'stopped')
+      this.io.state.update({ status: 'paused', failure: { kind, message } });
+  }
+
+  private finish(take: Take, { isEarly }: { isEarly: boolean }): void {
+    take.stage = 'ended';
+    this.checkpoint(take, this.playhead.get().durationSec ?? this.playhead.sec);
+    this.io.onEnded();
+    // While the owner looks for something to follow, the rest of this one must not be heard.
+    if (isEarly && take === this.take) this.io.engine.pause();
+  }
+
+  /** Skips a segment that has been reached, and has the player tick faster just before one. */
+  private steer(): void {
+    const { take, playhead } = this;
+    if (take?.stage !== 'loaded') return;
+    const { status, speed } = this.io.state.get();
+    const span = status === 'paused' ? undefined : take.skipper.enter(playhead.sec);
+    if (span) {
+      this.io.onSkipped(span, {
+        itemId: take.itemId,
+        video: take.video,
+        positionSec: span.startSec,
+      });
+      if (span.reachesEnd) return this.finish(take, { isEarly: true });
+      this.jump(take, span.endSec);
+    }
+    const dueInSec = take.skipper.secondsToNext(playhead.sec) / speed;
+    const isNear = status !== 'paused' && dueInSec < 3 * DEFAULT_TICK_SEC;
+    const tickSec = isNear ? FINE_TICK_SEC : DEFAULT_TICK_SEC;
+    if (tickSec !== this.tickSec) this.io.engine.setTickInterval((this.tickSec = tickSec));
+  }
+
+  private jump(take: Take, positionSec: number): void {
+    take.mayResume = false;
+    if (take.stage === 'loaded') this.playhead.jump(positionSec);
+    else this.playhead.update({ positionSec });
+  }
+
+  private checkpoint(take: Take, positionSec: number): void {
+    take.savedAtSec = positionSec;
+    take.mayResume = false;
+    this.io.onCheckpoint(take.video, positionSec);
+  }
+
+  /** Ends a pause, and gives the position to carry on from. */
+  private rewound(take: Take): number {
+    const pausedForMs = take.pausedAt === null ? 0 : this.io.clock() - take.pausedAt;
+    take.pausedAt = null;
+    const backSec = take.video.kind === 'longform' ? rewindSec(pausedForMs) : 0;
+    return Math.max(0, this.playhead.sec - backSec);
+  }
+
+  private wantedSpeed(): number {
+    const { take } = this;
+    if (!take || take.video.isLive) return 1;
+    const saved = this.io.creatorSpeeds.get().data ?? new Map<string, number>();
+    const speed = take.chosenSpeed ?? creatorSpeed(take.video, saved);
+    return Math.min(speed, this.io.state.get().capabilities?.maxSpeed ?? speed);
+  }
+
+  private applySpeed(): void {
+    const speed = this.wantedSpeed();
+    if (this.take?.stage === 'loaded') this.io.engine.setSpeed(speed);
+    else this.io.state.update({ speed });
+  }
+
+  private applySegments(): void {
+    const { take } = this;
+    if (!take || take.segments.length === 0) return;
+    const { durationSec } = this.playhead.get();
+    const categories = this.io.settings.get(skipCategoriesSetting);
+    const segments = chosenSegments(take.segments, categories, durationSec);
+    take.skipper.setSegments(segments, durationSec);
+    this.io.state.update({ segments });
+    this.steer();
+  }
+
+  private applyResumePosition(): void {
+    const { take } = this;
+    const saved = take && this.io.resumePositions.get(take.video.videoId);
+    if (!saved || saved.isFinished || !take.mayResume || take.hasSounded) return;
+    take.pausedAt = saved.updatedAt;
+    this.jump(take, saved.positionSec);
+  }
+}
+
+function newTake({ id, video }: QueueItem, startSec?: number, pausedAt?: number): Take {
+  return {
+    itemId: id,
+    video,
+    skipper: new Skipper(),
+    segments: [],
+    chosenSpeed: null,
+    stage: 'cued',
+    hasSounded: false,
+    mayResume: startSec === undefined,
+    pausedAt: pausedAt ?? null,
+    savedAtSec: startSec ?? 0,
+  };
+}

@@ -1,0 +1,165 @@
+import { sql } from 'kysely';
+import type { Flag } from '@/db/schema';
+import type { Scope } from '@/db/user-store';
+import { toVideo, VIDEO_COLUMNS } from '@/db/videos';
+import { createVideo } from '@/domain/video';
+import {
+  createItem,
+  currentItem,
+  type Origin,
+  type Queue,
+  type QueueItem,
+  type Repeat,
+} from '../rules/queue';
+import { saveUnknownVideos } from './mirror';
+
+declare module '@/db/schema' {
+  interface Schema {
+    queue_items: {
+      user_id: string;
+      position: number;
+      video_id: string;
+      origin: Origin;
+      unshuffled_position: number | null;
+      source_playlist_id: string | null;
+    };
+    queue_state: {
+      user_id: string;
+      /** The `position` of the current item. */
+      current_position: number | null;
+      position_sec: number;
+      is_shuffled: Flag;
+      repeat_mode: Repeat;
+      updated_at: number;
+    };
+  }
+}
+
+/** All that the mini player needs: a queue of the current item alone, and where it was left. */
+export interface QueueHead {
+  queue: Queue;
+  positionSec: number;
+  savedAt: number;
+}
+
+export async function readItems(
+  { db, userId }: Scope,
+  fromPosition: number,
+  limit: number,
+): Promise<QueueItem[]> {
+  const rows = await db
+    .selectFrom('queue_items')
+    .leftJoin('videos', (join) =>
+      join
+        .onRef('videos.user_id', '=', 'queue_items.user_id')
+        .onRef('videos.video_id', '=', 'queue_items.video_id'),
+    )
+    .select(VIDEO_COLUMNS)
+    .select(['queue_items.video_id as queued_id', 'position', 'origin'])
+    .select(['unshuffled_position', 'source_playlist_id'])
+    .where('queue_items.user_id', '=', userId)
+    .where('position', '>=', fromPosition)
+    .orderBy('position')
+    .limit(limit)
+    .execute();
+  return rows.map((row) => {
+    const video = row.video_id
+      ? toVideo(row as Parameters<typeof toVideo>[0])
+      : createVideo({ videoId: row.queued_id });
+    const item = createItem(video, row.origin, row.source_playlist_id);
+    item.position = row.position;
+    item.unshuffledPosition = row.unshuffled_position;
+    return item;
+  });
+}
+
+export async function readHead(scope: Scope): Promise<QueueHead | null> {
+  const state = await scope.db
+    .selectFrom('queue_state')
+    .selectAll()
+    .where('user_id', '=', scope.userId)
+    .executeTakeFirst();
+  if (!state) return null;
+  const { current_position: position } = state;
+  const items = position === null ? [] : await readItems(scope, position, 1);
+  return {
+    queue: {
+      items,
+      index: items.length - 1,
+      isShuffled: state.is_shuffled === 1,
+      repeat: state.repeat_mode,
+    },
+    positionSec: items[0]?.position === position ? state.position_sec : 0,
+    savedAt: state.updated_at,
+  };
+}
+
+/** Both lists rise by position, so one pass finds the rows that differ. */
+function differences(
+  stored: readonly QueueItem[],
+  items: readonly QueueItem[],
+): { gone: number[]; changed: QueueItem[] } {
+  const gone: number[] = [];
+  const changed: QueueItem[] = [];
+  let at = 0;
+  for (const item of items) {
+    for (let old = stored[at]; old && old.position < item.position; old = stored[++at])
+      gone.push(old.position);
+    const old = stored[at];
+    if (old?.position === item.position) at++;
+    if (old !== item) changed.push(item);
+  }
+  return { gone: gone.concat(stored.slice(at).map(({ position }) => position)), changed };
+}
+
+async function writeItems(
+  scope: Scope,
+  stored: readonly QueueItem[] | null,
+  items: readonly QueueItem[],
+): Promise<void> {
+  const { db, userId } = scope;
+  const { gone, changed } = differences(stored ?? [], items);
+  const deleteRows = db.deleteFrom('queue_items').where('user_id', '=', userId);
+  if (changed.length === items.length) await deleteRows.execute();
+  else if (gone.length > 0) {
+    const positions = sql<number>`(select value from json_each(${JSON.stringify(gone)}))`;
+    await deleteRows.where('position', 'in', positions).execute();
+  }
+  if (changed.length === 0) return;
+  const videos = changed.map(({ video }) => video);
+  await saveUnknownVideos(scope, videos);
+  const rows = changed.map((item) => [
+    item.position,
+    item.video.videoId,
+    item.origin,
+    item.unshuffledPosition,
+    item.sourcePlaylistId,
+  ]);
+  await sql`
+    insert or replace into queue_items
+      (user_id, position, video_id, origin, unshuffled_position, source_playlist_id)
+    select ${userId}, value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4
+    from json_each(${JSON.stringify(rows)})
+  `.execute(db);
+}
+
+/** Writes only what differs from `stored`, the items that the table holds, or null if unknown. */
+export async function writeQueue(
+  scope: Scope,
+  stored: readonly QueueItem[] | null,
+  queue: Queue,
+  positionSec: number,
+): Promise<void> {
+  if (stored !== queue.items) await writeItems(scope, stored, queue.items);
+  await scope.db
+    .replaceInto('queue_state')
+    .values({
+      user_id: scope.userId,
+      current_position: currentItem(queue)?.position ?? null,
+      position_sec: positionSec,
+      is_shuffled: queue.isShuffled ? 1 : 0,
+      repeat_mode: queue.repeat,
+      updated_at: scope.now,
+    })
+    .execute();
+}
