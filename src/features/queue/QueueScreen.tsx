@@ -6,6 +6,7 @@ import { goTo } from '@/core/navigation';
 import { useSession } from '@/core/session';
 import { countOf } from '@/domain/text';
 import { formatClock } from '@/domain/time';
+import { saveAsPlaylist } from '@/features/library';
 import { RepeatKey, ShuffleKey } from '@/features/player';
 import type { Queue } from '@/playback/rules/queue';
 import { Button } from '@/ui/Button';
@@ -14,7 +15,7 @@ import { Screen } from '@/ui/Screen';
 import { EmptyState, SkeletonRows } from '@/ui/states';
 import { Text } from '@/ui/Text';
 import { space } from '@/ui/theme';
-import { showToast } from '@/ui/Toast';
+import { attempt, showToast } from '@/ui/Toast';
 import { QueueRow } from './QueueRow';
 
 export function QueueScreen(): ReactElement {
@@ -74,6 +75,18 @@ function Summary({ queue: { items, index } }: { queue: Queue }): ReactElement {
         {`${index + 1} of ${countOf(items.length, 'song')} · ${formatClock(totalSec)}`}
       </Text>
       <View style={styles.keys}>
+        <Button
+          label="Save as playlist"
+          style={styles.key}
+          onPress={() =>
+            attempt(() =>
+              saveAsPlaylist(
+                session,
+                items.map(({ video }) => video),
+              ),
+            )
+          }
+        />
         <Button
           label="Clear"
           disabled={items.length < 2}
