@@ -1,4 +1,5 @@
 import { CREATORS, idFrom, video, VIDEOS } from '@e2e/stand-ins/catalogue';
+import { API_KEY, dataApi, searchesSpent } from '@e2e/stand-ins/data-api';
 import { startHeadless } from '@test/app';
 import { afterThisTest } from '@test/cleanup';
 import { setNetwork } from '@test/fakes/expo-network';
@@ -11,6 +12,8 @@ import type { Session } from '@/core/session';
 import type { Scope } from '@/db/user-store';
 import type { Track } from '@/domain/track';
 import { createVideo } from '@/domain/video';
+import { routeSetting } from '@/services/catalogue/route';
+import { saveApiKey } from '@/services/youtube-api/api-key';
 import { detailFiller } from './detail-filler';
 import { needsReplacement, pointItemsAt, replaceVideo } from './replacement';
 import { storeImport } from './store-import';
@@ -157,6 +160,25 @@ describe('tracks from Spotify', () => {
     });
     expect(await session.store.read(listTracks, 'unmatched')).toMatchObject([{ title: 'Unheard' }]);
     expect(trackMatcher(session).progress.get()).toBeNull();
+  });
+
+  test('a spent quota pauses matching, which asks nothing more until it is resumed', async () => {
+    const { session } = await startHeadless();
+    await saveApiKey(session.http, session.store.userId, API_KEY);
+    await session.settings.set(routeSetting, 'official');
+    standIns.reset();
+    standIns.use(dataApi('search', searchesSpent));
+    await store(session, [], tracks);
+    await pass(30);
+    const matcher = trackMatcher(session);
+    expect(matcher.progress.get()).toMatchObject({ done: 0, pausedBy: { kind: 'quota' } });
+    expect(standIns.requestsTo(/v3\/search/)).toHaveLength(1);
+    expect(await session.store.read(countWaiting)).toBe(3);
+
+    standIns.reset();
+    matcher.resume();
+    await pass(10);
+    expect(await session.store.read(countWaiting)).toBe(0);
   });
 
   test('Cancel keeps what was matched, and asks for nothing more', async () => {
