@@ -7,11 +7,9 @@ import { useSession } from '@/core/session';
 import type { Failure } from '@/domain/failure';
 import { Button } from '@/ui/Button';
 import { Screen } from '@/ui/Screen';
-import { Inset } from '@/ui/Section';
 import { EmptyState, SkeletonRows } from '@/ui/states';
 import { attempt } from '@/ui/Toast';
-import { IDLE, importState } from './import-state';
-import { Meter } from './Meter';
+import { IDLE, importState, isStoring } from './import-state';
 import { Preview } from './Preview';
 import { Refusal } from './readers/found';
 import { startImport } from './start-import';
@@ -44,7 +42,7 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>): ReactElemen
   // Leaving forgets the file, but a transaction that has begun runs to its end.
   useEffect(
     () => () => {
-      if (observable.get().step !== 'storing') observable.set(IDLE);
+      if (!isStoring(observable.get())) observable.set(IDLE);
     },
     [observable],
   );
@@ -55,11 +53,6 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>): ReactElemen
       {state.step === 'reading' && <SkeletonRows count={3} />}
       {state.step === 'refused' && <Refused {...state} />}
       {state.step === 'preview' && <Preview {...state} onCancel={() => navigation.goBack()} />}
-      {state.step === 'storing' && (
-        <Inset>
-          <Meter label="Importing" {...state} />
-        </Inset>
-      )}
     </Screen>
   );
 }

@@ -2,22 +2,23 @@ import CircleSlash from 'lucide-react-native/icons/circle-slash';
 import Link from 'lucide-react-native/icons/link';
 import ListMusic from 'lucide-react-native/icons/list-music';
 import UserRound from 'lucide-react-native/icons/user-round';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSession } from '@/core/session';
-import type { Failure } from '@/domain/failure';
 import { countOf } from '@/domain/text';
 import { Button } from '@/ui/Button';
 import { Row } from '@/ui/Row';
 import { Inset } from '@/ui/Section';
 import { FailureBanner } from '@/ui/states';
 import { Text } from '@/ui/Text';
-import { space, themedStyles } from '@/ui/theme';
+import { space, themedStyles, TOUCH_TARGET } from '@/ui/theme';
 import { attempt } from '@/ui/Toast';
-import { confirmImport, songsIn } from './confirm-import';
+import { confirmImport } from './confirm-import';
 import { GroupList, groupOf } from './GroupList';
+import type { PreviewState } from './import-state';
+import { Meter } from './Meter';
 import type { Found, FoundPlaylist } from './readers/found';
-import { nameOf, sizeOf } from './store-import';
+import { nameOf, sizeOf, songsIn } from './store-import';
 
 function summaryOf({ playlists, creators, links }: Found): string {
   return [
@@ -36,17 +37,11 @@ function playlistRow(playlist: FoundPlaylist): ReactElement {
   return <Row icon={ListMusic} title={nameOf(playlist)} detail={detail} lines={1} />;
 }
 
-interface Props {
-  fileName: string;
-  found: Found;
-  failure?: Failure;
-  onCancel(): void;
-}
-
-/** What a file holds, before anything is stored. */
-export function Preview({ fileName, found, failure, onCancel }: Props): ReactElement {
+const Contents = memo(function Contents({
+  fileName,
+  found,
+}: Pick<PreviewState, 'fileName' | 'found'>): ReactElement {
   const styles = useStyles();
-  const session = useSession();
   const { playlists, creators, links, leftOut } = found;
   const header = (
     <Inset>
@@ -71,18 +66,39 @@ export function Preview({ fileName, found, failure, onCancel }: Props): ReactEle
       <Row icon={UserRound} title={name || `Creator ${creatorId}`} lines={1} />
     )),
   ];
+  return <GroupList header={header} groups={groups} />;
+});
+
+/** What a file holds, before anything is stored. */
+export function Preview({
+  fileName,
+  found,
+  progress,
+  failure,
+  onCancel,
+}: PreviewState & { onCancel(): void }): ReactElement {
+  const styles = useStyles();
+  const session = useSession();
   return (
     <>
-      <GroupList header={header} groups={groups} />
+      <Contents fileName={fileName} found={found} />
       {failure && <FailureBanner failure={failure} />}
       <View style={styles.keys}>
-        <Button label="Cancel" style={styles.key} onPress={onCancel} />
-        <Button
-          label="Import"
-          kind="primary"
-          style={styles.key}
-          onPress={() => attempt(() => confirmImport(session))}
-        />
+        {progress ? (
+          <View style={styles.key}>
+            <Meter label="Importing" {...progress} />
+          </View>
+        ) : (
+          <>
+            <Button label="Cancel" style={styles.key} onPress={onCancel} />
+            <Button
+              label="Import"
+              kind="primary"
+              style={styles.key}
+              onPress={() => attempt(() => confirmImport(session))}
+            />
+          </>
+        )}
       </View>
     </>
   );
@@ -97,5 +113,5 @@ const useStyles = themedStyles((colors) => ({
     borderTopWidth: 1,
     borderColor: colors.line,
   },
-  key: { flex: 1 },
+  key: { flex: 1, minHeight: TOUCH_TARGET, justifyContent: 'center' },
 }));

@@ -7,11 +7,7 @@ import { ask } from '@/ui/dialogs';
 import { showToast } from '@/ui/Toast';
 import { IDLE, importState } from './import-state';
 import type { Found, FoundPlaylist } from './readers/found';
-import { alreadyImported, nameOf, sizeOf, storeImport, type ImportPlan } from './store-import';
-
-export function songsIn(playlists: readonly FoundPlaylist[]): number {
-  return playlists.reduce((sum, playlist) => sum + sizeOf(playlist), 0);
-}
+import { alreadyImported, nameOf, songsIn, storeImport, type ImportPlan } from './store-import';
 
 /** Asks before doubling anything. Undefined if the user cancels. */
 async function choosePlaylists(
@@ -48,10 +44,14 @@ function report({ playlists, links }: ImportPlan, followed: number): string {
   return parts.length > 0 ? `Imported ${parts.join(', ')}` : 'Nothing new to import';
 }
 
+function isShowing(): boolean {
+  return navigationRef.getCurrentRoute()?.name === 'Import';
+}
+
 /** Shows what came in, unless there is more to do here or the user has gone elsewhere. */
 function showResult({ playlists, links }: ImportPlan, playlistIds: string[]): void {
   const hasMoreToDo = links.length > 0 || playlists.some(({ tracks }) => tracks.length > 0);
-  if (hasMoreToDo || navigationRef.getCurrentRoute()?.name !== 'Import') return;
+  if (hasMoreToDo || !isShowing()) return;
   navigationRef.dispatch(
     playlistIds.length === 1
       ? StackActions.replace('Playlist', { id: playlistIds[0] })
@@ -63,7 +63,7 @@ function showResult({ playlists, links }: ImportPlan, playlistIds: string[]): vo
 export async function confirmImport(session: Session): Promise<void> {
   const state = importState(session);
   const preview = state.get();
-  if (preview.step !== 'preview') return;
+  if (preview.step !== 'preview' || preview.progress) return;
   const { found } = preview;
   const playlists = await choosePlaylists(session, found);
   // A second tap finds the first one storing.
@@ -76,7 +76,7 @@ export async function confirmImport(session: Session): Promise<void> {
   const total = songsIn(playlists);
   let done = 0;
   const advance = (count: number): void =>
-    state.set({ step: 'storing', done: (done += count), total });
+    state.set({ ...preview, failure: undefined, progress: { done: (done += count), total } });
   advance(0);
   try {
     const { playlistIds, followed } = await session.store.write(storeImport, plan, advance);
@@ -84,6 +84,8 @@ export async function confirmImport(session: Session): Promise<void> {
     state.set(IDLE);
     showToast(report(plan, followed));
   } catch (error) {
-    state.set({ ...preview, failure: toFailure(error) });
+    const failure = toFailure(error);
+    state.set({ ...preview, failure });
+    if (!isShowing()) showToast(failure.message);
   }
 }

@@ -3,13 +3,25 @@ import { Observable } from '@/domain/emitter';
 import type { Failure } from '@/domain/failure';
 import type { Found } from './readers/found';
 
+export interface PreviewState {
+  step: 'preview';
+  fileName: string;
+  found: Found;
+  /** Songs stored so far, while the transaction runs. */
+  progress?: { done: number; total: number };
+  /** Why the last try at storing it changed nothing. */
+  failure?: Failure;
+}
+
 export type ImportState =
   | { step: 'idle' }
   | { step: 'reading' }
   | { step: 'refused'; fileName: string; failure: Failure }
-  /** `failure` is why the last try at storing it changed nothing. */
-  | { step: 'preview'; fileName: string; found: Found; failure?: Failure }
-  | { step: 'storing'; done: number; total: number };
+  | PreviewState;
+
+export function isStoring(state: ImportState): boolean {
+  return state.step === 'preview' && state.progress !== undefined;
+}
 
 export const IDLE: ImportState = { step: 'idle' };
 

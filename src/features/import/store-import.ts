@@ -1,5 +1,4 @@
-import type { Generated } from 'kysely';
-import { sql } from 'kysely';
+import { sql, type Generated } from 'kysely';
 import { followCreators } from '@/db/follows';
 import { appendToPlaylist, createPlaylist } from '@/db/playlists';
 import type { Scope } from '@/db/user-store';
@@ -33,6 +32,8 @@ export interface ImportPlan {
 
 /** Progress is reported after each batch. */
 const BATCH_SIZE = 10_000;
+/** What a song's rows and index entries take, with room to spare. */
+const KIBIBYTES_PER_SONG = 0.5;
 
 export function nameOf({ name, fileName }: FoundPlaylist): string {
   return name ?? stemOf(fileName);
@@ -40,6 +41,10 @@ export function nameOf({ name, fileName }: FoundPlaylist): string {
 
 export function sizeOf({ videos, tracks }: FoundPlaylist): number {
   return videos.length + tracks.length;
+}
+
+export function songsIn(playlists: readonly FoundPlaylist[]): number {
+  return playlists.reduce((sum, playlist) => sum + sizeOf(playlist), 0);
 }
 
 /** The same for the same songs in the same order, however the file was saved or renamed. */
@@ -96,6 +101,25 @@ async function storePlaylist(
   return id;
 }
 
+/**
+ * Ids arrive in no order, so every batch touches the whole of each index. Once those outgrow
+ * SQLite's cache, every batch writes them all again, and the time grows with the square.
+ */
+async function withCacheFor(
+  { db }: Scope,
+  songs: number,
+  store: () => Promise<void>,
+): Promise<void> {
+  if (songs <= BATCH_SIZE) return store();
+  const { rows } = await sql<{ cache_size: number }>`select * from pragma_cache_size`.execute(db);
+  // A negative size is in kibibytes.
+  const usual = rows[0]?.cache_size ?? 0;
+  const resize = (size: number): Promise<unknown> =>
+    sql.raw(`pragma cache_size = ${size}`).execute(db);
+  await resize(-Math.abs(usual) - Math.ceil(songs * KIBIBYTES_PER_SONG));
+  await store().finally(() => resize(usual));
+}
+
 /** Stores all of an import in file order, with no network. */
 export async function storeImport(
   scope: Scope,
@@ -103,8 +127,10 @@ export async function storeImport(
   onStored: (count: number) => void = () => undefined,
 ): Promise<{ playlistIds: string[]; followed: number }> {
   const playlistIds: string[] = [];
-  for (const playlist of playlists)
-    playlistIds.push(await storePlaylist(scope, playlist, onStored));
+  await withCacheFor(scope, songsIn(playlists), async () => {
+    for (const playlist of playlists)
+      playlistIds.push(await storePlaylist(scope, playlist, onStored));
+  });
   if (links.length > 0) {
     await sql`
       insert or ignore into import_links (user_id, remote_id, name)
