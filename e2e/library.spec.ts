@@ -201,7 +201,7 @@ test('50,000 items open, scroll, reorder, queue and export whole', async ({
   await library.startWith({ Everything: videos });
   await library.entry('Everything').click();
   await expect(app.text('50,000 songs')).toBeVisible();
-  await page.getByTestId('row-list').evaluate((list) => list.scrollTo(0, list.scrollHeight));
+  await page.getByTestId('row-list').evaluate((list) => (list.scrollTop = list.scrollHeight));
   await expect(app.row(videos[49_999].title)).toBeInViewport();
   expect(await app.rows().count()).toBeLessThan(40);
 

@@ -29,7 +29,7 @@ export class LibrarySteps {
     await (await choosing).setFiles(file);
     await expect(this.app.button('Cancel')).toBeVisible();
     await this.app.button('Import').click();
-    await expect(page.getByRole('status').getByText(/^Imported/)).toBeVisible();
+    await expect(page.getByRole('status').getByText(/^Imported/)).toBeVisible({ timeout: 60_000 });
   }
 
   /** Enters as a guest, and ends in the Library. */

@@ -32,7 +32,8 @@ export function FolderScreen({ route, navigation }: ScreenProps<'Folder'>): Reac
   if (!folder) return <Gone title="Folder" />;
 
   const playlists = playlistsIn(contents, folder.id);
-  const summary = { name: folder.name, covers: [], ...sumTotals(playlists) };
+  const covers = playlists.flatMap((playlist) => playlist.covers).slice(0, 4);
+  const summary = { name: folder.name, covers, ...sumTotals(playlists) };
   const create = (): void => attempt(() => newPlaylist(session, folder.id));
   const showMenu = (): void =>
     showActions({

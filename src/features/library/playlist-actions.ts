@@ -19,7 +19,7 @@ import type { NamedKind } from '@/domain/library-names';
 import { countOf } from '@/domain/text';
 import type { Video } from '@/domain/video';
 import { startImport } from '@/features/import';
-import { playList, queueList } from './playing';
+import { playList, queueList } from '@/features/queue';
 import { shareFile } from '@/services/files/share-file';
 import { ask, showActions, type SheetAction } from '@/ui/dialogs';
 import { showToast } from '@/ui/Toast';

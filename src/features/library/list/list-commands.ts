@@ -7,7 +7,7 @@ import ListPlus from 'lucide-react-native/icons/list-plus';
 import type { Session } from '@/core/session';
 import { removeItems, restoreItems } from '@/db/playlists';
 import { countOf } from '@/domain/text';
-import { playList, queueList } from '../playing';
+import { playList, queueList } from '@/features/queue';
 import type { SheetAction } from '@/ui/dialogs';
 import { addToPlaylist } from '../add-to-playlist';
 import { readEntries, readKeys, videosOf, type Arrangement, type Entry } from '../data/entries';
