@@ -16,10 +16,10 @@ declare module '@/db/schema' {
   }
 }
 
-export const MOST_RECENT_PLAYS = 200;
+const MOST_RECENT_PLAYS = 200;
 const MOST_PLAYED_MARKS = 10_000;
 
-export type Play = Schema['plays'];
+type Play = Schema['plays'];
 
 export async function recordPlay({ db, userId, now }: Scope, video: Video): Promise<void> {
   const json = JSON.stringify(createVideo({ ...video, isSong: video.kind === 'song' }));

@@ -1,9 +1,9 @@
 import { countOf } from './text';
 import type { Video } from './video';
 
-export const VIDEOS_PER_CREATOR = 20;
+const VIDEOS_PER_CREATOR = 20;
 
-export interface Dated {
+interface Dated {
   publishedAt: number;
   /** False where YouTube gave no date, so `publishedAt` only holds the video's place. */
   isDated: boolean;

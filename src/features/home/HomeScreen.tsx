@@ -1,6 +1,6 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSlot } from '@/core/feature';
 import { useObservable } from '@/core/hooks';
 import { useSession } from '@/core/session';
@@ -16,6 +16,8 @@ export function HomeScreen(): ReactElement {
   const destinations = useSlot('destinations');
   const shelves = useSlot('homeShelves');
   const isOffline = useObservable(useSession().connection) === 'none';
+  // Three keys to a row, or two where large text would not fit.
+  const flexBasis = useWindowDimensions().fontScale > 1.2 ? '48%' : '32%';
   return (
     <Screen scrolls>
       <View style={styles.header}>
@@ -35,7 +37,7 @@ export function HomeScreen(): ReactElement {
             key={label}
             aria-label={label}
             onPress={open}
-            style={[styles.key, index === 0 && styles.lit]}
+            style={[styles.key, { flexBasis }, index === 0 && styles.lit]}
           >
             <Icon glyph={icon} tone={index === 0 ? 'onAccent' : 'text'} />
             <Text variant="legend" tone={index === 0 ? 'onAccent' : 'text'}>
@@ -76,7 +78,6 @@ const useStyles = themedStyles((colors) => ({
   },
   key: {
     flexGrow: 1,
-    minWidth: '32%',
     minHeight: 72,
     alignItems: 'center',
     justifyContent: 'center',
