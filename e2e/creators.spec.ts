@@ -81,6 +81,7 @@ test('followed creators fill the feed and Home, and played videos can be hidden'
   await app.button('Play newest').click();
   await app.expectSound();
   await app.tapRow(secondSong.title);
+  await app.expectSound();
   await expect(app.row(song.title)).toContainText('Played');
   standIns.use(
     innertube('browse', ({ browseId }) =>
@@ -95,15 +96,22 @@ test('followed creators fill the feed and Home, and played videos can be hidden'
   await expect(app.row(song.title)).toHaveCount(0);
 
   await page.getByRole('radio', { name: 'Creators' }).click();
-  await expect(app.button(`Speed for ${sine.name}: 1×`)).toBeVisible();
+  await app.button(`Speed for ${sine.name}: 1×`).click();
+  await page.getByRole('radio', { name: '1.5×' }).click();
+  await app.button('Save').click();
+  await expect(app.button(`Speed for ${sine.name}: 1.5×`)).toBeVisible();
   await app.screenshot('creators');
   await app.button(`Unfollow ${talk.name}`).click();
   await expect(app.text(talk.name)).toHaveCount(0);
 
   await app.back();
+  await expect(app.button('See all: Recently played')).toBeVisible();
   await expect(app.button(`Play ${song.title}`)).toBeVisible();
   await expect(app.button(`Play ${thirdSong.title}`)).toBeVisible();
   await app.screenshot('home');
+  await app.button('See all: Recently played').click();
+  await expect(app.rows()).toContainText([secondSong.title, song.title]);
+  await app.screenshot('recently-played');
 });
 
 test('a preset plays from Home, and lyrics follow the song', async ({ app }) => {

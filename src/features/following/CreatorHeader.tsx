@@ -7,12 +7,14 @@ import { useSession } from '@/core/session';
 import type { KnownCreator } from '@/db/known-creators';
 import { displayCreator } from '@/domain/creator';
 import type { Video } from '@/domain/video';
+import { playList } from '@/features/queue';
 import { Avatar } from '@/ui/Avatar';
 import { Button } from '@/ui/Button';
 import { Text } from '@/ui/Text';
 import { space } from '@/ui/theme';
 import { attempt } from '@/ui/Toast';
 import { follow, unfollow } from './actions';
+import { SpeedKey } from './SpeedKey';
 
 interface Props {
   creator: KnownCreator;
@@ -21,7 +23,7 @@ interface Props {
 
 export function CreatorHeader({ creator, videos = [] }: Props): ReactElement {
   const session = useSession();
-  const { isFollowed, isBanned } = creator;
+  const { isFollowed, isBanned, speed } = creator;
   return (
     <View style={styles.header}>
       <View style={styles.line}>
@@ -39,7 +41,7 @@ export function CreatorHeader({ creator, videos = [] }: Props): ReactElement {
             icon={Play}
             disabled={videos.length === 0}
             style={styles.key}
-            onPress={() => attempt(() => session.playback.playAll(videos))}
+            onPress={() => attempt(() => playList(session, videos))}
           />
           <Button
             label={isFollowed ? 'Unfollow' : 'Follow'}
@@ -47,6 +49,7 @@ export function CreatorHeader({ creator, videos = [] }: Props): ReactElement {
             style={styles.key}
             onPress={() => attempt(() => (isFollowed ? unfollow : follow)(session, creator))}
           />
+          <SpeedKey creator={creator} speed={speed} />
         </View>
       )}
     </View>

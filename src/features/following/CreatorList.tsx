@@ -19,6 +19,7 @@ import { space } from '@/ui/theme';
 import { attempt } from '@/ui/Toast';
 import { unfollow } from './actions';
 import { readChecks } from './feed-store';
+import { SpeedKey } from './SpeedKey';
 
 const FILTER_ABOVE = 12;
 
@@ -57,6 +58,7 @@ export function CreatorList(): ReactElement {
             detail={item.problem}
             trailing={
               <>
+                <SpeedKey creator={item} speed={item.speed} />
                 <IconButton
                   label={`Unfollow ${displayCreator(item)}`}
                   icon={UserMinus}

@@ -10,6 +10,7 @@ import * as v from 'valibot';
 import { useObservable, useQuery, useSetting } from '@/core/hooks';
 import { useSession } from '@/core/session';
 import { defineSetting } from '@/db/settings';
+import { playList } from '@/features/queue';
 import { Button } from '@/ui/Button';
 import { EmptyState, FailureState, SkeletonRows } from '@/ui/states';
 import { space } from '@/ui/theme';
@@ -55,7 +56,7 @@ export function FeedList(): ReactElement {
             icon={Play}
             disabled={videos.length === 0}
             style={styles.key}
-            onPress={() => attempt(() => session.playback.playAll(videos.slice(0, FIRST_ROWS)))}
+            onPress={() => attempt(() => playList(session, videos.slice(0, FIRST_ROWS)))}
           />
           <Button
             label={hidesPlayed ? 'Show played' : 'Hide played'}

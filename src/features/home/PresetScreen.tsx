@@ -6,9 +6,9 @@ import { StyleSheet, View } from 'react-native';
 import type { ScreenProps } from '@/core/navigation';
 import { useSession } from '@/core/session';
 import { usePages } from '@/core/use-pages';
-import { withoutBanned } from '@/db/bans';
 import { Failure } from '@/domain/failure';
 import type { Video } from '@/domain/video';
+import { playList } from '@/features/queue';
 import { VideoPages } from '@/features/videos';
 import { Button } from '@/ui/Button';
 import { Screen } from '@/ui/Screen';
@@ -31,17 +31,15 @@ export function PresetScreen({ route }: ScreenProps<'Preset'>): ReactElement {
 }
 
 function PresetSongs({ preset }: { preset: Preset }): ReactElement {
-  const { catalogue, playback, store } = useSession();
+  const session = useSession();
+  const { catalogue } = session;
   const pages = usePages(
     ['preset', catalogue.capabilities.route, preset.id],
     () => catalogue.searchVideos(preset.query, 'songs'),
     idOf,
   );
   const play = (shuffle: boolean): void =>
-    attempt(async () => {
-      const videos = await store.read(withoutBanned, pages.items ?? []);
-      if (videos.length > 0) playback.playAll(videos, { shuffle });
-    });
+    attempt(() => playList(session, pages.items ?? [], { shuffle }));
   return (
     <VideoPages
       pages={pages}

@@ -50,7 +50,8 @@ export const VideoRow = memo(function VideoRow({
   const openMenu = useVideoMenu();
   const marks = useRowMarks(video);
   const { isPlaying, dimmedBecause, progress } = marks;
-  const showsPlayed = !isPlaying && (isPlayed || marks.isPlayed);
+  const isUnderWay = isPlaying || (progress !== undefined && progress < 1);
+  const showsPlayed = !isUnderWay && (isPlayed ?? marks.isPlayed);
   const isLit = isCurrent ?? isPlaying;
   const title = displayTitle(video);
   const details = [dimmedBecause ?? (hidesCreator ? '' : video.creatorName), detail]

@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
+import { useSession } from '@/core/session';
+import { displayCreator } from '@/domain/creator';
+import type { Creator } from '@/domain/video';
+import { chooseCreatorSpeed } from '@/features/speed';
+import { Button } from '@/ui/Button';
+import { attempt } from '@/ui/Toast';
+
+interface Props {
+  creator: Creator;
+  speed: number | null;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function SpeedKey({ creator, speed, style }: Props): ReactElement {
+  const session = useSession();
+  const label = `${speed ?? 1}×`;
+  return (
+    <Button
+      label={label}
+      aria-label={`Speed for ${displayCreator(creator)}: ${label}`}
+      style={[{ minWidth: 64, paddingHorizontal: 0 }, style]}
+      onPress={() => attempt(() => chooseCreatorSpeed(session, creator))}
+    />
+  );
+}
