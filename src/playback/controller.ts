@@ -293,6 +293,7 @@ export class PlaybackController {
   ): Undo {
     const items = videos.map((video) => createItem(video, 'hand', sourcePlaylistId));
     this.change((queue) => insert(queue, items));
+    if (this.deck.current?.stage === 'ended') this.onEnded();
     return () => void this.remove(items);
   }
 

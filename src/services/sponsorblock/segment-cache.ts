@@ -34,7 +34,7 @@ async function readFresh({ db, userId, now }: Scope, videoId: string): Promise<A
 async function save(
   { db, userId, now }: Scope,
   videoId: string,
-  segments: Segment[],
+  { segments, fetchedAt }: Answer,
 ): Promise<void> {
   await db
     .deleteFrom('sponsor_segments')
@@ -47,7 +47,7 @@ async function save(
       user_id: userId,
       video_id: videoId,
       segments: JSON.stringify(segments),
-      fetched_at: now,
+      fetched_at: fetchedAt,
     })
     .execute();
 }
@@ -91,9 +91,9 @@ export class SegmentCache {
   private async find(videoId: string): Promise<Answer> {
     const stored = await this.store.read(readFresh, videoId);
     if (stored) return stored;
-    const segments = await fetchSegments(this.http, videoId);
+    const answer = { segments: await fetchSegments(this.http, videoId), fetchedAt: this.clock() };
     // A cache that cannot be written only costs another request.
-    this.store.write(save, videoId, segments).catch(() => undefined);
-    return { segments, fetchedAt: this.clock() };
+    this.store.write(save, videoId, answer).catch(() => undefined);
+    return answer;
   }
 }
