@@ -101,6 +101,8 @@ class Families {
     const original = this.songs.find([exact], (other) => isSameSong(other.print, print));
     if (original) {
       for (const place of song.copies) original.copies.push(place);
+      // Later copies must agree with the first length that is known.
+      if (!original.print.video.durationSec) original.print = print;
       return;
     }
     this.songs.add(exact, song);

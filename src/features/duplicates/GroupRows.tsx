@@ -16,7 +16,7 @@ import { radius, space, themedStyles, TOUCH_TARGET } from '@/ui/theme';
 import { attempt } from '@/ui/Toast';
 import { dismissGroup, removeDuplicates } from './actions';
 import type { Copy } from './check';
-import { keep, shownVideoIds, type Group } from './groups';
+import { hasSeveralVideos, keep, type Group } from './groups';
 
 export function GroupHeader({
   group,
@@ -42,10 +42,10 @@ export function GroupHeader({
           </Text>
         )}
       </View>
-      {shownVideoIds(group).length > 1 && (
+      {hasSeveralVideos(group) && (
         <Button
           label="Not duplicates"
-          kind={isSame ? 'plain' : 'secondary'}
+
           style={styles.key}
           onPress={() => attempt(() => dismissGroup(store, group))}
         />
@@ -86,13 +86,15 @@ export function OptionRow({ group, index }: { group: Group; index: number }): Re
         </Artwork>
       }
       trailing={
-        <Button
-          label="Keep"
-          aria-label={`Keep only number ${copy.number}, ${title}`}
-          kind="plain"
-          style={styles.keep}
-          onPress={() => attempt(() => removeDuplicates(store, [keep(group, index)]))}
-        />
+        hasSeveralVideos(group) && (
+          <Button
+            label="Keep"
+            aria-label={`Keep only number ${copy.number}, ${title}`}
+            kind="plain"
+            style={styles.keep}
+            onPress={() => attempt(() => removeDuplicates(store, [keep(group, index)]))}
+          />
+        )
       }
     />
   );

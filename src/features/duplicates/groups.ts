@@ -59,6 +59,11 @@ export function keep({ options }: Group, index = 0): Choice {
   };
 }
 
+/** Repeats of one video leave nothing to choose between. */
+export function hasSeveralVideos({ options }: Group): boolean {
+  return options.some((copies) => copies[0]?.videoId !== options[0]?.[0]?.videoId);
+}
+
 export function shownVideoIds({ options }: Group): string[] {
   return [...new Set(options.map((copies) => copies[0]?.videoId ?? ''))];
 }

@@ -1,6 +1,8 @@
 import * as v from 'valibot';
 import { perSession, type Session } from '@/core/session';
+import { bannedCreatorIds } from '@/db/bans';
 import { defineSetting } from '@/db/settings';
+import { isBanned } from '@/domain/bans';
 import type { Unsubscribe } from '@/domain/emitter';
 import { Failure } from '@/domain/failure';
 import type { Video } from '@/domain/video';
@@ -8,52 +10,80 @@ import { moreLike, suitsRadio } from './more-like';
 
 export const autoplaySetting = defineSetting('autoplay', v.boolean(), false);
 
+interface Radio {
+  /** It goes on for as long as this item is in the queue. */
+  seedItemId: number | undefined;
+  /** Settles once its first songs are queued, or cannot be. */
+  tuning?: Promise<void>;
+  firstSongIds: Set<string>;
+}
+
 /** Feeds the queue. It runs on the controller's calls alone, so it works with the screen off. */
 class Station {
   private readonly session: Session;
-  /** A radio goes on for as long as the item that it began with is in the queue. */
-  private seedItemId: number | undefined;
-  private isTuning = false;
+  private radio: Radio | null = null;
 
   constructor(session: Session) {
     this.session = session;
   }
 
   connect(): Unsubscribe {
-    const { playback } = this.session;
-    playback.setContinuation((last, queued) => this.continueAfter(last, queued));
-    return () => playback.setContinuation(null);
+    const { playback, store } = this.session;
+    const bans = store.live(bannedCreatorIds);
+    playback.setContinuation((last) => this.continueAfter(last));
+    return bans.subscribe(() => this.dropBanned(bans.get().data ?? new Set()));
   }
 
   /** Plays the song, unless it is playing already, and then songs like it. */
-  async start(seed: Video): Promise<void> {
+  start(seed: Video): Promise<void> {
     const { playback } = this.session;
     if (playback.state.get().video?.videoId === seed.videoId) playback.play();
     else playback.playAll([seed]);
-    const { items } = playback.queue.get();
-    const itemId = items.find(({ video }) => video.videoId === seed.videoId)?.id;
-    this.seedItemId = itemId;
-    this.isTuning = true;
-    const isCurrent = (): boolean => this.seedItemId === itemId;
-    const songs = await moreLike(
-      this.session,
-      seed,
-      items.map(({ video }) => video),
-    ).finally(() => {
-      if (isCurrent()) this.isTuning = false;
-    });
-    if (!isCurrent() || !this.isOn()) return;
+    const { items, index } = playback.queue.get();
+    const radio: Radio = (this.radio = { seedItemId: items[index]?.id, firstSongIds: new Set() });
+    return (radio.tuning = this.tune(radio, seed));
+  }
+
+  private async tune(radio: Radio, seed: Video): Promise<void> {
+    const songs = await moreLike(this.session, seed, this.queued());
+    if (this.radio !== radio || !this.isOn()) return;
     if (songs.length === 0) throw new Failure('gone', { message: 'No similar songs found' });
-    playback.playNext(songs);
+    radio.firstSongIds = new Set(songs.map(({ videoId }) => videoId));
+    this.session.playback.playNext(songs);
+  }
+
+  private async continueAfter(last: Video): Promise<Video[]> {
+    const { playback, settings } = this.session;
+    // Whoever started the radio has been told of its failure.
+    await this.radio?.tuning?.catch(() => undefined);
+    const isWanted = this.isOn() || settings.get(autoplaySetting);
+    if (!isWanted || !suitsRadio(last) || playback.state.get().hasNext) return [];
+    return moreLike(this.session, last, this.queued());
+  }
+
+  /** The controller takes a radio's first songs as chosen by hand, so it would play them. */
+  private dropBanned(bannedIds: ReadonlySet<string>): void {
+    if (!this.isOn()) return;
+    const { playback } = this.session;
+    const { items, index } = playback.queue.get();
+    const banned = items
+      .slice(index + 1)
+      .filter(
+        ({ video }) => this.radio?.firstSongIds.has(video.videoId) && isBanned(video, bannedIds),
+      );
+    if (banned.length > 0) playback.remove(banned);
+  }
+
+  private queued(): Video[] {
+    return this.session.playback.queue.get().items.map(({ video }) => video);
   }
 
   private isOn(): boolean {
-    return this.session.playback.queue.get().items.some(({ id }) => id === this.seedItemId);
-  }
-
-  private async continueAfter(last: Video, queued: readonly Video[]): Promise<Video[]> {
-    const isWanted = this.isOn() ? !this.isTuning : this.session.settings.get(autoplaySetting);
-    return isWanted && suitsRadio(last) ? moreLike(this.session, last, queued) : [];
+    const { radio } = this;
+    return (
+      radio !== null &&
+      this.session.playback.queue.get().items.some(({ id }) => id === radio.seedItemId)
+    );
   }
 }
 

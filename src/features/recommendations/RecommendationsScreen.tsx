@@ -59,7 +59,7 @@ function Tracks(): ReactElement {
 }
 
 function TrackRow({ track }: { track: DeezerTrack }): ReactElement {
-  const { isMatching, play, add, showMenu } = useTrackActions(track);
+  const { isMatching, isPlaying, play, add, showMenu } = useTrackActions(track);
   const { title, artist, durationSec } = track;
   return (
     <Row
@@ -67,6 +67,7 @@ function TrackRow({ track }: { track: DeezerTrack }): ReactElement {
       title={title}
       detail={durationSec ? `${artist} · ${formatClock(durationSec)}` : artist}
       lines={2}
+      tone={isPlaying ? 'accentText' : undefined}
       leading={<Cover url={track.coverUrl} size={54} isBusy={isMatching} />}
       onPress={play}
       onLongPress={showMenu}

@@ -14,7 +14,7 @@ import { useRecommendations } from './use-recommendations';
 import { useTrackActions } from './use-track-actions';
 
 const CARDS = 10;
-const CARD_WIDTH = 116;
+const CARD_WIDTH = 132;
 
 /** Hidden until there is something to show, and when Deezer fails. */
 export function RecommendedShelf(): ReactElement | null {
@@ -36,7 +36,7 @@ export function RecommendedShelf(): ReactElement | null {
 }
 
 function TrackCard({ track }: { track: DeezerTrack }): ReactElement {
-  const { isMatching, play, showMenu } = useTrackActions(track);
+  const { isMatching, isPlaying, play, showMenu } = useTrackActions(track);
   return (
     <Touchable
       aria-label={`Play ${track.title} by ${track.artist}`}
@@ -45,7 +45,12 @@ function TrackCard({ track }: { track: DeezerTrack }): ReactElement {
       style={styles.card}
     >
       <Cover url={track.coverUrl} size={CARD_WIDTH} isBusy={isMatching} />
-      <Text variant="title" numberOfLines={2} style={styles.title}>
+      <Text
+        variant="title"
+        numberOfLines={2}
+        tone={isPlaying ? 'accentText' : 'text'}
+        style={styles.title}
+      >
         {track.title}
       </Text>
       <Text variant="detail" tone="muted" numberOfLines={1}>

@@ -1,7 +1,8 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
+import { useRedux } from '@/core/redux';
 import { perSession, useSession } from '@/core/session';
 import { withoutBanned } from '@/db/bans';
-import { trackKey, type Track } from '@/domain/track';
+import { rankMatches, trackKey, type Track } from '@/domain/track';
 import type { Video } from '@/domain/video';
 import { addToPlaylist } from '@/features/library';
 import { useVideoMenu } from '@/features/videos';
@@ -10,6 +11,7 @@ import { matchTrack } from './match-track';
 
 interface TrackActions {
   isMatching: boolean;
+  isPlaying: boolean;
   play(): void;
   add(): void;
   showMenu(): void;
@@ -21,6 +23,7 @@ const tapsOf = perSession(() => ({ count: 0 }));
 export function useTrackActions(track: Track): TrackActions {
   const session = useSession();
   const openMenu = useVideoMenu();
+  const current = useRedux((state) => state.playback.video);
   const [matchingKey, setMatchingKey] = useState<string | null>(null);
 
   async function withVideo(use: (video: Video) => unknown): Promise<void> {
@@ -41,6 +44,10 @@ export function useTrackActions(track: Track): TrackActions {
   const play = (video: Video): void => session.playback.playNow(video);
   return {
     isMatching: matchingKey === trackKey(track),
+    isPlaying: useMemo(
+      () => current !== null && rankMatches(track, [current]).length > 0,
+      [track, current],
+    ),
     play: on(play),
     add: on((video) => addToPlaylist(session, [video])),
     showMenu: on((video) => openMenu(video, { play: () => play(video) })),

@@ -72,27 +72,17 @@ export class Deezer {
     return this.list(`artist/${id}/radio`, TrackRow);
   }
 
-  private async list<Row>(path: string, schema: v.GenericSchema<unknown, Row>): Promise<Row[]> {
-    const rows = await this.cached(path);
-    const readable = rows.flatMap((row) => {
-      const result = v.safeParse(schema, row);
-      return result.success ? [result.output] : [];
-    });
-    if (rows.length > 0 && readable.length === 0) throw new Failure('unreadable');
-    return readable;
-  }
-
-  private cached(path: string): Promise<unknown[]> {
+  private list<Row>(path: string, schema: v.GenericSchema<unknown, Row>): Promise<Row[]> {
     const now = this.clock();
     for (const [known, { at }] of this.replies)
       if (now - at > REPLY_LASTS_MS) this.replies.delete(known);
     let reply = this.replies.get(path);
     if (!reply) {
-      reply = { at: now, rows: this.fetchRows(path) };
+      reply = { at: now, rows: this.fetchRows(path).then((rows) => readRows(rows, schema)) };
       this.replies.set(path, reply);
       reply.rows.catch(() => this.replies.delete(path));
     }
-    return reply.rows;
+    return reply.rows as Promise<Row[]>;
   }
 
   private async fetchRows(path: string): Promise<unknown[]> {
@@ -106,4 +96,13 @@ export class Deezer {
     if (reply.error.code === NO_DATA) return [];
     throw new Failure(FAILURES[reply.error.code] ?? 'server');
   }
+}
+
+function readRows<Row>(rows: unknown[], schema: v.GenericSchema<unknown, Row>): Row[] {
+  const readable = rows.flatMap((row) => {
+    const result = v.safeParse(schema, row);
+    return result.success ? [result.output] : [];
+  });
+  if (rows.length > 0 && readable.length === 0) throw new Failure('unreadable');
+  return readable;
 }
