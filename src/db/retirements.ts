@@ -46,8 +46,5 @@ export async function deleteUserRows(db: Db, userId: string): Promise<void> {
 
 /** Rewrites the file, whose free space still holds deleted rows. Not inside a transaction. */
 export async function scrubFile(db: Db): Promise<void> {
-  // Android has no folder for SQLite's temporary files.
-  await sql`pragma temp_store = memory`.execute(db);
   await sql`vacuum`.execute(db);
-  await sql`pragma wal_checkpoint(truncate)`.execute(db);
 }

@@ -5,6 +5,8 @@ import { RECIPIENTS } from './recipients';
 
 const readJson = (file: string) => JSON.parse(readFileSync(file, 'utf8'));
 
+const EXPO_MODULES = readJson('node_modules/expo/bundledNativeModules.json');
+
 test('the privacy screen and page name every host that the app can fetch from', () => {
   expect(RECIPIENTS.flatMap(({ hosts }) => hosts).sort()).toEqual([...HOSTS].sort());
   const page = readFileSync('docs/privacy.md', 'utf8');
@@ -13,7 +15,7 @@ test('the privacy screen and page name every host that the app can fetch from', 
 
 test('About credits every dependency under its own licence', () => {
   const dependencies = Object.keys(readJson('package.json').dependencies)
-    .filter((name) => !name.startsWith('expo-'))
+    .filter((name) => !(name in EXPO_MODULES && name.startsWith('expo-')))
     .map((name) => [name, readJson(`node_modules/${name}/package.json`).license]);
   const credited = Object.entries(LIBRARIES).flatMap(([license, names]) =>
     names.map((name) => [name, license]),

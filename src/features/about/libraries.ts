@@ -9,6 +9,7 @@ export const LIBRARIES: Record<string, readonly string[]> = {
     '@shopify/flash-list',
     'color2k',
     'expo',
+    'expo-media-control',
     'fast-xml-parser',
     'fflate',
     'hono',

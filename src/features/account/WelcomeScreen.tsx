@@ -1,7 +1,8 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { goTo } from '@/core/navigation';
 import { useDevice } from '@/core/session';
-import { createGuest } from '@/db/users';
+import { RouteNotice } from '@/features/route';
 import { Button } from '@/ui/Button';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
@@ -9,19 +10,19 @@ import { space } from '@/ui/theme';
 import { attempt } from '@/ui/Toast';
 import { Wordmark } from '@/ui/Wordmark';
 import { Dial } from './Dial';
+import { enterAsGuest } from './enter';
+import { finishRetirements } from './retirements';
 
 export function WelcomeScreen(): ReactElement {
-  const { database, clock, switchUser } = useDevice();
+  const device = useDevice();
   const { height } = useWindowDimensions();
   const [isEntering, setEntering] = useState(false);
 
-  async function enterAsGuest(): Promise<void> {
+  useEffect(() => attempt(() => finishRetirements(device)), [device]);
+
+  function enter(): void {
     setEntering(true);
-    try {
-      await switchUser(await database.write((db) => createGuest(db, clock())));
-    } finally {
-      setEntering(false);
-    }
+    attempt(() => enterAsGuest(device).finally(() => setEntering(false)));
   }
 
   return (
@@ -32,16 +33,13 @@ export function WelcomeScreen(): ReactElement {
           <Dial size={Math.min(260, height * 0.28)} />
         </View>
         <Text variant="display">Songs, podcasts and audiobooks. Nothing in between.</Text>
-        <Text tone="muted">
-          This app plays straight from YouTube, with no ads and with the screen off. That is against
-          YouTube’s terms, and it can stop working until the app is updated.
-        </Text>
-        <Button
-          label="Continue as guest"
-          kind="primary"
-          busy={isEntering}
-          onPress={() => attempt(enterAsGuest)}
-        />
+        <RouteNotice />
+        <Button label="Continue as guest" kind="primary" busy={isEntering} onPress={enter} />
+        <View style={styles.accounts}>
+          <Button label="Sign in" style={styles.half} onPress={() => goTo('SignIn')} />
+          <Button label="Register" style={styles.half} onPress={() => goTo('Register')} />
+        </View>
+        <Button label="Privacy" kind="plain" onPress={() => goTo('Privacy')} />
       </View>
     </Screen>
   );
@@ -53,9 +51,11 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: 480,
     alignSelf: 'center',
-    gap: space.lg,
+    gap: space.md,
     padding: space.xl,
     paddingBottom: 0,
   },
   dial: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
+  accounts: { flexDirection: 'row', gap: space.md },
+  half: { flex: 1 },
 });

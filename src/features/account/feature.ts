@@ -1,14 +1,28 @@
 import type { Feature } from '@/core/feature';
+import { attempt } from '@/ui/Toast';
+import { AccountSection } from './AccountSection';
+import { CredentialsScreen } from './CredentialsScreen';
+import { watchGuestIdentity } from './guest-identity';
+import { finishRetirements } from './retirements';
 import { WelcomeScreen } from './WelcomeScreen';
 
 declare module '@/core/navigation' {
   interface Routes {
     Welcome: undefined;
+    SignIn: undefined;
+    Register: undefined;
   }
 }
 
 export const account: Feature = {
   screens: {
     Welcome: { component: WelcomeScreen, path: 'welcome', title: 'Welcome', when: 'outside' },
+    SignIn: { component: CredentialsScreen, path: 'sign-in', title: 'Sign in', when: 'always' },
+    Register: { component: CredentialsScreen, path: 'register', title: 'Register', when: 'always' },
+  },
+  settingsSections: [{ order: 10, component: AccountSection }],
+  start(session) {
+    attempt(() => finishRetirements(session, session));
+    return watchGuestIdentity(session);
   },
 };

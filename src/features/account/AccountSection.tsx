@@ -1,0 +1,60 @@
+import CircleUserRound from 'lucide-react-native/icons/circle-user-round';
+import LogIn from 'lucide-react-native/icons/log-in';
+import LogOut from 'lucide-react-native/icons/log-out';
+import Trash from 'lucide-react-native/icons/trash';
+import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
+import { useState, type ReactElement } from 'react';
+import { useQuery } from '@/core/hooks';
+import { goTo } from '@/core/navigation';
+import { useSession } from '@/core/session';
+import { readUser } from '@/db/users';
+import { Row } from '@/ui/Row';
+import { Section } from '@/ui/Section';
+import { attempt } from '@/ui/Toast';
+import { LapsedSignIn } from './LapsedSignIn';
+import { deleteAccount, signOut } from './leave';
+
+export function AccountSection(): ReactElement {
+  const session = useSession();
+  const user = useQuery(readUser).data;
+  const [isDeleting, setDeleting] = useState(false);
+  const email = user?.email ?? null;
+
+  function remove(): void {
+    if (!user) return;
+    setDeleting(true);
+    attempt(() => deleteAccount(session, user).finally(() => setDeleting(false)));
+  }
+
+  // The rows are drawn before the user is read, so that the sections below do not move.
+  return (
+    <Section title="Account">
+      <Row
+        icon={CircleUserRound}
+        title={email ?? (user ? 'Guest' : ' ')}
+        detail="Your library is stored on this device only"
+      />
+      {user && email ? (
+        <LapsedSignIn user={user} email={email} />
+      ) : (
+        <>
+          <Row icon={UserRoundPlus} title="Register" onPress={() => goTo('Register')} />
+          <Row icon={LogIn} title="Sign in" onPress={() => goTo('SignIn')} />
+        </>
+      )}
+      <Row
+        icon={LogOut}
+        title="Sign out"
+        disabled={isDeleting}
+        onPress={() => attempt(() => user && signOut(session, user))}
+      />
+      <Row
+        icon={Trash}
+        tone="danger"
+        title={email ? 'Delete account and data' : 'Delete my data'}
+        disabled={isDeleting}
+        onPress={remove}
+      />
+    </Section>
+  );
+}

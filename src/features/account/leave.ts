@@ -1,0 +1,107 @@
+import type { Session } from '@/core/session';
+import { retireUser } from '@/db/retirements';
+import type { User } from '@/db/users';
+import { Failure } from '@/domain/failure';
+import { saveBackupFile } from '@/features/backup';
+import { hasFirebaseProject } from '@/services/firebase';
+import { isLapse, isProblem, type Identities } from '@/services/firebase/identity';
+import { ask } from '@/ui/dialogs';
+import { showToast } from '@/ui/Toast';
+import { leaveGuest } from './enter';
+import { withFirebase } from './firebase';
+import { askForPassword } from './PasswordDialog';
+import { finishRetirements } from './retirements';
+
+/** Asks again after each backup, so that saving one is never taken for a yes. */
+async function confirmWithBackup(
+  session: Session,
+  question: { title: string; message: string },
+  confirmLabel: string,
+): Promise<boolean> {
+  const answer = await ask({
+    ...question,
+    answers: [
+      { label: 'Save a backup first', value: 'backup' },
+      { label: confirmLabel, value: 'confirm', kind: 'danger' },
+    ],
+  });
+  if (answer !== 'backup') return answer === 'confirm';
+  await saveBackupFile(session);
+  return confirmWithBackup(session, question, confirmLabel);
+}
+
+export async function signOut(session: Session, user: User): Promise<void> {
+  const question = {
+    title: 'Sign out?',
+    message: user.is_guest
+      ? 'A guest has no password. Your library stays on this device only, where anyone who continues as guest can open it. Register to keep it private.'
+      : 'Your library stays on this device. To open it again you need your password and a connection.',
+  };
+  if (!(await confirmWithBackup(session, question, 'Sign out'))) return;
+  if (user.is_guest) await leaveGuest(session, user.id);
+  await session.switchUser(null);
+  // Loading Firebase can wait on the network, and the next sign-in replaces this one anyway.
+  withFirebase(session, (identities) => identities.signOut()).catch(() => undefined);
+}
+
+/** False if the user backed out. */
+async function deleteIdentity(identities: Identities, user: User): Promise<boolean> {
+  if (identities.current()?.uid !== user.firebase_uid) await identities.signOut();
+  try {
+    await identities.deleteIdentity();
+    return true;
+  } catch (error) {
+    if (!isLapse(error) && !isProblem(error, 'stale')) throw error;
+    // A guest has no password to give, and an anonymous identity holds nothing.
+    if (user.is_guest) return true;
+    if (isLapse(error)) return askToEraseAnyway();
+    return askForPassword({
+      email: user.email ?? '',
+      message: 'Deleting an account needs a recent sign-in.',
+      confirmLabel: 'Delete everything',
+      kind: 'danger',
+      async submit(password) {
+        await identities.confirmPassword(password);
+        await identities.deleteIdentity();
+      },
+    });
+  }
+}
+
+async function askToEraseAnyway(): Promise<boolean> {
+  const answer = await ask({
+    title: 'This sign-in is no longer valid',
+    message:
+      'The account may be gone already. If its password was changed, sign in again to delete it too.',
+    answers: [{ label: 'Erase this device’s data only', value: true, kind: 'danger' }],
+  });
+  return answer === true;
+}
+
+/** The identity goes first: that step can fail, and then the library must still be whole. */
+export async function deleteAccount(session: Session, user: User): Promise<void> {
+  const question = {
+    title: user.is_guest ? 'Delete your data?' : 'Delete your account and data?',
+    message:
+      'Your playlists, favorites, bookmarks, history, settings and automatic backups are erased from this device. This cannot be undone.',
+  };
+  if (!(await confirmWithBackup(session, question, 'Delete everything'))) return;
+
+  const retire = (): Promise<void> => session.database.write((db) => retireUser(db, user.id));
+  if (user.firebase_uid === null || !hasFirebaseProject()) await retire();
+  else {
+    const isDeleted = await withFirebase(session, async (identities) => {
+      if (!(await deleteIdentity(identities, user))) return false;
+      await retire();
+      await identities.signOut();
+      return true;
+    }).catch((error: unknown) => {
+      if (!isProblem(error, 'offline')) throw error;
+      throw new Failure('offline', { message: 'You are offline. Nothing was deleted' });
+    });
+    if (!isDeleted) return;
+  }
+  await session.switchUser(null);
+  await finishRetirements(session);
+  showToast(user.is_guest ? 'Your data was deleted' : 'Your account and data were deleted');
+}

@@ -1,0 +1,42 @@
+import { Image } from 'expo-image';
+import pLimit from 'p-limit';
+import type { Device, Session } from '@/core/session';
+import {
+  deleteUserRows,
+  endRetirement,
+  listRetirements,
+  retireUser,
+  scrubFile,
+} from '@/db/retirements';
+import { eraseApiKey } from '@/features/api-key';
+import { eraseSnapshots, mergeLibrary } from '@/features/backup';
+import { showToast } from '@/ui/Toast';
+
+const inTurn = pLimit(1);
+
+async function erase({ database }: Device, userId: string): Promise<void> {
+  // Snapshots without their user would look like a lost library if the app stopped here.
+  await eraseSnapshots(userId);
+  await database.write((db) => deleteUserRows(db, userId));
+  // Only now can work left over from the closed session save nothing more.
+  await Promise.all([eraseSnapshots(userId), eraseApiKey(userId), Image.clearMemoryCache()]);
+  await database.read(scrubFile);
+  await database.write((db) => endRetirement(db, userId));
+}
+
+/**
+ * Erases the libraries that are due, and makes the merges into `session`. Whatever fails or is
+ * interrupted is taken up again at the next start.
+ */
+export function finishRetirements(device: Device, session?: Session): Promise<void> {
+  return inTurn(async () => {
+    for (const { retired_id, merges_into } of await device.database.read(listRetirements)) {
+      if (merges_into === session?.store.userId) {
+        await mergeLibrary(session, retired_id);
+        await device.database.write((db) => retireUser(db, retired_id));
+        showToast('Your guest library was merged');
+      } else if (merges_into !== null) continue;
+      await erase(device, retired_id);
+    }
+  });
+}
