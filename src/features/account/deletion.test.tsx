@@ -27,7 +27,7 @@ import { retireUser } from '@/db/retirements';
 import { saveVideos } from '@/db/videos';
 import { takeSnapshot } from '@/features/backup/snapshots';
 import { vault } from '@/services/vault/device-vault';
-import { saveApiKey } from '@/services/youtube-api/api-key';
+import { keyVault } from '@/services/youtube-api/key-vault';
 
 const firebase = withEmulator();
 
@@ -90,7 +90,7 @@ test('deleting leaves nothing in any table, store or file, and late writes are r
   const app = await startAsAda();
   const { store, database } = app.session.get() as Session;
   const [{ id, firebase_uid }] = await usersOf(app);
-  await saveApiKey(id, 'secret-key');
+  await keyVault.write(`youtube-api-key.${id}`, 'secret-key');
   await searchFor('night drive');
   await press(/^Play The Sine Waves - Night Drive/);
   await waitFor(() => expect(nativePlayer().playing).toBe(true), PATIENTLY);
