@@ -1,4 +1,9 @@
+import Share2 from 'lucide-react-native/icons/share-2';
 import type { Feature } from '@/core/feature';
+import { videoLink } from '@/domain/links';
+import { receiveLinks } from './receive-links';
+import { RemotePlaylistScreen } from './RemotePlaylistScreen';
+import { shareLink } from './share-link';
 
 declare module '@/core/navigation' {
   interface Routes {
@@ -6,4 +11,16 @@ declare module '@/core/navigation' {
   }
 }
 
-export const links: Feature = {};
+export const links: Feature = {
+  screens: {
+    RemotePlaylist: {
+      component: RemotePlaylistScreen,
+      path: 'youtube-playlist/:playlistId',
+      title: 'YouTube playlist',
+    },
+  },
+  videoActions: ({ videoId }) => [
+    { order: 80, label: 'Share link', icon: Share2, run: () => shareLink(videoLink(videoId)) },
+  ],
+  start: receiveLinks,
+};

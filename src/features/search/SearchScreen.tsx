@@ -1,29 +1,54 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import { useSession } from '@/core/session';
+import { parseLink } from '@/domain/links';
+import { LinkRow, useLinkOpener } from '@/features/links';
 import { SearchField } from '@/ui/Field';
 import { Screen } from '@/ui/Screen';
-import { SearchResults } from './SearchResults';
+import { attempt } from '@/ui/Toast';
+import { recordSearch, tidyQuery } from './history';
+import { HistoryList } from './HistoryList';
+import { SearchResults, type Category } from './SearchResults';
 import { Suggestions } from './Suggestions';
 
+/** Room for a link inside a shared sentence. */
+const LONGEST_TEXT = 500;
+
 export function SearchScreen(): ReactElement {
-  const { catalogue } = useSession();
+  const session = useSession();
   const [text, setText] = useState('');
   // Kept out of the route, or the browser's history would store it.
   const [submitted, setSubmitted] = useState<string | null>(null);
+  const [category, setCategory] = useState<Category>('all');
+  const opener = useLinkOpener();
+  const link = parseLink(text);
 
-  useEffect(() => catalogue.warmUp(), [catalogue]);
+  useEffect(() => session.catalogue.warmUp(), [session]);
 
   function type(next: string): void {
     setText(next);
     setSubmitted(null);
   }
 
-  function submit(query: string): void {
-    if (!query.trim()) return;
+  function search(typed: string): void {
+    const query = tidyQuery(typed);
+    if (!query) return;
     Keyboard.dismiss();
     setText(query);
-    setSubmitted(query.trim());
+    setSubmitted(query);
+    attempt(() => recordSearch(session, query));
+  }
+
+  function content(): ReactElement {
+    if (link) return <LinkRow link={link} opener={opener} />;
+    if (submitted !== null)
+      return <SearchResults query={submitted} category={category} onCategory={setCategory} />;
+    const typed = tidyQuery(text);
+    return typed ? (
+      <Suggestions text={typed} onChoose={search} onFill={type} />
+    ) : (
+      <HistoryList onChoose={search} />
+    );
   }
 
   return (
@@ -32,17 +57,14 @@ export function SearchScreen(): ReactElement {
         <SearchField
           label="Search YouTube"
           value={text}
+          maxLength={LONGEST_TEXT}
           autoFocus
           onChangeText={type}
-          onSubmitEditing={() => submit(text)}
+          onSubmitEditing={() => (link ? opener.open(link) : search(text))}
         />
       }
     >
-      {submitted === null ? (
-        <Suggestions text={text.trim()} onChoose={submit} />
-      ) : (
-        <SearchResults query={submitted} />
-      )}
+      {content()}
     </Screen>
   );
 }

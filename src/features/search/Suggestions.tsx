@@ -1,12 +1,18 @@
+import ArrowUpLeft from 'lucide-react-native/icons/arrow-up-left';
 import Search from 'lucide-react-native/icons/search';
 import { useEffect, useState, type ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 import useSWR from 'swr';
+import { useQuery } from '@/core/hooks';
 import { useSession } from '@/core/session';
+import { fold } from '@/domain/text';
+import { IconButton } from '@/ui/Button';
 import { Row } from '@/ui/Row';
-import { EmptyState } from '@/ui/states';
+import { listHistory } from './history';
+import { HistoryRow } from './HistoryRow';
 
 const TYPING_PAUSE_MS = 150;
+const MOST_FROM_HISTORY = 4;
 
 function useSuggestions(text: string): string[] {
   const { catalogue } = useSession();
@@ -20,24 +26,27 @@ function useSuggestions(text: string): string[] {
   return useSWR(key, () => catalogue.suggest(settled), { keepPreviousData: true }).data ?? [];
 }
 
-export function Suggestions({
-  text,
-  onChoose,
-}: {
+interface Props {
   text: string;
   onChoose(query: string): void;
-}): ReactElement {
-  const suggestions = useSuggestions(text);
-  if (!text)
-    return (
-      <EmptyState
-        icon={Search}
-        title="Find something to play"
-        hint="Songs, podcasts and audiobooks."
-      />
-    );
+  /** Puts a suggestion in the field, to be added to. */
+  onFill(text: string): void;
+}
+
+/** What shows while typing: earlier searches that match, then YouTube's suggestions. */
+export function Suggestions({ text, onChoose, onFill }: Props): ReactElement {
+  const typed = fold(text);
+  const earlier = (useQuery(listHistory).data ?? [])
+    .filter(({ query }) => fold(query).includes(typed))
+    .slice(0, MOST_FROM_HISTORY);
+  const suggestions = [...new Set(useSuggestions(text))].filter(
+    (suggestion) => !earlier.some(({ query_key: key }) => key === suggestion.toLowerCase()),
+  );
   return (
     <ScrollView keyboardShouldPersistTaps="handled">
+      {earlier.map((entry) => (
+        <HistoryRow key={entry.id} entry={entry} onChoose={onChoose} />
+      ))}
       {suggestions.map((suggestion) => (
         <Row
           key={suggestion}
@@ -45,8 +54,25 @@ export function Suggestions({
           icon={Search}
           lines={1}
           onPress={() => onChoose(suggestion)}
+          trailing={
+            <IconButton
+              label={`Add to “${suggestion}”`}
+              icon={ArrowUpLeft}
+              size={19}
+              tone="muted"
+              onPress={() => onFill(`${suggestion} `)}
+            />
+          }
         />
       ))}
+      {suggestions.length === 0 && (
+        <Row
+          title={`Search for “${text}”`}
+          icon={Search}
+          lines={1}
+          onPress={() => onChoose(text)}
+        />
+      )}
     </ScrollView>
   );
 }

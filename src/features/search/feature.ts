@@ -1,6 +1,7 @@
 import Search from 'lucide-react-native/icons/search';
 import type { Feature } from '@/core/feature';
 import { goTo } from '@/core/navigation';
+import { HistorySection } from './HistorySection';
 import { SearchScreen } from './SearchScreen';
 
 declare module '@/core/navigation' {
@@ -12,4 +13,5 @@ declare module '@/core/navigation' {
 export const search: Feature = {
   screens: { Search: { component: SearchScreen, path: 'search', title: 'Search' } },
   destinations: [{ order: 10, label: 'Search', icon: Search, open: () => goTo('Search') }],
+  settingsSections: [{ order: 50, component: HistorySection }],
 };

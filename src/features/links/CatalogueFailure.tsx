@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { ScrollView } from 'react-native';
+import { useSetting } from '@/core/hooks';
+import type { Failure, FailureKind } from '@/domain/failure';
+import { askForApiKey } from '@/features/api-key';
+import { OfferOfficialRoute } from '@/features/route';
+import { OFFICIAL_ONLY, routeSetting } from '@/services/catalogue/route';
+import { Button } from '@/ui/Button';
+import { FailureState } from '@/ui/states';
+
+/** What YouTube does when it has changed or is turning the app away. A lost signal is neither. */
+const BREAKAGES: FailureKind[] = ['unreadable', 'refused', 'server', 'throttled'];
+
+interface Props {
+  failure: Failure;
+  onRetry(): void;
+}
+
+/** A failure of the catalogue, with the way out that its route has. */
+export function CatalogueFailure({ failure, onRetry }: Props): ReactElement {
+  const [route] = useSetting(routeSetting);
+  const { kind } = failure;
+  const isBroken = !OFFICIAL_ONLY && route === 'direct' && BREAKAGES.includes(kind);
+  const message =
+    isBroken && kind !== 'throttled'
+      ? 'The direct route to YouTube is not working right now'
+      : failure.message;
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled">
+      <FailureState failure={{ kind, message }} onRetry={kind === 'bad-key' ? undefined : onRetry}>
+        {isBroken && <OfferOfficialRoute />}
+        {kind === 'bad-key' && (
+          <Button label="Enter API key" kind="primary" onPress={askForApiKey} />
+        )}
+      </FailureState>
+    </ScrollView>
+  );
+}

@@ -1,0 +1,53 @@
+import LinkIcon from 'lucide-react-native/icons/link';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { ActivityIndicator, Keyboard } from 'react-native';
+import { useSession } from '@/core/session';
+import type { Link } from '@/domain/links';
+import { formatClock } from '@/domain/time';
+import { Row } from '@/ui/Row';
+import { usePalette } from '@/ui/theme';
+import { attempt } from '@/ui/Toast';
+import { openLink } from './open-link';
+
+interface LinkOpener {
+  isOpening: boolean;
+  open(link: Link): void;
+}
+
+/** Opens links from a screen. Leaving it, or opening another, drops one that is on its way. */
+export function useLinkOpener(): LinkOpener {
+  const session = useSession();
+  const [isOpening, setOpening] = useState(false);
+  const turn = useRef(0);
+  useEffect(() => () => void turn.current++, []);
+
+  async function open(link: Link): Promise<void> {
+    const mine = ++turn.current;
+    const isWanted = (): boolean => turn.current === mine;
+    Keyboard.dismiss();
+    setOpening(true);
+    await openLink(session, link, isWanted).finally(() => isWanted() && setOpening(false));
+  }
+  return { isOpening, open: (link) => attempt(() => open(link)) };
+}
+
+const TITLES = {
+  video: 'Play this video',
+  playlist: 'Open this playlist',
+  creator: 'Open this creator',
+};
+
+export function LinkRow({ link, opener }: { link: Link; opener: LinkOpener }): ReactElement {
+  const { accentText } = usePalette();
+  const from = link.kind === 'video' && link.startSec ? `, from ${formatClock(link.startSec)}` : '';
+  return (
+    <Row
+      title={TITLES[link.kind]}
+      detail={`YouTube link${from}`}
+      icon={LinkIcon}
+      tone="accentText"
+      accessory={opener.isOpening && <ActivityIndicator aria-label="Opening" color={accentText} />}
+      onPress={() => opener.open(link)}
+    />
+  );
+}

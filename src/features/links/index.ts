@@ -1,0 +1,2 @@
+export { CatalogueFailure } from './CatalogueFailure';
+export { LinkRow, useLinkOpener } from './LinkRow';

@@ -1,0 +1,7 @@
+import { showToast } from '@/ui/Toast';
+
+/** Few desktop browsers have a share sheet. */
+export async function shareLink(url: string): Promise<void> {
+  await navigator.clipboard.writeText(url);
+  showToast('Link copied');
+}

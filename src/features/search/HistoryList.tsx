@@ -1,0 +1,41 @@
+import { FlashList } from '@shopify/flash-list';
+import Search from 'lucide-react-native/icons/search';
+import type { ReactElement } from 'react';
+import { useQuery, useSetting } from '@/core/hooks';
+import { useSession } from '@/core/session';
+import { Section } from '@/ui/Section';
+import { EmptyState, FailureState } from '@/ui/states';
+import { attempt } from '@/ui/Toast';
+import { deleteWithUndo } from './delete-with-undo';
+import { listHistory, saveHistorySetting } from './history';
+import { HistoryRow } from './HistoryRow';
+
+export function HistoryList({ onChoose }: { onChoose(query: string): void }): ReactElement | null {
+  const { store } = useSession();
+  const [isSaving] = useSetting(saveHistorySetting);
+  const { data: entries, failure } = useQuery(listHistory);
+  if (!entries) return failure ? <FailureState failure={failure} /> : null;
+  if (entries.length === 0) {
+    const hint = `Type a song, a podcast or a creator, or paste a YouTube link.${isSaving ? '' : ' Searches are not saved.'}`;
+    return <EmptyState icon={Search} title="Find something to play" hint={hint} />;
+  }
+
+  const unpinned = entries.filter(({ pinned }) => !pinned);
+  const clear = { label: 'Clear', onPress: () => attempt(() => deleteWithUndo(store, unpinned)) };
+  return (
+    <FlashList
+      data={entries}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => <HistoryRow entry={item} onChoose={onChoose} />}
+      keyboardShouldPersistTaps="handled"
+      // Otherwise an entry that is pinned lands above the top of the screen.
+      maintainVisibleContentPosition={{ disabled: true }}
+      ListHeaderComponent={
+        <Section
+          title={isSaving ? 'Search history' : 'Search history is off'}
+          action={unpinned.length > 0 ? clear : undefined}
+        />
+      }
+    />
+  );
+}

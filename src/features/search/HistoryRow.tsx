@@ -1,0 +1,70 @@
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import History from 'lucide-react-native/icons/history';
+import Pin from 'lucide-react-native/icons/pin';
+import PinOff from 'lucide-react-native/icons/pin-off';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactElement } from 'react';
+import { useSession } from '@/core/session';
+import { IconButton } from '@/ui/Button';
+import { showActions } from '@/ui/dialogs';
+import { Icon } from '@/ui/Icon';
+import { Row } from '@/ui/Row';
+import { SwipeToDelete } from '@/ui/SwipeToDelete';
+import { attempt, showToast } from '@/ui/Toast';
+import { deleteWithUndo } from './delete-with-undo';
+import { setPinned, type SearchEntry } from './history';
+
+interface Props {
+  entry: SearchEntry;
+  onChoose(query: string): void;
+}
+
+export function HistoryRow({ entry, onChoose }: Props): ReactElement {
+  const { store } = useSession();
+  const { id, query, pinned } = entry;
+  const remove = (): Promise<void> => deleteWithUndo(store, [entry]);
+
+  async function togglePin(): Promise<void> {
+    await store.write(setPinned, id, !pinned);
+    showToast(pinned ? 'Unpinned' : 'Pinned');
+  }
+
+  const showMenu = (): void =>
+    showActions({
+      title: query,
+      actions: [
+        { label: pinned ? 'Unpin' : 'Pin', icon: pinned ? PinOff : Pin, run: togglePin },
+        { label: 'Delete', icon: Trash, isDestructive: true, run: remove },
+      ],
+    });
+
+  return (
+    // The key keeps a recycled row from finishing another entry's swipe.
+    <SwipeToDelete key={id} onDelete={() => attempt(remove)}>
+      <Row
+        testID="history-entry"
+        title={query}
+        aria-label={pinned ? `${query}, pinned` : query}
+        leading={
+          pinned ? (
+            <Icon glyph={Pin} tone="accentText" filled />
+          ) : (
+            <Icon glyph={History} tone="muted" />
+          )
+        }
+        lines={1}
+        onPress={() => onChoose(query)}
+        onLongPress={() => attempt(togglePin)}
+        trailing={
+          <IconButton
+            label={`Actions for search ${query}`}
+            icon={EllipsisVertical}
+            size={19}
+            tone="muted"
+            onPress={showMenu}
+          />
+        }
+      />
+    </SwipeToDelete>
+  );
+}

@@ -1,0 +1,55 @@
+import Ban from 'lucide-react-native/icons/ban';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import SearchX from 'lucide-react-native/icons/search-x';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { goTo } from '@/core/navigation';
+import { countOf } from '@/domain/text';
+import type { Creator } from '@/domain/video';
+import type { PlaylistSummary } from '@/services/catalogue/catalogue';
+import { Artwork } from '@/ui/Artwork';
+import { Icon } from '@/ui/Icon';
+import { Row } from '@/ui/Row';
+import { EmptyState } from '@/ui/states';
+import { radius } from '@/ui/theme';
+
+const OPENS = <Icon glyph={ChevronRight} size={19} tone="muted" />;
+
+export function CreatorResult({ creator }: { creator: Creator }): ReactElement {
+  return (
+    <Row
+      title={creator.name}
+      leading={<Artwork url={creator.avatarUrl} style={[styles.picture, styles.round]} />}
+      accessory={OPENS}
+      lines={2}
+      onPress={() => goTo('Creator', { creatorId: creator.creatorId })}
+    />
+  );
+}
+
+export function PlaylistResult({ playlist }: { playlist: PlaylistSummary }): ReactElement {
+  const { playlistId, title, creatorName, videoCount, thumbnailUrl } = playlist;
+  return (
+    <Row
+      title={title}
+      detail={[creatorName, videoCount && countOf(videoCount, 'video')].filter(Boolean).join(' · ')}
+      leading={<Artwork url={thumbnailUrl} style={styles.picture} />}
+      accessory={OPENS}
+      lines={2}
+      onPress={() => goTo('RemotePlaylist', { playlistId })}
+    />
+  );
+}
+
+export function NoResults({ areBanned = false }: { areBanned?: boolean }): ReactElement {
+  return areBanned ? (
+    <EmptyState icon={Ban} title="Nothing to show" hint="Only banned creators were found." />
+  ) : (
+    <EmptyState icon={SearchX} title="No results" hint="Check the spelling, or try fewer words." />
+  );
+}
+
+const styles = StyleSheet.create({
+  picture: { width: 54, height: 54 },
+  round: { borderRadius: radius.round },
+});
