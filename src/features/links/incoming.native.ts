@@ -10,10 +10,10 @@ export function watchIncoming(receive: (text: string) => void): Unsubscribe {
   // iOS needs a share extension for this, which the app does not have.
   if (Platform.OS !== 'android') return () => undefined;
 
-  function take(url: string | null | undefined): void {
-    if (url?.startsWith('http')) return receive(url);
-    // A share arrives as the app's own address, with its text kept aside until cleared.
-    const [shared] = getSharedPayloads();
+  function take(url: string): void {
+    if (url.startsWith('http')) return receive(url);
+    // A share arrives as this address, with its text kept aside until it is cleared.
+    const [shared] = url.endsWith('://expo-sharing') ? getSharedPayloads() : [];
     if (!shared) return;
     clearSharedPayloads();
     receive(shared.value);
@@ -22,17 +22,14 @@ export function watchIncoming(receive: (text: string) => void): Unsubscribe {
   // While music plays the app outlives its activity, and a new activity sends no event.
   async function takeFromStart(): Promise<void> {
     const url = await Linking.getInitialURL();
-    const isNew = url !== lastStartUrl;
+    const isTaken = url === lastStartUrl && url?.startsWith('http');
     lastStartUrl = url;
-    take(isNew ? url : null);
+    if (url && !isTaken) take(url);
   }
 
   void takeFromStart();
   const watchers = [
-    Linking.addEventListener('url', ({ url }) => {
-      lastStartUrl = url;
-      take(url);
-    }),
+    Linking.addEventListener('url', ({ url }) => take(url)),
     AppState.addEventListener('change', (state) => state === 'active' && void takeFromStart()),
   ];
   return () => watchers.forEach((watcher) => watcher.remove());
