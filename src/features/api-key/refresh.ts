@@ -4,11 +4,10 @@ import type { Session } from '@/core/session';
 import { saveCreators } from '@/db/creators';
 import { defineSetting, writeSetting } from '@/db/settings';
 import type { Scope } from '@/db/user-store';
-import { markUnplayable, saveVideos } from '@/db/videos';
 import type { Unsubscribe } from '@/domain/emitter';
 import type { Creator } from '@/domain/video';
-import type { Lookup } from '@/services/catalogue/catalogue';
 import { chosenRoute } from '@/services/catalogue/route';
+import { saveLookups } from '@/services/catalogue/save-lookups';
 import { apiKeyChanges, dataApiFor } from '@/services/youtube-api/api-key';
 import { createApiCatalogue } from '@/services/youtube-api/catalogue';
 import { MOST_PER_CALL } from '@/services/youtube-api/data-api';
@@ -32,14 +31,6 @@ async function staleVideoIds({ db, userId, now }: Scope): Promise<string[]> {
     .orderBy('fetched_at')
     .execute();
   return rows.map((row) => row.video_id);
-}
-
-async function saveLookups(scope: Scope, lookups: Map<string, Lookup>): Promise<void> {
-  const videos = [...lookups.values()].flatMap((each) => ('video' in each ? each.video : []));
-  await saveVideos(scope, videos, { fetched: true });
-  for (const [videoId, lookup] of lookups) {
-    if ('unplayable' in lookup) await markUnplayable(scope, videoId, lookup.unplayable);
-  }
 }
 
 async function storedCreatorIds({ db, userId }: Scope): Promise<string[]> {
@@ -67,7 +58,7 @@ export async function refreshStoredData(
   for (let start = 0; start < videoIds.length; start += MOST_PER_CALL) {
     const lookups = await catalogue.lookUp(videoIds.slice(start, start + MOST_PER_CALL));
     if (!isWanted()) return;
-    await store.write(saveLookups, lookups);
+    await store.write(saveLookups, [...lookups]);
   }
 
   if (clock() - settings.get(creatorsRefreshedAt) < REFRESH_AFTER_MS) return;

@@ -72,7 +72,7 @@ export function RemotePlaylistHeader({ playlist, videos, hasMore, onPlay }: Prop
           <Button
             label="Add all to queue"
             icon={ListEnd}
-            onPress={() => withEveryVideo((all) => queueList(session, all, {}))}
+            onPress={() => withEveryVideo((all) => queueList(session, all))}
             {...key}
           />
         </View>

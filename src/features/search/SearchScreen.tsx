@@ -1,5 +1,5 @@
-import { useEffect, useState, type ReactElement } from 'react';
-import { Keyboard } from 'react-native';
+import { useEffect, useRef, useState, type ComponentRef, type ReactElement } from 'react';
+import { Keyboard, type TextInput } from 'react-native';
 import { useSession } from '@/core/session';
 import { parseLink } from '@/domain/links';
 import { LinkRow, useLinkOpener } from '@/features/links';
@@ -20,6 +20,7 @@ export function SearchScreen(): ReactElement {
   // Kept out of the route, or the browser's history would store it.
   const [submitted, setSubmitted] = useState<string | null>(null);
   const [category, setCategory] = useState<Category>('all');
+  const field = useRef<ComponentRef<typeof TextInput>>(null);
   const opener = useLinkOpener();
   const link = parseLink(text);
 
@@ -28,6 +29,8 @@ export function SearchScreen(): ReactElement {
   function type(next: string): void {
     setText(next);
     setSubmitted(null);
+    // Clearing the text, or taking a suggestion into it, is followed by more typing.
+    field.current?.focus();
   }
 
   function search(typed: string): void {
@@ -55,6 +58,7 @@ export function SearchScreen(): ReactElement {
     <Screen
       title={
         <SearchField
+          ref={field}
           label="Search YouTube"
           value={text}
           maxLength={LONGEST_TEXT}

@@ -56,7 +56,7 @@ export function Suggestions({ text, onChoose, onFill }: Props): ReactElement {
           onPress={() => onChoose(suggestion)}
           trailing={
             <IconButton
-              label={`Add to “${suggestion}”`}
+              label={`Go on typing after “${suggestion}”`}
               icon={ArrowUpLeft}
               size={19}
               tone="muted"

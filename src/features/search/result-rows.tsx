@@ -8,18 +8,19 @@ import { countOf } from '@/domain/text';
 import type { Creator } from '@/domain/video';
 import type { PlaylistSummary } from '@/services/catalogue/catalogue';
 import { Artwork } from '@/ui/Artwork';
+import { Avatar } from '@/ui/Avatar';
 import { Icon } from '@/ui/Icon';
 import { Row } from '@/ui/Row';
 import { EmptyState } from '@/ui/states';
-import { radius } from '@/ui/theme';
 
+const PICTURE_SIZE = 54;
 const OPENS = <Icon glyph={ChevronRight} size={19} tone="muted" />;
 
 export function CreatorResult({ creator }: { creator: Creator }): ReactElement {
   return (
     <Row
       title={creator.name}
-      leading={<Artwork url={creator.avatarUrl} style={[styles.picture, styles.round]} />}
+      leading={<Avatar creator={creator} size={PICTURE_SIZE} />}
       accessory={OPENS}
       lines={2}
       onPress={() => goTo('Creator', { creatorId: creator.creatorId })}
@@ -50,6 +51,5 @@ export function NoResults({ areBanned = false }: { areBanned?: boolean }): React
 }
 
 const styles = StyleSheet.create({
-  picture: { width: 54, height: 54 },
-  round: { borderRadius: radius.round },
+  picture: { width: PICTURE_SIZE, height: PICTURE_SIZE },
 });
