@@ -1,6 +1,6 @@
 import type { Unsubscribe } from '@/domain/emitter';
 
 /** Nothing can be shared to a page. Links are pasted into Search. */
-export function watchIncoming(_receive: (text: string) => void): Unsubscribe {
+export function watchIncoming(): Unsubscribe {
   return () => undefined;
 }
