@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { linkIntentFilters, linkPlugins } from './config/links.ts';
 import { version } from './package.json';
 
 // An install upgrades in place, keeping its library, only while this and the signing key stay the same.
@@ -27,6 +28,7 @@ const config: ExpoConfig = {
     versionCode: buildNumber,
     // The system's cloud backup would copy libraries off the device, beyond the reach of deletion.
     allowBackup: false,
+    intentFilters: linkIntentFilters,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive.png',
       monochromeImage: './assets/monochrome.png',
@@ -45,6 +47,7 @@ const config: ExpoConfig = {
   web: { bundler: 'metro', output: 'single', favicon: './assets/favicon.png' },
   plugins: [
     ['expo-video', { supportsBackgroundPlayback: true, supportsPictureInPicture: true }],
+    ...linkPlugins,
     './config/pause-on-disconnect.js',
     [
       'expo-splash-screen',

@@ -1,26 +1,17 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { build } from 'esbuild';
 import { VIDEOS } from '../stand-ins/catalogue';
+import { standInNetwork } from '../support/stand-in-network';
 import { expect, test as base } from '../support/test';
 
 const test = base.extend({
   // eslint-disable-next-line no-empty-pattern
   baseURL: async ({}, provide) => {
-    const outfile = './.cache/stand-in-network.mjs';
-    await build({
-      entryPoints: ['e2e/package/stand-in-network.ts'],
-      bundle: true,
-      platform: 'node',
-      format: 'esm',
-      external: ['msw'],
-      outfile,
-    });
     const command = spawn(process.env.INSTALLED_COMMAND ?? '', {
       env: {
         ...process.env,
         PORT: '0',
-        NODE_OPTIONS: `--import ${outfile}`,
+        ...(await standInNetwork(test.info().outputDir)),
       },
       stdio: ['ignore', 'pipe', 'inherit'],
     });

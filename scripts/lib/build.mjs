@@ -8,6 +8,7 @@ const INPUTS = [
   'src',
   'public',
   'assets',
+  'config',
   'index.ts',
   'app.config.ts',
   'metro.config.js',
@@ -29,4 +30,9 @@ export function exportApp(folder, platforms, env = {}) {
       writeFileSync(`${file}.gz`, gzipSync(readFileSync(file)));
     }
   });
+}
+
+export function bundleForNode(entry, outfile, ...options) {
+  const always = ['--bundle', '--platform=node', '--format=esm', '--log-level=warning'];
+  run('esbuild', [entry, `--outfile=${outfile}`, ...always, ...options]);
 }

@@ -2,7 +2,7 @@ import { mkdtempSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
-import { exportApp } from './build.mjs';
+import { bundleForNode, exportApp } from './build.mjs';
 import { requireBrowser, requireFfmpeg } from './setup.mjs';
 import { run } from './shell.mjs';
 
@@ -11,8 +11,7 @@ export const COMMAND_FILE = 'dist/ad-free-music.mjs';
 /** The web app, and the one-file command that serves it. */
 export function buildPackage() {
   exportApp('dist/web', ['web']);
-  const options = ['--bundle', '--platform=node', '--format=esm', '--log-level=warning'];
-  run('esbuild', ['server/main.ts', ...options, `--outfile=${COMMAND_FILE}`]);
+  bundleForNode('server/main.ts', COMMAND_FILE);
 }
 
 /** Installs the package outside the checkout in both ways, and plays a song through each. */

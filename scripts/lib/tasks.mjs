@@ -1,4 +1,4 @@
-import { exportApp } from './build.mjs';
+import { bundleForNode, exportApp } from './build.mjs';
 import { buildPackage, checkPackage, COMMAND_FILE } from './package.mjs';
 import { requireBrowser, requireFfmpeg } from './setup.mjs';
 import { run } from './shell.mjs';
@@ -50,6 +50,13 @@ export const tasks = {
   },
   'bundle-phones'() {
     exportApp('dist/phones', ['android', 'ios']);
+  },
+  doctor() {
+    // Bundled, to give the app's code Node's crypto in place of the phone's.
+    const outfile = '.cache/doctor.mjs';
+    const alias = '--alias:expo-crypto=./scripts/lib/expo-crypto.ts';
+    bundleForNode('scripts/doctor.ts', outfile, alias, '--external:youtubei.js');
+    run('node', [outfile]);
   },
   inspect(args) {
     run('tsx', ['scripts/inspect.ts', ...args]);

@@ -5,6 +5,7 @@ import { apiKey } from '@/features/api-key/feature';
 import { backup } from '@/features/backup/feature';
 import { bans } from '@/features/bans/feature';
 import { bookmarks } from '@/features/bookmarks/feature';
+import { doctor } from '@/features/doctor/feature';
 import { duplicates } from '@/features/duplicates/feature';
 import { favorites } from '@/features/favorites/feature';
 import { following } from '@/features/following/feature';
@@ -52,5 +53,6 @@ export const FEATURES: readonly Feature[] = [
   importing,
   about,
   backup,
+  doctor,
   systemControls,
 ];

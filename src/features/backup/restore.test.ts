@@ -34,12 +34,26 @@ const restore = (store: UserStore, text: string, mode: 'merge' | 'replace') =>
   store.write(restoreBackup, parseBackup(text), mode);
 
 test('every table and column is in the backup, or is known to be left out', async () => {
-  const LEFT_OUT = ['users', 'retirements', 'playlist_totals', 'track_matches'];
+  const LEFT_OUT = [
+    'users',
+    'retirements',
+    'playlist_totals',
+    'queue_items',
+    'queue_state',
+    'plays',
+    'track_matches',
+    'sponsor_segments',
+    'feed_checks',
+    'feed_items',
+    'lyrics',
+  ];
   const store = await openStore();
   const { rows } = await store.read(({ db }) =>
     sql`select t.name, group_concat(c.name) as columns from sqlite_schema t, pragma_table_info(t.name) c
       where t.type = 'table' and t.name not like 'sqlite_%' and c.name <> 'user_id'
-        and not (t.name = 'playlist_items' and c.name = 'id') group by t.name`.execute(db),
+        and not (t.name in ('playlist_items', 'import_tracks') and c.name = 'id') group by t.name`.execute(
+      db,
+    ),
   );
   const inSchema = rows
     .filter(({ name }) => !LEFT_OUT.includes(name))

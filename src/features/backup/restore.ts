@@ -25,6 +25,11 @@ export async function restoreBackup(
     }
   }
   const newIds = new Map<string, Map<unknown, string>>();
+  const playlistsHere = await db
+    .selectFrom('playlists')
+    .select('id')
+    .where('user_id', '=', userId)
+    .execute();
   try {
     for (const table of BACKUP_TABLES) {
       let rows = backup.rows[table.name] ?? [];
@@ -33,6 +38,9 @@ export async function restoreBackup(
       rows = withIds(table, rows, newIds);
       if (table.name === 'playlist_items' && mode === 'merge')
         rows = await missingItems(scope, rows);
+      // A playlist that is here already has its own tracks to match, or has matched them.
+      if (table.name === 'import_tracks')
+        rows = rows.filter(([playlistId]) => !playlistsHere.some(({ id }) => id === playlistId));
       await insertRows(scope, table, rows, mode);
     }
   } catch (error) {

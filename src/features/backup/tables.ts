@@ -35,7 +35,7 @@ export const BACKUP_TABLES: readonly BackupTable[] = [
       'fetched_at',
     ],
     orderBy: 'video_id',
-    only: usedBy('video_id', ['playlist_items', 'favorites', 'bookmarks']),
+    only: usedBy('video_id', ['playlist_items', 'favorites', 'bookmarks', 'resume_positions']),
     isReferenceData: true,
   },
   {
@@ -67,6 +67,19 @@ export const BACKUP_TABLES: readonly BackupTable[] = [
     newerBy: 'updated_at',
   },
   { name: 'distinct_videos', columns: ['verdict_id', 'video_id'], orderBy: 'verdict_id, video_id' },
+  {
+    name: 'resume_positions',
+    columns: ['video_id', 'position_sec', 'is_finished', 'updated_at'],
+    orderBy: 'video_id',
+    newerBy: 'updated_at',
+  },
+  { name: 'imported_playlists', columns: ['playlist_id', 'fingerprint'], orderBy: 'playlist_id' },
+  {
+    name: 'import_tracks',
+    columns: ['playlist_id', 'title', 'artist', 'duration_sec', 'state'],
+    orderBy: 'id',
+  },
+  { name: 'import_links', columns: ['remote_id', 'name'], orderBy: 'remote_id' },
   // Other searches would outlive their deletion in a snapshot.
   {
     name: 'search_entries',

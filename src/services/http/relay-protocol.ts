@@ -10,3 +10,10 @@ export const RELAY_USER_AGENT_HEADER = 'x-relay-user-agent';
 export function relayAddress(url: string): string {
   return url.replace(/^https:\/\//, RELAY_PATH);
 }
+
+/** The real URL of an address in an HLS manifest, which on the web the relay has rewritten. */
+export function manifestEntryUrl(uri: string, manifestUrl: string): string {
+  return uri.startsWith(RELAY_PATH)
+    ? uri.replace(RELAY_PATH, 'https://')
+    : new URL(uri, manifestUrl).href;
+}

@@ -1,5 +1,5 @@
 import { Parser } from 'm3u8-parser';
-import { RELAY_PATH } from '@/services/http/relay-protocol';
+import { manifestEntryUrl } from '@/services/http/relay-protocol';
 
 interface Wanted {
   quality: 'high' | 'low';
@@ -35,9 +35,5 @@ export function audioRendition(master: string, masterUrl: string, wanted: Wanted
     renditions.find(([, rendition]) => rendition.default) ??
     renditions[0];
   const uri = chosen?.[1].uri;
-  if (!uri) return null;
-  // On the web the relay has already rewritten the address.
-  return uri.startsWith(RELAY_PATH)
-    ? uri.replace(RELAY_PATH, 'https://')
-    : new URL(uri, masterUrl).href;
+  return uri ? manifestEntryUrl(uri, masterUrl) : null;
 }

@@ -1,0 +1,11 @@
+import { describeResult, runChecks } from '@/features/doctor/checks';
+import { Http } from '@/services/http/http';
+import { createDirectRoute } from '@/services/youtube-direct';
+
+const http = new Http({ fetch: (url, request) => fetch(url, request), address: (url) => url });
+const direct = createDirectRoute(http);
+
+void runChecks({ http, catalogue: direct, resolver: direct }, (result) => {
+  console.log(describeResult(result));
+  if (result.outcome === 'fails') process.exitCode = 1;
+});
