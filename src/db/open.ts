@@ -13,8 +13,9 @@ const COPY_NAME = 'library-before-migration.db';
 export async function openDatabase(): Promise<Database> {
   const sqlite = await openFile(fileName(readGeneration()));
   try {
+    // `secure_delete` keeps what the user deleted from staying readable in the file.
     await sqlite.execAsync(
-      'PRAGMA foreign_keys = ON; PRAGMA cache_size = -16000; PRAGMA temp_store = MEMORY;',
+      'PRAGMA foreign_keys = ON; PRAGMA cache_size = -16000; PRAGMA temp_store = MEMORY; PRAGMA secure_delete = ON;',
     );
     await migrate(sqlite, { beforeUpgrade: () => copyBeforeMigration(sqlite, COPY_NAME) });
   } catch (error) {
