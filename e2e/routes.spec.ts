@@ -30,6 +30,7 @@ test('a stream refused at 40 s carries on from there in the embed', async ({
   await expect(bar).toHaveAttribute('aria-valuetext', /^0:[45]\d of 3:00$/);
   expect((await app.media()).paused).toBe(true);
   await expectEmbedUncovered(page);
+  await expect(page.getByRole('radio', { name: 'Audio' })).toHaveCount(0);
   await app.screenshot('fallback-player');
 
   standIns.reset();
@@ -72,6 +73,7 @@ test('the embed stays uncovered and keeps playing across screens and sheets', as
   await expectEmbedToPlay(page, song.id, 90);
   await app.button('Pause and hide YouTube’s player').click();
   await expect(embedFrame(page)).toHaveCount(0);
+  await app.screenshot('embed-put-away');
   await app.button('Play').click();
   await expectEmbedToPlay(page, song.id, 90);
 });

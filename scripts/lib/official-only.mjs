@@ -8,7 +8,7 @@ const OFFICIAL = 'dist/official-only';
 
 /** Text that survives minifying and Hermes, by the code that holds it. */
 const TRACES = {
-  'youtubei.js': 'INNERTUBE_CONTEXT',
+  'youtubei.js': 'X-Youtube-Client-Name',
   'the stream client': 'VISIONOS',
   'the direct catalogue': 'retrieve_innertube_config',
   'the HLS parser': 'EXT-X-MEDIA',
@@ -26,6 +26,7 @@ function tracesIn(folder) {
 export function checkOfficialOnly(args) {
   exportApp('dist/phones', ['android', 'ios']);
   exportApp(OFFICIAL, ['web', 'android', 'ios'], {
+    EXPO_NO_DOTENV: '1',
     EXPO_PUBLIC_OFFICIAL_ONLY: '1',
     EXPO_PUBLIC_YOUTUBE_API_KEY: 'STANDINKEY',
   });

@@ -8,7 +8,6 @@ import { standIns } from '@test/stand-ins';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { HttpResponse } from 'msw';
 import { createVideo } from '@/domain/video';
-import type { RoutingEngine } from '@/playback/engines/routing-engine';
 
 const [first, second, third, fourth] = [
   VIDEOS.song,
@@ -32,16 +31,16 @@ const hearsDirect = () => waitFor(() => expect(nativePlayer().playing).toBe(true
 const breakStream = () => act(async () => nativePlayer().setStatus('error'));
 
 async function playDirect() {
-  const { playback, routes } = (await renderApp()).session;
+  const { playback } = (await renderApp()).session;
   await act(async () => playback.playAll([first, second]));
   await hearsDirect();
   await act(async () => nativePlayer().advance(40));
-  return { playback, engine: routes.routing as RoutingEngine };
+  return playback;
 }
 
 test('a refusal mid-song hands over at the same position and speed', async () => {
-  const { playback, engine } = await playDirect();
-  await act(async () => engine.setSpeed(1.5));
+  const playback = await playDirect();
+  await act(async () => playback.setSpeed(1.5));
   refuseEverything();
   await breakStream();
 
@@ -86,7 +85,7 @@ test('after three refusals the direct route rests, until "Try again now"', async
 });
 
 test('with the screen off it stops with the queue intact, says why, and Play carries on', async () => {
-  const { playback } = await playDirect();
+  const playback = await playDirect();
   await setAppState('background');
   refuseEverything();
   await breakStream();
@@ -123,7 +122,7 @@ test.each([
     () => standIns.use(innertube('player', () => new HttpResponse(null, { status: 503 }))),
   ],
 ])('a failure of the kind "%s" is no refusal', async (kind, arrange) => {
-  const { playback } = await playDirect();
+  const playback = await playDirect();
   await act(async () => arrange());
   await breakStream();
   await waitFor(() => expect(playback.state.get().failure?.kind).toBe(kind));
@@ -131,7 +130,7 @@ test.each([
 });
 
 test('changes of network, one after another, are no refusal', async () => {
-  const { playback } = await playDirect();
+  const playback = await playDirect();
   for (const network of ['CELLULAR', 'WIFI', 'CELLULAR'] as const) {
     await act(async () => setNetwork(network));
     await breakStream();

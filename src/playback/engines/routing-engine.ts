@@ -114,6 +114,7 @@ export class RoutingEngine implements Engine {
   stop(): void {
     this.current = null;
     this.active.stop();
+    this.followChoices();
   }
 
   /** Ends any rest, and moves the video that is playing back to the direct route. */

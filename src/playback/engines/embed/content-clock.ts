@@ -5,7 +5,7 @@ const LENGTH_TOLERANCE_SEC = 2;
 /** A seek can land on a keyframe about two seconds early. */
 const LANDING_MARGIN_SEC = 3;
 /** How many reports may still show the old time before a seek is taken to have gone elsewhere. */
-const PATIENCE = 8;
+const PATIENCE = 20;
 
 /** The position in the video itself, from a player whose clock can be an ad's, or out of date. */
 export class ContentClock {

@@ -29,6 +29,8 @@ interface Current extends Wish {
 }
 
 const MAX_SPEED = 2;
+/** The player itself updates only about four times a second. */
+const SHORTEST_TICK_SEC = 0.1;
 const ANSWER_TIMEOUT_MS = 20_000;
 /** The page stays this long after a video, in case another follows. */
 const LINGER_MS = 3000;
@@ -129,9 +131,8 @@ export class EmbedEngine implements Engine {
   }
 
   setTickInterval(seconds: number): void {
-    if (seconds === this.tickSec) return;
-    this.tickSec = seconds;
-    this.send({ type: 'tick', seconds });
+    this.tickSec = Math.max(seconds, SHORTEST_TICK_SEC);
+    this.send({ type: 'tick', seconds: this.tickSec });
   }
 
   stop(): void {
