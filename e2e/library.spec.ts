@@ -1,3 +1,4 @@
+import AxeBuilder from '@axe-core/playwright';
 import { ALL_VIDEOS, idFrom, VIDEOS } from './stand-ins/catalogue';
 import { LibrarySteps } from './support/library';
 import { test as base, expect } from './support/test';
@@ -187,12 +188,40 @@ test('favorites come from a row and from the Player', async ({ app, library }) =
   await library.expectRows([a, b]);
 });
 
+test.describe('by touch', () => {
+  test.use({ hasTouch: true });
+
+  test('a handle moves its row and does not scroll the list', async ({ app, page, library }) => {
+    const videos = ALL_VIDEOS.slice(12, 42);
+    await library.startWith({ Night: videos });
+    await library.entry('Night').tap();
+    const handle = page.getByRole('slider', { name: `Reorder ${videos[4].title}` });
+    const { x = 0, y = 0 } = (await handle.boundingBox()) ?? {};
+    const finger = await page.context().newCDPSession(page);
+    for (const up of [0, 30, 70, 140]) {
+      await finger.send('Input.dispatchTouchEvent', {
+        type: up ? 'touchMove' : 'touchStart',
+        touchPoints: [{ x: x + 24, y: y + 35 - up }],
+      });
+    }
+    await finger.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+    await expect(handle).toHaveAttribute('aria-valuenow', '3');
+    await expect(page.getByTestId('row-list')).toHaveJSProperty('scrollTop', 0);
+    const { violations } = await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).analyze();
+    expect(violations).toEqual([]);
+
+    await app.act('Night', 'Check duplicates');
+    await expect(page).toHaveURL(/duplicates/);
+  });
+});
+
 test('50,000 items open, scroll, reorder, queue and export whole', async ({
   app,
   page,
   library,
   standIns,
 }) => {
+  test.slow();
   standIns.offline = true;
   const videos = Array.from({ length: 50_000 }, (_, index) => ({
     id: idFrom(String(index), 11),

@@ -1,5 +1,6 @@
 import {
   memo,
+  startTransition,
   useEffect,
   useLayoutEffect,
   useMemo,
@@ -9,7 +10,7 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { Animated, ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { clamp } from '@/domain/numbers';
 import { DragRowContext } from './DragHandle';
 import { SkeletonRows } from './states';
@@ -41,6 +42,7 @@ interface Props<Item> {
 
 /** Rows drawn beyond each edge once the list has scrolled. */
 const SPARE_ROWS = 8;
+const HEADER_ROWS = 5;
 
 /**
  * A list whose rows can be dragged. They all have one height, so it touches only those on screen,
@@ -62,7 +64,9 @@ export function ReorderList<Item>({
   const rowHeight = Math.ceil(10 + 60 * Math.max(1, window.fontScale));
   const scroller = useRef<ComponentRef<typeof ScrollView>>(null);
   const [topRow, setTopRow] = useState(initialScrollIndex);
-  const [hasScrolled, setScrolled] = useState(false);
+  // The first frame draws only what fits under a header. The rest follows at low priority.
+  const [spare, setSpare] = useState(ListHeaderComponent ? -HEADER_ROWS : 0);
+  useEffect(() => startTransition(() => setSpare((rows) => Math.max(0, rows))), []);
   const startAt = useRef(initialScrollIndex);
   const geometry = useRef<Geometry<Item>>({
     data,
@@ -76,13 +80,12 @@ export function ReorderList<Item>({
     },
   });
   useLayoutEffect(() => void Object.assign(geometry.current, { data, rowHeight, onMove }));
-  const { drag, lift, controls } = useRowDrag(geometry, data);
+  const { drag, controls } = useRowDrag(geometry, data);
 
   const onScreen = Math.ceil(window.height / rowHeight);
-  const spare = hasScrolled ? SPARE_ROWS : 0;
   const top = clamp(topRow, 0, Math.max(0, data.length - onScreen));
-  const first = Math.max(0, top - spare);
-  const end = Math.min(data.length, top + onScreen + spare);
+  const first = Math.max(0, top - Math.max(0, spare));
+  const end = Math.min(data.length, top + Math.max(1, onScreen + spare));
   useEffect(() => onRangeChange?.(first, end), [onRangeChange, first, end]);
 
   const indexes = Array.from({ length: end - first }, (_, offset) => first + offset);
@@ -92,6 +95,7 @@ export function ReorderList<Item>({
 
   function placeOf(index: number): number {
     if (!drag) return index;
+    if (index === drag.from) return drag.place;
     if (index > drag.from && index <= drag.to) return index - 1;
     return index < drag.from && index >= drag.to ? index + 1 : index;
   }
@@ -112,7 +116,7 @@ export function ReorderList<Item>({
       }}
       onScroll={({ nativeEvent: { contentOffset } }) => {
         geometry.current.offset = contentOffset.y;
-        setScrolled(true);
+        setSpare(SPARE_ROWS);
         setTopRow(Math.floor((contentOffset.y - geometry.current.headerHeight) / rowHeight));
       }}
     >
@@ -127,20 +131,16 @@ export function ReorderList<Item>({
           const isHeld = drag?.from === index;
           const item = isHeld ? drag.item : data.at(index);
           return (
-            <Animated.View
+            <Cell
               key={item === undefined ? `unread ${index}` : keyExtractor(item)}
-              style={[
-                styles.row,
-                { top: placeOf(index) * rowHeight, height: rowHeight },
-                isHeld && [styles.held, { transform: [{ translateY: lift }] }],
-              ]}
-            >
-              {item === undefined ? (
-                <SkeletonRows count={1} />
-              ) : (
-                <Cell item={item} index={index} controls={controls} renderItem={renderItem} />
-              )}
-            </Animated.View>
+              item={item}
+              index={index}
+              top={placeOf(index) * rowHeight}
+              height={rowHeight}
+              isHeld={isHeld}
+              controls={controls}
+              renderItem={renderItem}
+            />
           );
         })}
       </View>
@@ -151,13 +151,40 @@ export function ReorderList<Item>({
 interface CellProps {
   item: unknown;
   index: number;
+  top: number;
+  height: number;
+  isHeld: boolean;
   controls: DragControls<unknown>;
   renderItem(row: { item: unknown; index: number }): ReactNode;
 }
 
-const Cell = memo(function Cell({ item, index, controls, renderItem }: CellProps): ReactElement {
-  const row = useMemo(() => ({ item, index, controls }), [item, index, controls]);
-  return <DragRowContext value={row}>{renderItem({ item, index })}</DragRowContext>;
+const Cell = memo(function Cell({
+  item,
+  index,
+  top,
+  height,
+  isHeld,
+  controls,
+  renderItem,
+}: CellProps): ReactElement {
+  const styles = useStyles();
+  const content = useMemo(
+    () =>
+      item === undefined ? (
+        <SkeletonRows count={1} />
+      ) : (
+        <DragRowContext value={{ item, index, controls }}>
+          {renderItem({ item, index })}
+        </DragRowContext>
+      ),
+    [item, index, controls, renderItem],
+  );
+  // Left to itself, a phone would flatten this view, and rebuild it under the finger when held.
+  return (
+    <View collapsable={false} style={[styles.row, { top, height }, isHeld && styles.held]}>
+      {content}
+    </View>
+  );
 });
 
 const useStyles = themedStyles((colors) => ({

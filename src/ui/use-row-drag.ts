@@ -1,5 +1,4 @@
 import { useEffect, useMemo, useRef, useState, type RefObject } from 'react';
-import { Animated } from 'react-native';
 import { clamp } from '@/domain/numbers';
 import { attempt } from './Toast';
 
@@ -18,6 +17,8 @@ interface Drag<Item> {
   item: Item;
   from: number;
   to: number;
+  /** Where it is drawn, as an index with a fraction. */
+  place: number;
   /** The data at the drop. The rows stay as they were dropped until it is replaced. */
   droppedOn?: object;
 }
@@ -38,9 +39,8 @@ const EDGE_SPEED = 0.25;
 export function useRowDrag<Item>(
   geometry: RefObject<Geometry<Item>>,
   data: object,
-): { drag: Drag<Item> | null; lift: Animated.Value; controls: DragControls<Item> } {
+): { drag: Drag<Item> | null; controls: DragControls<Item> } {
   const [drag, setDrag] = useState<Drag<Item> | null>(null);
-  const [lift] = useState(() => new Animated.Value(0));
   const held = useRef<(Drag<Item> & { fingerY: number; startY: number; offset: number }) | null>(
     null,
   );
@@ -52,10 +52,8 @@ export function useRowDrag<Item>(
       const { data, rowHeight, offset } = geometry.current;
       row.fingerY = fingerY;
       const travel = fingerY - row.startY + offset - row.offset;
-      const place = clamp(row.from + travel / rowHeight, 0, data.length - 1);
-      lift.setValue((place - row.from) * rowHeight);
-      if (Math.round(place) === row.to) return;
-      row.to = Math.round(place);
+      row.place = clamp(row.from + travel / rowHeight, 0, data.length - 1);
+      row.to = Math.round(row.place);
       setDrag({ ...row });
     }
 
@@ -97,16 +95,22 @@ export function useRowDrag<Item>(
       cancel,
       start(item, index, fingerY) {
         const { offset } = geometry.current;
-        held.current = { item, from: index, to: index, fingerY, startY: fingerY, offset };
-        lift.setValue(0);
+        held.current = {
+          item,
+          from: index,
+          to: index,
+          place: index,
+          fingerY,
+          startY: fingerY,
+          offset,
+        };
         setDrag({ ...held.current });
       },
       drop() {
         const row = held.current;
         if (!row || row.from === row.to) return cancel();
         held.current = null;
-        lift.setValue((row.to - row.from) * geometry.current.rowHeight);
-        setDrag({ ...row, droppedOn: geometry.current.data });
+        setDrag({ ...row, place: row.to, droppedOn: geometry.current.data });
         return move(row.item, row.from, row.to);
       },
       step(item, index, by) {
@@ -115,7 +119,7 @@ export function useRowDrag<Item>(
       },
     };
     return { controls, scrollAtEdge };
-  }, [geometry, lift]);
+  }, [geometry]);
 
   const isHeld = drag !== null && !drag.droppedOn;
   useEffect(() => {
@@ -124,5 +128,5 @@ export function useRowDrag<Item>(
     return () => clearInterval(timer);
   }, [isHeld, scrollAtEdge]);
 
-  return { drag: isHeld || drag?.droppedOn === data ? drag : null, lift, controls };
+  return { drag: isHeld || drag?.droppedOn === data ? drag : null, controls };
 }

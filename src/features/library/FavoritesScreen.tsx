@@ -7,7 +7,7 @@ import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/states';
 import { FAVORITES_SOURCE } from './data/sources';
 import { summariseFavorites } from './data/summaries';
-import { ListScreen } from './list/ListScreen';
+import { ListScreen } from './ListScreen';
 import { exportAction } from './playlist-actions';
 
 export function FavoritesScreen(): ReactElement {

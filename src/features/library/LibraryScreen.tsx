@@ -6,7 +6,6 @@ import ListMusic from 'lucide-react-native/icons/list-music';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, useState, type ReactElement } from 'react';
-import { useQuery } from '@/core/hooks';
 import { useSession, type Session } from '@/core/session';
 import { startImport } from '@/features/import';
 import { Button, IconButton } from '@/ui/Button';
@@ -17,7 +16,7 @@ import { Inset } from '@/ui/Section';
 import { EmptyState, FailureState, SkeletonRows } from '@/ui/states';
 import { attempt } from '@/ui/Toast';
 import { searchSongs } from './data/search';
-import { useLastResult, useSettledText } from './hooks';
+import { useQueryInFocus, useSettledText } from './hooks';
 import { foundItems, orderSetting, topItems } from './library-items';
 import { LibraryList } from './LibraryList';
 import { duplicatesAction, newFolder, newPlaylist } from './playlist-actions';
@@ -34,8 +33,8 @@ export function LibraryScreen(): ReactElement {
   const session = useSession();
   const [typed, setTyped] = useState('');
   const query = useSettledText(typed);
-  const search = useQuery(searchSongs, query);
-  const songs = useLastResult(search).data;
+  const search = useQueryInFocus(searchSongs, query);
+  const songs = search.data;
   const { data: contents, failure = search.failure } = useContents();
   const items = useMemo(
     () => contents && (query ? foundItems(contents, query, songs ?? []) : topItems(contents)),
@@ -53,7 +52,7 @@ export function LibraryScreen(): ReactElement {
       ],
     });
 
-  const noMatches = search.data ? (
+  const noMatches = songs ? (
     <EmptyState icon={SearchX} title="Nothing matches" hint="Try fewer or shorter words." />
   ) : null;
   const noPlaylists = (

@@ -8,7 +8,7 @@ import { EmptyState } from '@/ui/states';
 import { playlistSource } from './data/sources';
 import { listPlaylists } from './data/summaries';
 import { Gone } from './Gone';
-import { ListScreen } from './list/ListScreen';
+import { ListScreen } from './ListScreen';
 import { playlistActions } from './playlist-actions';
 
 export function PlaylistScreen({ route, navigation }: ScreenProps<'Playlist'>): ReactElement {

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useQuery } from '@/core/hooks';
 import { goTo } from '@/core/navigation';
 import { useSession } from '@/core/session';
 import { countOf } from '@/domain/text';
@@ -10,6 +9,7 @@ import { Text } from '@/ui/Text';
 import { space } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
 import { listPlaylists } from './data/summaries';
+import { useQueryInFocus } from './hooks';
 import { Mosaic } from './Mosaic';
 import { showPlaylistMenu } from './playlist-actions';
 
@@ -18,7 +18,7 @@ const CARD_WIDTH = 112;
 /** The playlists changed most recently, on Home. */
 export function PlaylistsShelf(): ReactElement | null {
   const session = useSession();
-  const { data: playlists } = useQuery(listPlaylists, { limit: 8 });
+  const { data: playlists } = useQueryInFocus(listPlaylists, { limit: 8 });
   if (!playlists?.length) return null;
   return (
     <Section title="Playlists" action={{ label: 'See all', onPress: () => goTo('Library') }}>

@@ -55,7 +55,7 @@ async function settleRepeats(
   const fresh = await store.read(notYetIn, id, videos);
   const repeats = videos.length - fresh.length;
   if (repeats === 0) return videos;
-  const onlyNew = { label: `Add only the ${countOf(fresh.length, 'new song')}`, value: fresh };
+  const onlyNew = { label: 'Add only new songs', value: fresh };
   return ask<readonly Video[]>({
     title: 'Already in playlist',
     message: `“${name}” already has ${videos.length === 1 ? 'this song' : `${repeats} of these songs`}.`,

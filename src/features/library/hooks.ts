@@ -1,5 +1,7 @@
-import { useEffect, useRef, useState } from 'react';
-import type { QueryState } from '@/db/user-store';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useEffect, useState } from 'react';
+import { useSession } from '@/core/session';
+import type { Operation, QueryState } from '@/db/user-store';
 
 const TYPING_PAUSE_MS = 150;
 
@@ -14,9 +16,23 @@ export function useSettledText(text: string): string {
   return settled;
 }
 
-/** Keeps a query's last result on show while it is read with new arguments. */
-export function useLastResult<Result>({ data, failure }: QueryState<Result>): QueryState<Result> {
-  const last = useRef(data);
-  useEffect(() => void (last.current = data ?? last.current), [data]);
-  return { data: data ?? last.current, failure };
+/**
+ * Like `useQuery`, but it rests while another screen covers this one, so that it never holds up
+ * the reads of the one on top. Its last result stays until the next, also across new arguments.
+ */
+export function useQueryInFocus<Args extends unknown[], Result>(
+  query: Operation<Args, Result>,
+  ...args: Args
+): QueryState<Result> {
+  const { store } = useSession();
+  const [state, setState] = useState<QueryState<Result>>({});
+  const key = JSON.stringify(args);
+  useFocusEffect(
+    useCallback(() => {
+      const live = store.live(query, ...(JSON.parse(key) as Args));
+      if ('data' in live.get()) setState(live.get());
+      return live.subscribe(() => setState(live.get()));
+    }, [store, query, key]),
+  );
+  return state;
 }

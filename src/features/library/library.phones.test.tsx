@@ -104,7 +104,7 @@ test('a long press selects, and a move can leave out what the target has', async
   await press('Move to playlist');
   await press(/^Day/);
   await screen.findByText('“Day” already has 1 of these songs.');
-  await press('Add only the 1 new song');
+  await press('Add only new songs');
   await waitFor(() => expect(shown()).toEqual(['B']));
   expect(await titlesIn(session.store, day)).toEqual(['A', 'C']);
   await press('Undo');

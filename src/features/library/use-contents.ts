@@ -1,12 +1,13 @@
 import { useMemo } from 'react';
-import { useQuery, useSetting } from '@/core/hooks';
+import { useSetting } from '@/core/hooks';
 import type { QueryState } from '@/db/user-store';
 import { readContents, type Contents } from './data/summaries';
+import { useQueryInFocus } from './hooks';
 import { inLibraryOrder, orderSetting } from './library-items';
 
 /** Every folder and playlist, in the order that the user chose. */
 export function useContents(): QueryState<Contents> {
-  const { data, failure } = useQuery(readContents);
+  const { data, failure } = useQueryInFocus(readContents);
   const [order] = useSetting(orderSetting);
   return { data: useMemo(() => data && inLibraryOrder(data, order), [data, order]), failure };
 }

@@ -111,7 +111,7 @@ test('a library search lists each kept song once, with where it is', async () =>
   await store.write(addFavorites, [song('CAFE noir')]);
   await store.write(saveVideos, [song('Cafe that was only played')]);
   const found = await store.read(searchSongs, 'cafe');
-  expect(found.map((hit) => [hit.video.title, hit.playlistIds, hit.isFavorite])).toEqual([
+  expect(found?.map((hit) => [hit.video.title, hit.playlistIds, hit.isFavorite])).toEqual([
     ['Café', [one, two], false],
     ['CAFE noir', [], true],
   ]);

@@ -27,9 +27,12 @@ export interface Found {
   isFavorite: boolean;
 }
 
-/** Songs in any playlist or in Favorites, each once. One more than the limit says there are more. */
-export async function searchSongs({ db, userId }: Scope, typed: string): Promise<Found[]> {
-  if (typed === '') return [];
+/**
+ * Songs in any playlist or in Favorites, each once, or null when nothing is typed. One more than
+ * the limit says that there are more.
+ */
+export async function searchSongs({ db, userId }: Scope, typed: string): Promise<Found[] | null> {
+  if (typed === '') return null;
   const ofVideo = sql`user_id = videos.user_id and video_id = videos.video_id`;
   const isFavorite = sql<number>`exists (select 1 from favorites where ${ofVideo})`;
   const rows = await db

@@ -9,12 +9,12 @@ import { removeItems, restoreItems } from '@/db/playlists';
 import { countOf } from '@/domain/text';
 import { playList, queueList } from '@/features/queue';
 import type { SheetAction } from '@/ui/dialogs';
-import { addToPlaylist } from '../add-to-playlist';
-import { readEntries, readKeys, videosOf, type Arrangement, type Entry } from '../data/entries';
-import { keepOrder, moveItem, moveToEnd, setPositions } from '../data/order';
-import type { EntryKey, ListSource } from '../data/sources';
-import { removeFromFavorites } from '../favorite-commands';
-import { offerUndo } from '../undo';
+import { addToPlaylist } from './add-to-playlist';
+import { readEntries, readKeys, videosOf, type Arrangement, type Entry } from './data/entries';
+import { keepOrder, moveItem, moveToEnd, setPositions } from './data/order';
+import type { EntryKey, ListSource } from './data/sources';
+import { removeFromFavorites } from './favorite-commands';
+import { offerUndo } from './undo';
 
 /** What can be done with a playlist or with Favorites, as it is sorted and filtered now. */
 export class ListCommands {

@@ -14,11 +14,11 @@ import { ReorderList } from '@/ui/ReorderList';
 import { Screen } from '@/ui/Screen';
 import { Inset } from '@/ui/Section';
 import { EmptyState, FailureState, SkeletonRows } from '@/ui/states';
-import { AS_STORED, isAsStored, type Arrangement, type Entry } from '../data/entries';
-import type { EntryKey, ListSource } from '../data/sources';
-import type { ListSummary } from '../data/summaries';
-import { ListHeading } from '../ListHeading';
-import { PlayKeys } from '../PlayKeys';
+import { AS_STORED, isAsStored, type Arrangement, type Entry } from './data/entries';
+import type { EntryKey, ListSource } from './data/sources';
+import type { ListSummary } from './data/summaries';
+import { ListHeading } from './ListHeading';
+import { PlayKeys } from './PlayKeys';
 import { EntryRow } from './EntryRow';
 import { FilterBar } from './FilterBar';
 import { ListCommands } from './list-commands';
@@ -83,7 +83,7 @@ export function ListScreen({ title, source, summary, icon, menu, empty }: Props)
   if (failure || !rows || !summary.data) {
     return (
       <Screen title={title}>
-        {failure ? <FailureState failure={failure} /> : <SkeletonRows />}
+        {failure ? <FailureState failure={failure} /> : <SkeletonRows count={3} />}
       </Screen>
     );
   }

@@ -6,7 +6,7 @@ import { countOf } from '@/domain/text';
 import { IconButton } from '@/ui/Button';
 import { showActions } from '@/ui/dialogs';
 import { attempt } from '@/ui/Toast';
-import type { EntryKey } from '../data/sources';
+import type { EntryKey } from './data/sources';
 import type { ListCommands } from './list-commands';
 
 export type Selection = ReadonlySet<EntryKey>;

@@ -10,8 +10,8 @@ import { DragHandle } from '@/ui/ReorderList';
 import { Row } from '@/ui/Row';
 import { space } from '@/ui/theme';
 import { attempt } from '@/ui/Toast';
-import type { Entry } from '../data/entries';
-import type { EntryKey } from '../data/sources';
+import type { Entry } from './data/entries';
+import type { EntryKey } from './data/sources';
 import type { ListCommands } from './list-commands';
 
 interface Props {

@@ -6,9 +6,9 @@ import { SearchField } from '@/ui/Field';
 import { Text } from '@/ui/Text';
 import { space } from '@/ui/theme';
 import { attempt } from '@/ui/Toast';
-import type { Arrangement, Sort } from '../data/entries';
-import { useSettledText } from '../hooks';
-import { askForOrder } from '../prompts';
+import type { Arrangement, Sort } from './data/entries';
+import { useSettledText } from './hooks';
+import { askForOrder } from './prompts';
 
 const COMMON_SORTS = {
   oldest: 'First added',

@@ -1,10 +1,9 @@
 import { useCallback, useMemo, useState } from 'react';
-import { useQuery } from '@/core/hooks';
 import type { Failure } from '@/domain/failure';
 import type { Rows } from '@/ui/ReorderList';
-import { stretchReader, type Arrangement, type Entry } from '../data/entries';
-import type { ListSource } from '../data/sources';
-import { useLastResult } from '../hooks';
+import { stretchReader, type Arrangement, type Entry } from './data/entries';
+import type { ListSource } from './data/sources';
+import { useQueryInFocus } from './hooks';
 
 /** Rows are read in whole pages, with at least one to spare on each side of the screen. */
 const PAGE = 25;
@@ -26,7 +25,7 @@ interface Entries {
 export function useEntries(source: ListSource, arrangement: Arrangement): Entries {
   const [range, setRange] = useState(() => pagesAround(0, 0));
   const read = useMemo(() => stretchReader(source, arrangement), [source, arrangement]);
-  const { data, failure } = useLastResult(useQuery(read, range.first, range.end));
+  const { data, failure } = useQueryInFocus(read, range.first, range.end);
 
   const rows = useMemo(
     () => data && { length: data.length, at: (index: number) => data.entries[index - data.first] },
