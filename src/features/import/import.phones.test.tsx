@@ -116,6 +116,8 @@ test('a Spotify track that is not matched is listed, and can be found by hand', 
   const { session } = await renderApp();
   await choose('Road.csv', exportify([{ title: 'Unheard', artist: 'Nobody', seconds: 100 }]));
   await press('Import');
+  // The first search loads YouTube's client, which is large.
+  await screen.findByText('Not found', {}, { timeout: 50_000 });
   await press('Find Unheard, Nobody');
   await press(`Use ${song.title}`);
   await screen.findByText('Added to the playlist');

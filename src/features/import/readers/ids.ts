@@ -20,7 +20,7 @@ export function videoIdOf(text: string): string | null {
 }
 
 /** "Description" and "01-Jan-2021" have the length and the alphabet of an id. */
-export function looksLikeWords(text: string): boolean {
+function looksLikeWords(text: string): boolean {
   return /^(?:[A-Za-z][a-z]*|[A-Z]+|\d+)(?:[_-](?:[A-Za-z][a-z]*|[A-Z]+|\d+))*$/.test(text);
 }
 
