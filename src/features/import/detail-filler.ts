@@ -3,7 +3,8 @@ import type { RowMarks } from '@/core/feature';
 import { perSession, useSession, type Session } from '@/core/session';
 import type { Unsubscribe } from '@/domain/emitter';
 import type { Video } from '@/domain/video';
-import { idsLackingDetails, lacksDetails, saveLookups } from './missing-details';
+import { saveLookups } from '@/services/catalogue/save-lookups';
+import { idsLackingDetails, lacksDetails } from './missing-details';
 import { PacedJob } from './paced-job';
 
 const PACE_MS = {

@@ -1,9 +1,7 @@
 import { sql } from 'kysely';
 import { anyOf } from '@/db/playlists';
 import type { Scope } from '@/db/user-store';
-import { markUnplayable, saveVideos } from '@/db/videos';
 import type { Video } from '@/domain/video';
-import type { Lookup } from '@/services/catalogue/catalogue';
 
 export function lacksDetails({ title, creatorIds, durationSec, isLive }: Video): boolean {
   return !title || creatorIds.length === 0 || (durationSec === null && !isLive);
@@ -28,12 +26,4 @@ export async function idsLackingDetails(
     order by title <> '', rowid limit ${limit}
   `.execute(db);
   return rows.map((row) => row.video_id);
-}
-
-export async function saveLookups(scope: Scope, lookups: [string, Lookup][]): Promise<void> {
-  const videos = lookups.flatMap(([, lookup]) => ('video' in lookup ? lookup.video : []));
-  await saveVideos(scope, videos, { fetched: true });
-  for (const [videoId, lookup] of lookups) {
-    if ('unplayable' in lookup) await markUnplayable(scope, videoId, lookup.unplayable);
-  }
 }
