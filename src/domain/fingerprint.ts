@@ -1,7 +1,7 @@
 import { parseTitle, type ParsedTitle } from './title';
 import { channelKey, keyOf, nameKeys } from './title-names';
 import { artistKeys, songKeys, versionKey } from './track';
-import type { Video } from './video';
+import { LONGFORM_AFTER_SEC, type Video } from './video';
 
 /** How far apart two lengths may be, in seconds, for each strength of other evidence. */
 const GAP = {
@@ -17,7 +17,8 @@ const LARGEST_SHARE = 0.25;
 /** Two artists seldom share both a length and a name as long as this. */
 const RARE_NAME_LETTERS = 12;
 /** Names that an artist gives to many different tracks. */
-const STOCK_NAME = /^(?:intro|outro|interlude|skit|prelude|untitled|freestyle|overture)$/;
+const STOCK_NAME =
+  /^(?:intro|outro|interlude|skit|prelude|untitled|freestyle|overture|finale|(?:main)?(?:theme|title)|allegro|andante|adagio|largo|presto)$/;
 /** What exports and playlists put in place of a title that they cannot give. */
 const NO_TITLE = /^\[?(?:(?:private|deleted|unavailable) video|video unavailable|unknown)\]?$/i;
 
@@ -108,7 +109,11 @@ export function isSameSong(a: Fingerprint, b: Fingerprint): boolean {
   const isVague = !a.title.artist || STOCK_NAME.test(a.names[0] ?? '');
   if (gap === null) return !isVague;
   if (isVague) return gap === 0;
-  return gap <= (a.title.channel.isTopic || a.details.version ? GAP.track : GAP.upload);
+  // Episodes of one show often share a title, and nearly a length.
+  const isLongform = (a.video.durationSec ?? 0) > LONGFORM_AFTER_SEC;
+  return (
+    gap <= (a.title.channel.isTopic || a.details.version || isLongform ? GAP.track : GAP.upload)
+  );
 }
 
 /** For two videos that share a key. The more their titles differ, the closer their lengths must be. */

@@ -13,18 +13,18 @@ const CHANNEL_SUFFIX = /(?:vevo|off?ici[ae]l|youtube|channel| music| tv)$/i;
 const SHARED_TOPIC = /^(?:release|various artists)$/i;
 const TOPIC = ' - Topic';
 
-export function wordsOf(text: string): string[] {
-  const spaced = fold(text).replace(NOT_WORD, ' ').trim();
-  return spaced ? spaced.split(' ') : [];
+/** Folded, with one space between words and nothing else. */
+export function plainWords(text: string): string {
+  return fold(text).replace(NOT_WORD, ' ').trim();
 }
 
 /** Equal for two spellings that differ only in case, accents, spacing or punctuation. */
 export function keyOf(text: string): string {
-  const lower = text.toLowerCase();
-  return (
-    (NOT_ASCII.test(text) ? fold(text).replace(NOT_WORD, '') : lower.replace(/[^a-z\d]+/g, '')) ||
-    lower
-  );
+  const key = NOT_ASCII.test(text)
+    ? fold(text).replace(NOT_WORD, '')
+    : text.toLowerCase().replace(/[^a-z\d]+/g, '');
+  // A name may be all symbols.
+  return key || text;
 }
 
 export function splitNames(credit: string): string[] {

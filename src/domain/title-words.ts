@@ -1,5 +1,5 @@
 import { fold } from './text';
-import { wordsOf } from './title-names';
+import { plainWords } from './title-names';
 
 /** Holds each word with and without its accents, so that one in lower case can be looked up as it is. */
 const setOf = (words: string): Set<string> => new Set(`${words} ${fold(words)}`.split(/\s+/));
@@ -16,7 +16,7 @@ const LABELS = setOf(`official oficial offical officiel officielle officiell uff
   премьера премєра официальный офіційне حصريا حصري كليب فيديو`);
 
 /** Words that go with labels, but could as well belong to a name. */
-const FILLERS = setOf(`music musik musica musical musiqi full song songs new latest only with con
+const FILLERS = setOf(`music musik musica musical musiqi full song songs new latest with con
   com and the on screen visual color colour coded han rom eng sub subs subtitles subtitulado
   español high quality explicit original stereo mono digital exclusive out now yeni mood animated
   vertical hit хит хіт текст песни пісні клипа кліпу трека прем єра الكليب الرسمي كلمات جديد`);
@@ -33,7 +33,8 @@ const VERSIONS = setOf(`live vivo directo canlı concert concierto konser tour s
   female male ремикс ремікс кавер версия версія концерт акустика минус караоке живой наживо لايف
   ريمكس ريميكس حفل حفلة جلسة לייב קאבר רמיקס גרסה`);
 
-/** Scripts that put no spaces between words are searched by phrase. */
+/** Thai, Korean, Japanese and Chinese run words together, so they are searched by phrase. */
+const UNSPACED_SCRIPT = /[\u0e00-\u0e7f\u1100-\u11ff\u3040-\u9fff]/;
 const LABEL_PHRASES = anyOf(
   `完整版 官方 首播 高清 動態歌詞 动态歌词 歌詞版 歌詞 歌词 字幕 公式 ミュージックビデオ リリックビデオ
   뮤직비디오 공식 가사 เนื้อเพลง`,
@@ -46,9 +47,9 @@ const VERSION_PHRASES = anyOf(
 
 /** Labels that their single words would not give away, such as "Original Mix". */
 const ORIGINAL =
-  /\b(?:original|album|single|lp|full|video|audio|explicit|remastered|stereo|mono) (?:mix|version|ver)\b|\bversion (?:original|remasterizada)\b|\bm v\b|^(?:explicit|original|song|visual|stereo|mono|exclusive)$/g;
+  /\b(?:original|album|single|lp|full|video|audio|explicit|remastered|stereo|mono) (?:mix|version|ver)\b|\bversion (?:original|remasterizada)\b|\bm v\b|\baudio only\b|^(?:explicit|original|song|visual|stereo|mono|exclusive)$/g;
 const OTHER_VERSION =
-  /\b(?:lo fi|first take|re recorded|original by|(?:part|parte|partie|pt|vol|volume|ep|episode|episodio|episodul|chapter|act|no|take|disc) ?(?:\d+|[ivx]+|one|two|three))\b|(?:часть|الحلقة|الجزء) \d|第\d|^(?:\d{1,3}|[ivx]+)$|^(?:ii|iii|iv|vi|vii) /;
+  /\b(?:lo fi|first take|music only|only music|no vocals|re recorded|original by|(?:part|parte|partie|pt|vol|volume|ep|episode|episodio|episodul|chapter|act|no|take|disc)(?: ?\d+| (?:[ivx]+|one|two|three)))\b|(?:часть|الحلقة|الجزء) \d|第\d|^(?:\d{1,3}|[ivx]+)$|^(?:ii|iii|iv|vi|vii) /;
 const SOUNDTRACK = /\b(?:ost|soundtrack)\b/;
 const YEAR = /^(?:19|20)\d\d$/;
 
@@ -93,23 +94,22 @@ export function mayBeRemark(text: string): boolean {
 }
 
 function classify(text: string): Remark {
-  const written = wordsOf(text).join(' ');
+  const written = plainWords(text);
   if (!written) return TEXT;
-  const isPlain = !/[^ -~]/.test(written);
-  const phrase = (isPlain ? written : written.replace(LABEL_PHRASES, ' ')).replace(
+  const isSpaced = !UNSPACED_SCRIPT.test(written);
+  const phrase = (isSpaced ? written : written.replace(LABEL_PHRASES, ' audio ').trim()).replace(
     ORIGINAL,
     'audio',
   );
-  const words = phrase.split(' ').filter(Boolean);
+  const words = phrase.split(isSpaced ? ' ' : / +/);
   if (words.every(isStockOrYear)) {
-    const isClear =
-      words.length === 0 || words.some((word) => LABELS.has(word)) || /. song/.test(phrase);
+    const isClear = words.some((word) => LABELS.has(word)) || /. song/.test(phrase);
     return isClear || words.length > 1 ? { kind: 'label', words: [], isStock: isClear } : TEXT;
   }
   const isVersion =
     words.some((word) => VERSIONS.has(word)) ||
     (OTHER_VERSION.test(phrase) && !SOUNDTRACK.test(phrase)) ||
-    (!isPlain && VERSION_PHRASES.test(phrase));
+    (!isSpaced && VERSION_PHRASES.test(phrase));
   if (!isVersion) return TEXT;
   const telling = words.filter((word) => !isStock(word) && word !== 'version' && word !== 'ver');
   return {

@@ -19,6 +19,8 @@ test.each([
   ['Ada Vale - Mood', 'Label', 'Ada Vale', 'Mood', '', []],
   ['Ada Vale - Video', 'Ada Vale', 'Ada Vale', 'Video', '', []],
   ["Ada Vale - Don't Say 'Til Then", 'Label', 'Ada Vale', "Don't Say 'Til Then", '', []],
+  ['Glass (Official Video) Ada Vale | New Film', 'Ada Vale', 'Ada Vale', 'Glass', '', []],
+  ['Ada Vale - Glass (Parti Noi)', 'Label', 'Ada Vale', 'Glass', '', []],
   ['Ada Vale Glass', 'Ada Vale', 'Ada Vale', 'Glass', '', []],
   ["유리새 (YURISAE) '겨울 창' Official M/V", 'Label', '유리새', '겨울 창', '', []],
   ['【MV】硝子の朝／青鳥', '青鳥', '青鳥', '硝子の朝', '', []],
@@ -29,6 +31,11 @@ test.each([
   ['Glass', 'Release - Topic', '', 'Glass', '', []],
 ])('%s, by %s', (title, creatorName, artist, song, version, featured) => {
   expect(parseTitle({ title, creatorName })).toMatchObject({ artist, song, version, featured });
+});
+
+test('a title far past the limit is read from its start', () => {
+  const title = `Ada - Glass${' feat. Bo'.repeat(50_000)}`;
+  expect(parseTitle({ title, creatorName: ' tv'.repeat(50_000) }).song).toBe('Glass');
 });
 
 test('any text can be read, and a title that is not blank has a song', () => {

@@ -4,7 +4,7 @@ import {
   namesChannel,
   readChannel,
   splitNames,
-  wordsOf,
+  plainWords,
   type Channel,
 } from './title-names';
 import { splitTitle, type Piece } from './title-pieces';
@@ -38,6 +38,8 @@ interface Findings {
   notes: string[];
 }
 
+/** Twice YouTube's limit. A file may hold any length, and the rest is not worth the time. */
+const LONGEST = 200;
 const CREDIT =
   /(?:^| )(?:(feat|ft|featuring)|prod|pro(?=\.)|produced by|dir(?=\.)|directed by|توزيع)(?:\. ?| )/i;
 const HASHTAGS = /(?: +#[^\s\d#][^\s#]*)+$/;
@@ -49,8 +51,9 @@ const PLAIN_VERSION = /^(?:live|remix|cover|acoustic|instrumental|karaoke|slowed
 
 /** Reads a video's title, in any script, as an artist, a song and a version. */
 export function parseTitle(video: { title: string; creatorName: string }): ParsedTitle {
-  const channel = readChannel(video.creatorName);
-  const found = sortPieces(video.title, channel);
+  const channel = readChannel(video.creatorName.slice(0, LONGEST));
+  const found = sortPieces(video.title.slice(0, LONGEST), channel);
+  if (video.title.length > LONGEST) found.notes.push(video.title.slice(LONGEST));
   const { artist, song, isOrderSure } = chooseNames(found.names, channel);
   const { featured, notes } = found;
   for (const name of found.names) {
@@ -59,7 +62,7 @@ export function parseTitle(video: { title: string; creatorName: string }): Parse
   }
   return {
     artist: artist?.text ?? channel.artist,
-    song: song?.text ?? video.title.trim(),
+    song: song?.text ?? video.title.trim().slice(0, LONGEST),
     featured,
     version:
       found.version.length > 1 ? [...new Set(found.version)].join(' ') : found.version.join(),
@@ -75,14 +78,17 @@ function sortPieces(title: string, channel: Channel): Findings {
   const { names } = found;
   const hashtags = title.includes(' #') ? HASHTAGS.exec(title) : null;
   if (hashtags) found.notes.push(hashtags[0].trim());
-  for (const piece of splitTitle(hashtags ? title.slice(0, hashtags.index) : title)) {
+  const pieces = splitTitle(hashtags ? title.slice(0, hashtags.index) : title);
+  for (const piece of pieces) {
     const last = names[names.length - 1];
     const isAside = piece.kind === 'round' || piece.kind === 'square';
     const hasRoom = names.length < (channel.isTopic ? 1 : 2);
     if (piece.kind === 'venue' && last) {
-      found.version.push('live', ...wordsOf(piece.text));
+      found.version.push('live', ...plainWords(piece.text).split(' '));
     } else if (hasRoom && (piece.kind === 'plain' || piece.kind === 'quoted')) {
       addName(piece, found, channel);
+    } else if (hasRoom && isCreditAfterLabel(piece, pieces, channel)) {
+      addName({ ...piece, kind: 'plain' }, found, channel);
     } else {
       const text = readAside(piece, found);
       if (!text) continue;
@@ -92,6 +98,13 @@ function sortPieces(title: string, channel: Channel): Findings {
     }
   }
   return found;
+}
+
+/** In "Song (Official Video) Artist | Film", the label stands where a separator would. */
+function isCreditAfterLabel(piece: Piece, pieces: Piece[], channel: Channel): boolean {
+  if (piece !== pieces[2] || piece.kind !== 'rest' || mayBeRemark(piece.text)) return false;
+  const isLabel = readRemark(pieces[1]?.text ?? '').kind === 'label';
+  return isLabel && (pieces.length > 3 || namesChannel(piece.text, channel));
 }
 
 /** Records what a remark says, and returns whatever is left of it. */

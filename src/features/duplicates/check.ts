@@ -20,7 +20,7 @@ export interface Report {
 }
 
 /** Work stops this often, so that the screen can draw and answer. */
-const SLICE_MS = 60;
+const SLICE_MS = 80;
 /** Reading from SQLite, against grouping. */
 const READING_SHARE = 0.2;
 
