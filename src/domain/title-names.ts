@@ -5,7 +5,7 @@ import { fold } from './text';
  * many times slower on Hermes.
  */
 const NOT_WORD =
-  /(?:[ -/:-@[-`{-\xbf\xd7\xf7\t\n\u02b0-\u02ff\u060c\u061f\u0640\u0964\u2000-\u2bff\u3000-\u3004\u3008-\u3020\u30fb\ufe00-\ufe0f]|[\ud83c-\ud83e][\udc00-\udfff])+/g;
+  /(?:[ -/:-@[-`{-\xbf\xd7\xf7\t\n\u02b0-\u02ff\u060c\u061f\u0640\u0964\u2000-\u2bff\u3000-\u3004\u3008-\u3020\u30fb]|[\ufe00-\ufe0f]|[\ud83c-\ud83e][\udc00-\udfff])+/g;
 const NOT_ASCII = /[^ -~]/;
 const BETWEEN_NAMES = /[,&+×、،]| (?:x|and|y|e|et|vs\.?|with|[af]ka|и|و) /i;
 const CHANNEL_SUFFIX = /(?:vevo|off?ici[ae]l|youtube|channel| music| tv)$/i;

@@ -26,21 +26,21 @@ export function useTrackActions(track: Track): TrackActions {
   const current = useRedux((state) => state.playback.video);
   const [matchingKey, setMatchingKey] = useState<string | null>(null);
 
-  async function withVideo(use: (video: Video) => unknown): Promise<void> {
+  async function withVideo(act: (video: Video) => unknown): Promise<void> {
     const tap = ++tapsOf(session).count;
     setMatchingKey(trackKey(track));
     const match = await matchTrack(session, track).finally(() => setMatchingKey(null));
     const [video] = await session.store.read(withoutBanned, match ? [match] : []);
     // A slow search must not overrule a later tap.
     if (tap !== tapsOf(session).count) return;
-    if (video) await use(video);
+    if (video) await act(video);
     else
       showToast(
         match ? 'Only a banned creator has this song' : `No video matches “${track.title}”`,
       );
   }
 
-  const on = (use: (video: Video) => unknown) => (): void => attempt(() => withVideo(use));
+  const on = (act: (video: Video) => unknown) => (): void => attempt(() => withVideo(act));
   const play = (video: Video): void => session.playback.playNow(video);
   return {
     isMatching: matchingKey === trackKey(track),
