@@ -4,7 +4,8 @@ import { build } from 'esbuild';
 export async function standInNetwork(folder: string, { offline = false } = {}) {
   const outfile = `${folder}/stand-in-network.mjs`;
   const contents = `import { createStandIns } from './e2e/stand-ins';
-    globalThis.fetch = Object.assign(createStandIns(), { offline: ${offline} }).fetch;`;
+    const standIns = Object.assign(createStandIns(), { offline: ${offline} });
+    globalThis.fetch = (input, init) => standIns.fetch(new Request(input, init));`;
   await build({
     stdin: { contents, resolveDir: '.' },
     bundle: true,
