@@ -88,7 +88,7 @@ export async function readKeys(
 }
 
 /** Some neighbouring entries of a list of `length`. */
-export interface Stretch {
+interface Stretch {
   length: number;
   first: number;
   entries: Entry[];
