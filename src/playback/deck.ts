@@ -76,7 +76,7 @@ export class Deck {
     this.playhead = new Playhead(io.engine);
     this.subscriptions = [
       io.engine.subscribe((event) => this.onEngineEvent(event)),
-      io.settings.subscribe(() => this.applySegments()),
+      io.settings.subscribe(() => this.fetchSegments()),
       io.creatorSpeeds.subscribe(() => this.applySpeed()),
       io.resumePositions.subscribe(() => this.applyResumePosition()),
     ];
@@ -110,7 +110,7 @@ export class Deck {
 
   play(): void {
     const { take, playhead } = this;
-    const { engine, state, segmentsOf } = this.io;
+    const { engine, state } = this.io;
     if (take?.stage === 'loaded') return engine.play();
     if (!take || take.stage === 'ended') return;
     const { video } = take;
@@ -120,11 +120,7 @@ export class Deck {
     const speed = this.wantedSpeed();
     state.update({ status: 'buffering', failure: null, speed });
     engine.load({ video, startSec: playhead.sec, speed, view: state.get().view, play: true });
-    if (video.isLive) return;
-    void segmentsOf(video.videoId).then((segments) => {
-      take.segments = segments;
-      if (take === this.take) this.applySegments();
-    });
+    this.fetchSegments();
   }
 
   pause(): void {
@@ -289,6 +285,15 @@ export class Deck {
     const speed = this.wantedSpeed();
     if (this.take?.stage === 'loaded') this.io.engine.setSpeed(speed);
     else this.io.state.update({ speed });
+  }
+
+  private fetchSegments(): void {
+    const { take } = this;
+    if (take?.stage !== 'loaded' || take.video.isLive) return;
+    void this.io.segmentsOf(take.video.videoId).then((segments) => {
+      if (segments.length > 0) take.segments = segments;
+      if (take === this.take) this.applySegments();
+    });
   }
 
   private applySegments(): void {

@@ -28,6 +28,7 @@ export interface PlayerState {
   segments: readonly Segment[];
   chapters: readonly Chapter[];
   hasNext: boolean;
+  upNext: Video | null;
   isShuffled: boolean;
   repeat: Repeat;
   timer: SleepTimerState | null;
@@ -52,6 +53,7 @@ export const IDLE_PLAYER: PlayerState = {
   segments: [],
   chapters: [],
   hasNext: false,
+  upNext: null,
   isShuffled: false,
   repeat: 'off',
   timer: null,

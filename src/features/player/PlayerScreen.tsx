@@ -20,6 +20,7 @@ import { SeekBar } from './SeekBar';
 import { Stage } from './Stage';
 import { TimerReturn } from './TimerReturn';
 import { Transport } from './Transport';
+import { UpNext } from './UpNext';
 
 const VIEWS = [
   { value: 'audio', label: 'Audio' },
@@ -98,6 +99,7 @@ export function PlayerScreen(): ReactElement {
             <Tool key={order} video={video} />
           ))}
         </View>
+        <UpNext />
       </View>
     </Screen>
   );

@@ -16,6 +16,7 @@ import { EmptyState, SkeletonRows } from '@/ui/states';
 import { Text } from '@/ui/Text';
 import { space } from '@/ui/theme';
 import { attempt, showToast } from '@/ui/Toast';
+import { earlierQueue } from './notices';
 import { QueueRow } from './QueueRow';
 
 export function QueueScreen(): ReactElement {
@@ -65,6 +66,7 @@ export function QueueScreen(): ReactElement {
 
 function Summary({ queue: { items, index } }: { queue: Queue }): ReactElement {
   const session = useSession();
+  const bringBack = useObservable(earlierQueue(session));
   const totalSec = useMemo(
     () => items.reduce((sum, { video }) => sum + (video.durationSec ?? 0), 0),
     [items],
@@ -95,6 +97,9 @@ function Summary({ queue: { items, index } }: { queue: Queue }): ReactElement {
             showToast('Queue cleared', { label: 'Undo', run: session.playback.clear() })
           }
         />
+        {bringBack && (
+          <Button label="Bring back the earlier queue" style={styles.key} onPress={bringBack} />
+        )}
       </View>
     </View>
   );

@@ -1,9 +1,8 @@
 import ListEnd from 'lucide-react-native/icons/list-end';
 import ListStart from 'lucide-react-native/icons/list-start';
 import type { Feature } from '@/core/feature';
-import { displayTitle } from '@/domain/video';
-import type { Notice } from '@/playback/controller';
 import { showToast } from '@/ui/Toast';
+import { announce } from './notices';
 import { QueueScreen } from './QueueScreen';
 import { QueueTool } from './QueueTool';
 
@@ -11,14 +10,6 @@ declare module '@/core/navigation' {
   interface Routes {
     Queue: undefined;
   }
-}
-
-function announce(notice: Notice): void {
-  if (notice.type === 'replaced') showToast('Queue replaced', { label: 'Undo', run: notice.undo });
-  else if (notice.type === 'passed-over')
-    showToast(`Skipped “${displayTitle(notice.video)}”. ${notice.failure.message}`);
-  else if (notice.type === 'not-saved')
-    showToast(`The queue and position were not saved. ${notice.failure.message}`);
 }
 
 export const queue: Feature = {
@@ -38,5 +29,5 @@ export const queue: Feature = {
       run: () => showToast('Added to queue', { label: 'Undo', run: playback.enqueue([video]) }),
     },
   ],
-  start: ({ playback }) => playback.notices.subscribe(announce),
+  start: (session) => session.playback.notices.subscribe((notice) => announce(session, notice)),
 };
