@@ -2,6 +2,7 @@ import { http } from 'msw';
 import { CREATORS, VIDEOS } from './stand-ins/catalogue';
 import { SEGMENTS_URL } from './stand-ins/sponsorblock';
 import type { App } from './support/app';
+import { expectEmbedToPlay } from './support/embed';
 import { expect, test } from './support/test';
 
 const { song, secondSong, thirdSong, jingle, sponsored, podcast } = VIDEOS;
@@ -198,4 +199,27 @@ test('offline it says so, and it plays by itself once the network returns', asyn
   await context.setOffline(false);
   await app.expectSound();
   expect((await app.media()).src).toContain(thirdSong.id);
+});
+
+test("on the official route the Player has no stage, and skips in YouTube's player", async ({
+  app,
+  page,
+}) => {
+  await app.enterAsGuest();
+  await app.searchAndPlay(sponsored.title);
+  await app.back();
+  await app.button('Settings').click();
+  await page.getByRole('switch', { name: 'Sponsors' }).scrollIntoViewIfNeeded();
+  await app.screenshot('settings-segments');
+  await page.getByRole('radio', { name: 'Official' }).click();
+  await expectEmbedToPlay(page, sponsored.id);
+  await app.openPlayer();
+  await expect(app.text('Now playing')).toBeVisible();
+  await expect(page.getByRole('radiogroup', { name: 'View' })).toHaveCount(0);
+  await app.seekTo(28 / sponsored.seconds);
+  await expect(app.text('Skipped sponsor')).toBeVisible({ timeout: 20_000 });
+  await expect(seekBar(app)).toHaveAttribute('aria-valuetext', /^1:0\d of/);
+  await app.screenshot('player-official');
+  await app.button('Speed, 1×').click();
+  await expect(app.text('YouTube’s own player goes up to 2×.')).toBeVisible();
 });

@@ -219,7 +219,7 @@ describe('autoplay', () => {
 
   test('an answer that comes after the last song has ended still plays', async () => {
     const { playback, pass, heard, state } = await openPlayback();
-    let answer = (_videos: ReturnType<typeof songs>) => {};
+    let answer: (videos: ReturnType<typeof songs>) => void = () => {};
     playback.setContinuation(() => new Promise((resolve) => (answer = resolve)));
     playback.playNow(song('A'));
     await pass(21);

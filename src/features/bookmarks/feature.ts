@@ -20,7 +20,7 @@ function useResumeMarks({ videoId, durationSec }: Video): RowMarks {
   const { resumePositions } = useSession().playback;
   const saved = useSyncExternalStore(resumePositions.subscribe, () => resumePositions.get(videoId));
   if (!saved || !durationSec) return {};
-  if (saved.isFinished) return { isPlayed: true };
+  if (saved.isFinished) return { isPlayed: true, progress: 1 };
   return { progress: Math.min(1, saved.positionSec / durationSec) };
 }
 

@@ -111,5 +111,12 @@ const styles = StyleSheet.create({
   panel: { gap: space.sm, paddingHorizontal: space.xl },
   live: { textAlign: 'center', paddingVertical: space.xl },
   title: { fontSize: 26, lineHeight: 31 },
-  keys: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'center' },
+  // Wider than the panel, so that six keys fit one row on the smallest phones.
+  keys: {
+    marginHorizontal: -space.lg,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });

@@ -123,12 +123,14 @@ test('one bookmark a video, which listening on does not move, is there offline',
   await stop();
 
   setNetwork('NONE');
-  await renderApp();
+  const { playback } = (await renderApp()).session;
   expect(await screen.findByText('9 min left')).toBeOnTheScreen();
   await press('Bookmarks');
   expect(await screen.findAllByRole('button', { name: /^Resume at/ })).toHaveLength(1);
   await press(`Actions for ${podcast.title}`);
   await press('Mark as played');
+  await act(() => playback.playNow(song));
+  await screen.findByText('No connection', {}, { timeout: 30_000 });
   await screen.findByRole('button', { name: /^Play Episode 12.*Played$/ });
   await press(`Actions for ${podcast.title}`);
   await press('Remove bookmark');
