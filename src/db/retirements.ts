@@ -48,3 +48,10 @@ export async function deleteUserRows(db: Db, userId: string): Promise<void> {
 export async function scrubFile(db: Db): Promise<void> {
   await sql`vacuum`.execute(db);
 }
+
+export async function tableNames(db: Db): Promise<Set<string>> {
+  const { rows } = await sql<{
+    name: string;
+  }>`select name from sqlite_schema where type = 'table'`.execute(db);
+  return new Set(rows.map(({ name }) => name));
+}

@@ -156,7 +156,7 @@ test('the data of an account that is already gone can still be erased', async ()
   await askToDelete();
   await sees('Erase this device’s data only');
   await press('Erase this device’s data only');
-  await sees(/data (was|were) deleted/);
+  await sees('Your data was deleted');
   expect(await tablesWithRows(app.device.database)).toEqual([]);
 });
 

@@ -44,18 +44,20 @@ export async function signOut(session: Session, user: User): Promise<void> {
   withFirebase(session, (identities) => identities.signOut()).catch(() => undefined);
 }
 
-/** False if the user backed out. */
-async function deleteIdentity(identities: Identities, user: User): Promise<boolean> {
+/** What is being deleted, or null if the user backed out. */
+type Extent = 'account' | 'data' | null;
+
+async function deleteIdentity(identities: Identities, user: User): Promise<Extent> {
   if (identities.current()?.uid !== user.firebase_uid) await identities.signOut();
   try {
     await identities.deleteIdentity();
-    return true;
+    return user.is_guest ? 'data' : 'account';
   } catch (error) {
     if (!isLapse(error) && !isProblem(error, 'stale')) throw error;
     // A guest has no password to give, and an anonymous identity holds nothing.
-    if (user.is_guest) return true;
+    if (user.is_guest) return 'data';
     if (isLapse(error)) return askToEraseAnyway();
-    return askForPassword({
+    const isDeleted = await askForPassword({
       email: user.email ?? '',
       message: 'Deleting an account needs a recent sign-in.',
       confirmLabel: 'Delete everything',
@@ -65,20 +67,40 @@ async function deleteIdentity(identities: Identities, user: User): Promise<boole
         await identities.deleteIdentity();
       },
     });
+    return isDeleted ? 'account' : null;
   }
 }
 
-async function askToEraseAnyway(): Promise<boolean> {
+async function askToEraseAnyway(): Promise<Extent> {
   const answer = await ask({
     title: 'This sign-in is no longer valid',
     message:
       'The account may be gone already. If its password was changed, sign in again to delete it too.',
-    answers: [{ label: 'Erase this device’s data only', value: true, kind: 'danger' }],
+    answers: [{ label: 'Erase this device’s data only', value: 'data', kind: 'danger' }],
   });
-  return answer === true;
+  return answer ?? null;
 }
 
 /** The identity goes first: that step can fail, and then the library must still be whole. */
+async function retire(session: Session, user: User): Promise<Extent> {
+  const retireLibrary = (): Promise<void> =>
+    session.database.write((db) => retireUser(db, user.id));
+  if (user.firebase_uid === null || !hasFirebaseProject()) {
+    await retireLibrary();
+    return 'data';
+  }
+  return withFirebase(session, async (identities) => {
+    const extent = await deleteIdentity(identities, user);
+    if (!extent) return null;
+    await retireLibrary();
+    await identities.signOut();
+    return extent;
+  }).catch((error: unknown) => {
+    if (!isProblem(error, 'offline')) throw error;
+    throw new Failure('offline', { message: 'You are offline. Nothing was deleted' });
+  });
+}
+
 export async function deleteAccount(session: Session, user: User): Promise<void> {
   const question = {
     title: user.is_guest ? 'Delete your data?' : 'Delete your account and data?',
@@ -86,22 +108,9 @@ export async function deleteAccount(session: Session, user: User): Promise<void>
       'Your playlists, favorites, bookmarks, history, settings and automatic backups are erased from this device. This cannot be undone.',
   };
   if (!(await confirmWithBackup(session, question, 'Delete everything'))) return;
-
-  const retire = (): Promise<void> => session.database.write((db) => retireUser(db, user.id));
-  if (user.firebase_uid === null || !hasFirebaseProject()) await retire();
-  else {
-    const isDeleted = await withFirebase(session, async (identities) => {
-      if (!(await deleteIdentity(identities, user))) return false;
-      await retire();
-      await identities.signOut();
-      return true;
-    }).catch((error: unknown) => {
-      if (!isProblem(error, 'offline')) throw error;
-      throw new Failure('offline', { message: 'You are offline. Nothing was deleted' });
-    });
-    if (!isDeleted) return;
-  }
+  const extent = await retire(session, user);
+  if (!extent) return;
   await session.switchUser(null);
   await finishRetirements(session);
-  showToast(user.is_guest ? 'Your data was deleted' : 'Your account and data were deleted');
+  showToast(extent === 'account' ? 'Your account and data were deleted' : 'Your data was deleted');
 }

@@ -7,6 +7,7 @@ import {
   listRetirements,
   retireUser,
   scrubFile,
+  tableNames,
 } from '@/db/retirements';
 import { eraseApiKey } from '@/features/api-key';
 import { eraseSnapshots, mergeLibrary } from '@/features/backup';
@@ -34,6 +35,8 @@ export function finishRetirements(device: Device, session?: Session): Promise<vo
       if (merges_into === session?.store.userId) {
         await mergeLibrary(session, retired_id);
         await device.database.write((db) => retireUser(db, retired_id));
+        // The merge names its tables at run time, so its commit did not tell the screens.
+        device.database.commits.emit(await device.database.read(tableNames));
         showToast('Your guest library was merged');
       } else if (merges_into !== null) continue;
       await erase(device, retired_id);

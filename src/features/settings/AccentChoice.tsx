@@ -24,6 +24,7 @@ export function AccentChoice(): ReactElement {
   const [accent, setAccent] = useSetting(accentSetting);
   return (
     <>
+      <Row title="Accent color" />
       <View role="radiogroup" aria-label="Accent color" style={styles.presets}>
         {Object.entries(PRESETS).map(([name, color]) => (
           <Touchable
@@ -56,16 +57,9 @@ export function AccentChoice(): ReactElement {
 }
 
 const useStyles = themedStyles((colors) => ({
-  presets: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    gap: space.xs,
-    paddingHorizontal: space.lg,
-    paddingVertical: space.sm,
-  },
+  presets: { flexDirection: 'row', gap: space.xs, paddingHorizontal: space.lg },
   preset: {
-    flexGrow: 1,
-    width: TOUCH_TARGET,
+    flex: 1,
     height: TOUCH_TARGET,
     alignItems: 'center',
     justifyContent: 'center',
