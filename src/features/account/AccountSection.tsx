@@ -14,27 +14,26 @@ import { attempt } from '@/ui/Toast';
 import { LapsedSignIn } from './LapsedSignIn';
 import { deleteAccount, signOut } from './leave';
 
-export function AccountSection(): ReactElement {
+export function AccountSection(): ReactElement | null {
   const session = useSession();
   const user = useQuery(readUser).data;
   const [isDeleting, setDeleting] = useState(false);
-  const email = user?.email ?? null;
+  if (!user) return null;
+  const { email } = user;
 
-  function remove(): void {
-    if (!user) return;
+  const remove = (): void => {
     setDeleting(true);
     attempt(() => deleteAccount(session, user).finally(() => setDeleting(false)));
-  }
+  };
 
-  // The rows are drawn before the user is read, so that the sections below do not move.
   return (
     <Section title="Account">
       <Row
         icon={CircleUserRound}
-        title={email ?? (user ? 'Guest' : ' ')}
+        title={email ?? 'Guest'}
         detail="Your library is stored on this device only"
       />
-      {user && email ? (
+      {email ? (
         <LapsedSignIn user={user} email={email} />
       ) : (
         <>
@@ -46,7 +45,7 @@ export function AccountSection(): ReactElement {
         icon={LogOut}
         title="Sign out"
         disabled={isDeleting}
-        onPress={() => attempt(() => user && signOut(session, user))}
+        onPress={() => attempt(() => signOut(session, user))}
       />
       <Row
         icon={Trash}

@@ -1,4 +1,5 @@
 import type { Feature } from '@/core/feature';
+import { readUser } from '@/db/users';
 import { attempt } from '@/ui/Toast';
 import { AccountSection } from './AccountSection';
 import { CredentialsScreen } from './CredentialsScreen';
@@ -23,6 +24,12 @@ export const account: Feature = {
   settingsSections: [{ order: 10, component: AccountSection }],
   start(session) {
     attempt(() => finishRetirements(session, session));
-    return watchGuestIdentity(session);
+    // Kept read, so that Settings opens with its first section in place.
+    const stopReading = session.store.live(readUser).subscribe(() => undefined);
+    const stopWatching = watchGuestIdentity(session);
+    return () => {
+      stopReading();
+      stopWatching();
+    };
   },
 };

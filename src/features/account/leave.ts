@@ -1,6 +1,6 @@
 import type { Session } from '@/core/session';
 import { retireUser } from '@/db/retirements';
-import type { User } from '@/db/users';
+import { readUser, type User } from '@/db/users';
 import { Failure } from '@/domain/failure';
 import { saveBackupFile } from '@/features/backup';
 import { hasFirebaseProject } from '@/services/firebase';
@@ -108,7 +108,8 @@ export async function deleteAccount(session: Session, user: User): Promise<void>
       'Your playlists, favorites, bookmarks, history, settings and automatic backups are erased from this device. This cannot be undone.',
   };
   if (!(await confirmWithBackup(session, question, 'Delete everything'))) return;
-  const extent = await retire(session, user);
+  // A guest may have been given an identity while the question was open.
+  const extent = await retire(session, (await session.store.read(readUser)) ?? user);
   if (!extent) return;
   await session.switchUser(null);
   await finishRetirements(session);
