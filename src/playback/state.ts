@@ -6,7 +6,7 @@ import type { Video } from '@/domain/video';
 import type { EngineCapabilities, EngineStatus, PlayerView } from './engine';
 import type { Repeat } from './rules/queue';
 
-export type SleepTimerState = { mode: 'minutes'; endsAt: number } | { mode: 'endOfItem' };
+type SleepTimerState = { mode: 'minutes'; endsAt: number } | { mode: 'endOfItem' };
 
 /** A moment of listening that can be gone back to. */
 export interface Place {
