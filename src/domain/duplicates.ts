@@ -1,7 +1,7 @@
 import { Fingerprint, isProbablySame, isSameSong, type Facts } from './fingerprint';
 
 /** Places in a list that hold the same song, in order. */
-export type Copies = number[];
+type Copies = number[];
 /** Songs that are probably one song, in order. A family of one has more than one copy. */
 export type Family = Copies[];
 

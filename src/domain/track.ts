@@ -53,7 +53,7 @@ export function versionKey({ version }: ParsedTitle): string {
 }
 
 /** The same title read as "Song - Artist". */
-export function reversed(title: ParsedTitle): ParsedTitle {
+function reversed(title: ParsedTitle): ParsedTitle {
   return { ...title, artist: title.song, song: title.artist, aliases: [], notes: [] };
 }
 
