@@ -113,3 +113,14 @@ test('the official route draws on Deezer, at one search a song', async () => {
   expect(standIns.requestsTo(/v3\/search/)).toHaveLength(2);
   expect(standIns.requestsTo(/youtubei/)).toEqual([]);
 });
+
+test('the sleep timer wins over a radio', async () => {
+  const { session } = await startHeadless();
+  await stationOf(session).start(song);
+  await expectSound(session);
+  session.playback.timer.start('endOfItem');
+  nativePlayer().advance(VIDEOS.song.seconds + 1);
+  await waitFor(() => expect(playing(session)).not.toBe(song.videoId));
+  expect(session.playback.state.get().status).toBe('paused');
+  expect(nativePlayer().playing).toBe(false);
+});
