@@ -23,5 +23,5 @@ function phone(platform, testMatch) {
 
 module.exports = {
   projects: [phone('android', ['**/*.test.{ts,tsx}']), phone('ios', ['**/*.phones.test.{ts,tsx}'])],
-  testTimeout: 60_000,
+  testTimeout: 180_000,
 };

@@ -26,6 +26,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 
 globalThis.fetch = (input, init) => require('./stand-ins').standInFetch(input, init);
 
+// The first search of a test file loads youtubei.js, which takes long while Jest has no cache.
+require('@testing-library/react-native').configure({ asyncUtilTimeout: 45_000 });
+
 afterEach(async () => {
   await require('./cleanup').runCleanups();
   standIns.reset();

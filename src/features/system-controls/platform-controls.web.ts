@@ -1,7 +1,7 @@
 import type { PlaybackController } from '@/playback/controller';
 import type { Http } from '@/services/http/http';
 import type { SystemControls } from './mirror';
-import { listenForShortcuts, seekBy } from './shortcuts';
+import { listenForShortcuts } from './shortcuts';
 
 export function connectControls(playback: PlaybackController, http: Http): SystemControls {
   const { mediaSession } = navigator;
@@ -11,8 +11,8 @@ export function connectControls(playback: PlaybackController, http: Http): Syste
     ['nexttrack', () => playback.next()],
     ['previoustrack', () => playback.previous()],
     ['seekto', ({ seekTime = 0 }) => playback.seek(seekTime)],
-    ['seekbackward', ({ seekOffset = 10 }) => seekBy(playback, -seekOffset)],
-    ['seekforward', ({ seekOffset = 30 }) => seekBy(playback, seekOffset)],
+    ['seekbackward', ({ seekOffset = 10 }) => playback.seekBy(-seekOffset)],
+    ['seekforward', ({ seekOffset = 30 }) => playback.seekBy(seekOffset)],
   ];
   let duration = 0;
 

@@ -2,18 +2,14 @@ import { goTo } from '@/core/navigation';
 import type { Unsubscribe } from '@/domain/emitter';
 import type { PlaybackController } from '@/playback/controller';
 
-export function seekBy(playback: PlaybackController, seconds: number): void {
-  playback.seek(playback.progress.get().positionSec + seconds);
-}
-
 export const SHORTCUTS: {
   keys: string[];
   label: string;
   run(playback: PlaybackController): void;
 }[] = [
   { keys: ['Space', 'K'], label: 'Play or pause', run: (playback) => playback.toggle() },
-  { keys: ['J'], label: 'Back 10 seconds', run: (playback) => seekBy(playback, -10) },
-  { keys: ['L'], label: 'Forward 30 seconds', run: (playback) => seekBy(playback, 30) },
+  { keys: ['J'], label: 'Back 10 seconds', run: (playback) => playback.seekBy(-10) },
+  { keys: ['L'], label: 'Forward 30 seconds', run: (playback) => playback.seekBy(30) },
   { keys: ['N'], label: 'Next', run: (playback) => playback.next() },
   { keys: ['P'], label: 'Previous', run: (playback) => playback.previous() },
   { keys: ['/'], label: 'Search', run: () => goTo('Search') },
