@@ -57,6 +57,8 @@ test('the embed stays uncovered and keeps playing across screens and sheets', as
   await page.getByRole('radio', { name: 'Official' }).click();
   await expectEmbedToPlay(page, song.id);
   await app.screenshot('route-official');
+  const inside = embedFrame(page).contentFrame().locator('body');
+  expect(await inside.evaluate(() => window.origin)).not.toBe(new URL(page.url()).origin);
 
   await app.button('Terms and privacy').click();
   await expect(page.getByRole('dialog')).toBeVisible();

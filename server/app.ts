@@ -1,6 +1,7 @@
 import { serveStatic } from '@hono/node-server/serve-static';
 import { Hono, type MiddlewareHandler } from 'hono';
-import { RELAY_PATH } from '@/services/http/relay-protocol';
+import { embedPage, IFRAME_API_URL } from '@/playback/engines/embed/page';
+import { EMBED_PATH, RELAY_PATH, relayAddress } from '@/services/http/relay-protocol';
 import { relay, type Upstream } from './relay';
 
 export interface AppOptions {
@@ -30,10 +31,22 @@ const staticHeaders: MiddlewareHandler = async (context, next) => {
   await next();
 };
 
-export function createApp({ webRoot, upstream }: AppOptions): Hono {
+function withRelay(upstream: Upstream): Hono {
   return new Hono()
     .use(ownPagesOnly)
-    .on(['GET', 'POST'], `${RELAY_PATH}*`, ({ req }) => relay(req.raw, upstream))
+    .on(['GET', 'POST'], `${RELAY_PATH}*`, ({ req }) => relay(req.raw, upstream));
+}
+
+/** YouTube's script runs in this page, so it gets an origin that does not store the library. */
+export function createEmbedApp(upstream: Upstream): Hono {
+  return withRelay(upstream).get('/', (context) =>
+    context.html(embedPage(relayAddress(IFRAME_API_URL))),
+  );
+}
+
+export function createApp({ webRoot, upstream }: AppOptions, embedUrl: string): Hono {
+  return withRelay(upstream)
+    .get(EMBED_PATH, (context) => context.redirect(embedUrl))
     .use(staticHeaders, serveStatic({ root: webRoot, precompressed: true }))
     .on('GET', ['/_expo/*', '/assets/*'], (context) => context.notFound())
     .get('*', serveStatic({ root: webRoot, path: 'index.html' }));

@@ -2,17 +2,17 @@ import { once } from 'node:events';
 import type { Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { serve } from '@hono/node-server';
-import { createApp, type AppOptions } from './app';
+import type { Hono } from 'hono';
+import { createApp, createEmbedApp, type AppOptions } from './app';
 
 export interface Listening {
   url: string;
   close(): Promise<void>;
 }
 
-/** Serves the web app and its relay on loopback. Port 0 takes any free one. */
-export async function listen(port: number, options: AppOptions): Promise<Listening> {
+async function open(port: number, app: Hono): Promise<Listening> {
   const server = serve({
-    fetch: createApp(options).fetch,
+    fetch: app.fetch,
     hostname: '127.0.0.1',
     port,
     overrideGlobalObjects: false,
@@ -26,6 +26,18 @@ export async function listen(port: number, options: AppOptions): Promise<Listeni
       await once(server, 'close');
     },
   };
+}
+
+/** Serves the web app and its relay on loopback. Port 0 takes any free one. */
+export async function listen(port: number, options: AppOptions): Promise<Listening> {
+  const embed = await open(0, createEmbedApp(options.upstream));
+  try {
+    const app = await open(port, createApp(options, embed.url));
+    return { url: app.url, close: () => app.close().then(embed.close) };
+  } catch (error) {
+    await embed.close();
+    throw error;
+  }
 }
 
 /** Listens on `PORT` and prints the address, or exits with one line that says why not. */

@@ -1,5 +1,8 @@
 export const RELAY_PATH = '/relay/';
 
+/** Leads to the page that holds YouTube's player, which is on a port of its own. */
+export const EMBED_PATH = '/embed';
+
 /** Marks a reply that the relay made itself because the host could not be reached. */
 export const RELAY_UNREACHABLE_HEADER = 'x-relay-unreachable';
 

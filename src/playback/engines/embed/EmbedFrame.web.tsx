@@ -1,9 +1,6 @@
 import { useEffect, useRef, type ReactElement } from 'react';
-import { relayAddress } from '@/services/http/relay-protocol';
+import { EMBED_PATH } from '@/services/http/relay-protocol';
 import type { PageLink } from './link';
-import { embedPage, IFRAME_API_URL } from './page';
-
-const PAGE = embedPage(relayAddress(IFRAME_API_URL));
 
 /** Shows the page, filling its parent. */
 export function EmbedFrame({ link }: { link: PageLink }): ReactElement {
@@ -14,7 +11,7 @@ export function EmbedFrame({ link }: { link: PageLink }): ReactElement {
       if (source === page) link.receive(data);
     };
     window.addEventListener('message', onMessage);
-    const stop = link.commands.subscribe((text) => page?.postMessage(text, location.origin));
+    const stop = link.commands.subscribe((text) => page?.postMessage(text, '*'));
     return () => {
       window.removeEventListener('message', onMessage);
       stop();
@@ -25,7 +22,7 @@ export function EmbedFrame({ link }: { link: PageLink }): ReactElement {
     <iframe
       ref={frame}
       title="YouTube player"
-      srcDoc={PAGE}
+      src={EMBED_PATH}
       allow="autoplay *; encrypted-media *"
       sandbox="allow-scripts allow-same-origin allow-popups allow-popups-to-escape-sandbox"
       style={{ width: '100%', height: '100%', border: 0 }}
