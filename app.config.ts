@@ -4,7 +4,9 @@ import { version } from './package.json';
 
 // An install upgrades in place, keeping its library, only while this and the signing key stay the same.
 const APP_ID = 'app.adfreemusic.player';
-const GROUND = { light: '#eceef0', dark: '#131517' };
+const GRAPHITE = '#131517';
+// YouTube's player may play only while it is on screen.
+const playsInBackground = process.env.EXPO_PUBLIC_OFFICIAL_ONLY !== '1';
 
 const [major = 0, minor = 0, patch = 0] = version.split('.').map(Number);
 const buildNumber = major * 1_000_000 + minor * 1000 + patch;
@@ -32,7 +34,7 @@ const config: ExpoConfig = {
     adaptiveIcon: {
       foregroundImage: './assets/adaptive.png',
       monochromeImage: './assets/monochrome.png',
-      backgroundColor: GROUND.dark,
+      backgroundColor: GRAPHITE,
     },
     // The template and some modules ask for these, and the app uses none.
     blockedPermissions: [
@@ -46,17 +48,19 @@ const config: ExpoConfig = {
   },
   web: { bundler: 'metro', output: 'single', favicon: './assets/favicon.png' },
   plugins: [
-    ['expo-video', { supportsBackgroundPlayback: true, supportsPictureInPicture: true }],
+    [
+      'expo-video',
+      {
+        supportsBackgroundPlayback: playsInBackground,
+        supportsPictureInPicture: playsInBackground,
+      },
+    ],
     ...linkPlugins,
     './config/pause-on-disconnect.js',
+    // Dark in both modes, since the theme that the user chose is not known yet.
     [
       'expo-splash-screen',
-      {
-        image: './assets/splash.png',
-        imageWidth: 220,
-        backgroundColor: GROUND.light,
-        dark: { backgroundColor: GROUND.dark },
-      },
+      { image: './assets/splash.png', imageWidth: 220, backgroundColor: GRAPHITE },
     ],
   ],
 };

@@ -19,7 +19,7 @@ import {
   videoResource,
 } from './data-api-replies';
 
-export const DATA_API_URL = 'https://youtube.googleapis.com/youtube/v3';
+const DATA_API_URL = 'https://youtube.googleapis.com/youtube/v3';
 
 /** One that starts as Google's do, so that the demo takes a made-up key, or a test build's own. */
 const GOOD_KEY = /^(AIza|STANDINKEY$)/;

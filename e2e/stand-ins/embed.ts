@@ -3,7 +3,7 @@ import { http, HttpResponse } from 'msw';
 import { ALL_VIDEOS } from './catalogue';
 import { audioFileUrl } from './media';
 
-export const IFRAME_API = 'https://www.youtube.com/iframe_api';
+const IFRAME_API = 'https://www.youtube.com/iframe_api';
 /** What the stand-in player asks for at each load. Its `host` is the one it was created with. */
 export const EMBED_LOADS = /\/embed\/[\w-]+\?host=/;
 
