@@ -6,10 +6,12 @@ export interface StandInCreator {
   name: string;
 }
 
+export type Creators = [StandInCreator, ...StandInCreator[]];
+
 export interface StandInVideo {
   id: string;
   title: string;
-  creators: StandInCreator[];
+  creators: Creators;
   /** 0 for a live stream. */
   seconds: number;
   description?: string;
@@ -30,11 +32,11 @@ export function creator(name: string): StandInCreator {
 
 export function video(
   title: string,
-  by: StandInCreator | StandInCreator[],
+  by: StandInCreator | Creators,
   seconds: number,
   rest: Partial<StandInVideo> = {},
 ): StandInVideo {
-  const creators = [by].flat();
+  const creators: Creators = Array.isArray(by) ? by : [by];
   return { id: idFrom(`${title} ${creators[0]?.name}`, 11), title, creators, seconds, ...rest };
 }
 

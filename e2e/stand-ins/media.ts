@@ -39,7 +39,7 @@ async function fileReply(request: Request, file: string, type: string) {
 
 /** An abstract sleeve that depends only on the name. */
 function sleeve(name: string) {
-  const [hue, turn, x, y] = createHash('sha256').update(name).digest();
+  const [hue = 0, turn = 0, x = 0, y = 0] = createHash('sha256').update(name).digest();
   const colour = (shift: number, light: number) => `hsl(${hue * 1.4 + shift} 55% ${light}%)`;
   const rings = [150, 112, 78, 46].map(
     (radius, index) =>
@@ -110,7 +110,7 @@ export function mediaHandlers() {
     http.get('https://i.ytimg.com/vi/:id/:size', ({ params }) => sleeve(String(params.id))),
     http.get(
       /^https:\/\/((yt3|lh3)\.(ggpht|googleusercontent)\.com|[\w-]+\.dzcdn\.net)\//,
-      ({ request }) => sleeve(new URL(request.url).pathname.slice(1).split('=')[0]),
+      ({ request }) => sleeve(new URL(request.url).pathname.slice(1).replace(/=.*/, '')),
     ),
   ];
 }

@@ -17,7 +17,7 @@ const SUBMITTED: Record<string, Submission[]> = {
 const hashOf = (videoId: string) => createHash('sha256').update(videoId).digest('hex');
 
 /** SponsorBlock's look-up by hash prefix, over the given submissions for each video id. */
-function segmentsHandler(submitted: Record<string, Submission[]>) {
+export function segmentsHandler(submitted: Record<string, Submission[]>) {
   return http.get(SEGMENTS_URL, ({ request, params }) => {
     const prefix = String(params.prefix);
     const asked = new URL(request.url).searchParams.get('categories');

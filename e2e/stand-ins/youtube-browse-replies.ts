@@ -3,7 +3,7 @@ import {
   ageInDays,
   avatarOf,
   handleOf,
-  type StandInCreator,
+  type Creators, type StandInCreator,
   type StandInPlaylist,
   type StandInVideo,
 } from './catalogue';
@@ -13,7 +13,7 @@ const picture = (url: string) => [{ url, width: 176, height: 176 }];
 const plain = (content: string) => ({ text: { content } });
 const badges = (label: string) => [{ thumbnailBadgeViewModel: { text: label } }];
 
-function linkedName(creators: StandInCreator[]) {
+function linkedName(creators: Creators) {
   const [{ text: content, navigationEndpoint: innertubeCommand }] = byline(creators).runs;
   const commandRuns = [{ startIndex: 0, length: content.length, onTap: { innertubeCommand } }];
   return { text: { content, commandRuns } };
@@ -52,7 +52,7 @@ export function videoLockup(
 
 export function playlistRow({ id, title, owner, videos }: StandInPlaylist) {
   const thumbnailViewModel = {
-    image: { sources: picture(`https://i.ytimg.com/vi/${videos[0].id}/mqdefault.jpg`) },
+    image: { sources: picture(`https://i.ytimg.com/vi/${videos[0]?.id}/mqdefault.jpg`) },
     overlays: [
       { thumbnailOverlayBadgeViewModel: { thumbnailBadges: badges(`${videos.length} videos`) } },
     ],

@@ -1,5 +1,5 @@
 import { formatClock } from '@/domain/time';
-import type { StandInCreator, StandInVideo } from './catalogue';
+import type { Creators, StandInCreator, StandInVideo } from './catalogue';
 import { audioFileUrl, hlsMasterUrl } from './media';
 
 // The smallest replies of YouTube's shapes that youtubei.js reads as it does the real ones.
@@ -11,7 +11,9 @@ export const channelLink = ({ id }: StandInCreator) => ({
   browseEndpoint: { browseId: id },
 });
 
-export function byline(creators: StandInCreator[]) {
+export function byline(creators: Creators): {
+  runs: [{ text: string; navigationEndpoint: object }];
+} {
   if (creators.length === 1)
     return { runs: [{ text: creators[0].name, navigationEndpoint: channelLink(creators[0]) }] };
   const listItems = creators.map((creator) => ({
