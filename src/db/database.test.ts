@@ -67,6 +67,17 @@ test('a live query runs again only after a commit to a table that it read', asyn
   expect(query).toHaveBeenCalledTimes(2);
 });
 
+test.each([sql.raw('folders'), sql.table('folders')])(
+  'a commit names a table that was chosen at run time',
+  async (table) => {
+    const store = await openStore();
+    const written = jest.fn();
+    store.database.commits.subscribe(written);
+    await store.write(({ db }) => sql`delete from ${table} where true`.execute(db));
+    expect(written.mock.lastCall[0]).toContain('folders');
+  },
+);
+
 test('fetched details replace stored ones, others only fill gaps, and users do not share them', async () => {
   const store = await openStore();
   await store.write(saveVideos, [

@@ -9,6 +9,7 @@ export type Db = Kysely<Schema>;
 /** Tables that a foreign key's action changes when another is written. */
 const CASCADES: Partial<Record<string, string[]>> = {
   folders: ['playlists'],
+  playlists: ['playlist_items'],
 };
 
 /** The one connection. Reads and writes take turns, so no read sees half a write. */

@@ -11,7 +11,7 @@ export class TableTracker implements KyselyPlugin {
     else if (node.kind === 'UpdateQueryNode') collectNames(node.table, this.written);
     else if (node.kind === 'DeleteQueryNode') collectNames(node.from, this.written);
     else if (node.kind === 'RawNode') {
-      for (const [, table = ''] of node.sqlFragments.join(' ').matchAll(RAW_WRITE)) {
+      for (const [, table = ''] of textOf(node).matchAll(RAW_WRITE)) {
         this.written.add(table);
       }
     }
@@ -24,13 +24,21 @@ export class TableTracker implements KyselyPlugin {
 const RAW_WRITE = /\b(?:into|update(?: or \w+)?|delete\s+from)\s+"?(\w+)/gi;
 const RAW_READ = /\b(?:from|join)\s+"?(\w+)/gi;
 
+/** Raw SQL with its nested pieces in place, since a table's name can be one of them. */
+function textOf(node: OperationNode | undefined): string {
+  if (node?.kind === 'TableNode') return (node as TableNode).table.identifier.name;
+  if (node?.kind !== 'RawNode') return '?';
+  const { sqlFragments, parameters } = node as RawNode;
+  return sqlFragments.reduce((text, next, at) => text + textOf(parameters[at - 1]) + next);
+}
+
 function collectNames(value: unknown, names: Set<string>): void {
   if (typeof value !== 'object' || value === null) return;
   const node = value as OperationNode;
   if (node.kind === 'ValueNode' || node.kind === 'PrimitiveValueListNode') return;
   if (node.kind === 'TableNode') names.add((node as TableNode).table.identifier.name);
   if (node.kind === 'RawNode') {
-    for (const [, table = ''] of (node as RawNode).sqlFragments.join(' ').matchAll(RAW_READ)) {
+    for (const [, table = ''] of textOf(node).matchAll(RAW_READ)) {
       names.add(table);
     }
   }

@@ -6,9 +6,11 @@ import { act, screen } from '@testing-library/react-native';
 import { Paths } from 'expo-file-system';
 import { sql } from 'kysely';
 import { Platform } from 'react-native';
+import { themeSetting } from '@/core/theme-slice';
 import { appendToPlaylist, createPlaylist } from '@/db/playlists';
 import type { Scope } from '@/db/user-store';
 import { createVideo } from '@/domain/video';
+import { vault } from '@/services/vault/device-vault';
 import { offerRestore } from './actions';
 import { exportBackup } from './format';
 import { recoverFromSnapshots } from './recover';
@@ -72,6 +74,24 @@ test('Replace takes a snapshot first, which brings the old library back', async 
   expect(await session.store.read(names)).toEqual(['Night']);
 });
 
+test('a restore shows at once on screens, in settings and in resume points', async () => {
+  const { session } = await renderApp();
+  const { store, settings, playback } = session;
+  const empty = await store.read(exportBackup);
+  await act(async () => {
+    await store.write(addPlaylist, 'Night');
+    await settings.set(themeSetting, 'dark');
+    await playback.resumePositions.save(createVideo({ videoId: 'talk', durationSec: 5000 }), 1843);
+  });
+  await screen.findByText('Night');
+  await act(() => void offerRestore(session, empty));
+  await press('Replace');
+  await screen.findByText('Backup restored');
+  expect(screen.queryByText('Night')).toBeNull();
+  expect(settings.get(themeSetting)).toBe('system');
+  expect(playback.resumePositions.get('talk')).toBeUndefined();
+});
+
 test('only Android offers a folder, and snapshots then go there too', async () => {
   const { session } = await renderApp();
   await act(() => session.store.write(addPlaylist, 'Night'));
@@ -112,6 +132,20 @@ describe.each([
     expect(await session.store.read(names)).toEqual(['Night']);
     expect(readFileSync(file).equals(spoiled)).toBe(true);
   });
+});
+
+test('recovery passes over a snapshot with a bad row', async () => {
+  const first = await startHeadless();
+  const { store } = first.session;
+  await store.write(addPlaylist, 'Night');
+  await snapshotIfDue(first.session);
+  await store.write(addPlaylist, 'Day');
+  const spoiled = (await store.read(exportBackup)).replace('["aaaaaaaaaaa"', '["other"');
+  await vault.write(`${store.userId}.${Date.now() + DAY_MS}.daily.json`, spoiled);
+  await first.stop();
+  await recoverFromSnapshots(Date.now());
+  const { session } = await startHeadless({ asGuest: false });
+  expect(await session.store.read(names)).toEqual(['Night']);
 });
 
 test('an emptied file is not taken for a first start', async () => {

@@ -1,7 +1,9 @@
+import { sql } from 'kysely';
 import type { Database } from '@/db/database';
 import { openDatabase, setDatabaseAside } from '@/db/open';
+import type { Scope } from '@/db/user-store';
 import { Failure } from '@/domain/failure';
-import { parseBackup, type Backup } from './format';
+import { parseBackup } from './format';
 import { restoreBackup } from './restore';
 import { listSnapshots, readOwner, readSnapshot, type Snapshot } from './snapshots';
 
@@ -13,42 +15,44 @@ export async function hasLostLibrary(database: Database): Promise<boolean> {
   return !anyUser && (await listSnapshots()).length > 0;
 }
 
-async function newestReadable(snapshots: Snapshot[]): Promise<Backup | null> {
-  for (const snapshot of snapshots) {
+/** A snapshot can parse and still hold a bad row, so each is tried and taken back if it fails. */
+async function restoreNewestGood(scope: Scope, snapshots: Snapshot[]): Promise<void> {
+  for (const snapshot of snapshots.filter(({ userId }) => userId === scope.userId)) {
+    await sql`savepoint snapshot`.execute(scope.db);
     try {
-      return parseBackup(await readSnapshot(snapshot));
+      return await restoreBackup(scope, parseBackup(await readSnapshot(snapshot)), 'replace');
     } catch (error) {
       if (!(error instanceof Failure)) throw error;
+      await sql`rollback to snapshot`.execute(scope.db);
     }
   }
-  return null;
 }
 
 /** Leaves the old database as it is, and builds a new one from each user's newest snapshot. */
 export async function recoverFromSnapshots(now: number): Promise<void> {
   const snapshots = await listSnapshots();
-  const libraries = await Promise.all(
-    [...new Set(snapshots.map(({ userId }) => userId))].map(async (userId) => ({
-      owner: (await readOwner(userId)) ?? {
-        id: userId,
-        is_guest: 1 as const,
-        is_active: 1 as const,
-        created_at: now,
-      },
-      backup: await newestReadable(snapshots.filter((snapshot) => snapshot.userId === userId)),
-    })),
+  const owners = await Promise.all(
+    [...new Set(snapshots.map(({ userId }) => userId))].map(
+      async (userId) =>
+        (await readOwner(userId)) ?? {
+          id: userId,
+          is_guest: 1 as const,
+          is_active: 1 as const,
+          created_at: now,
+        },
+    ),
   );
   setDatabaseAside();
   const database = await openDatabase();
   try {
     await database.write(async (db) => {
-      const active = libraries.find(({ owner }) => owner.is_active)?.owner;
-      for (const { owner, backup } of libraries) {
+      const active = owners.find((owner) => owner.is_active);
+      for (const owner of owners) {
         await db
           .insertInto('users')
           .values({ ...owner, is_active: owner === active ? 1 : 0 })
           .execute();
-        if (backup) await restoreBackup({ db, userId: owner.id, now }, backup, 'replace');
+        await restoreNewestGood({ db, userId: owner.id, now }, snapshots);
       }
     });
   } finally {

@@ -1,7 +1,10 @@
 import { openStore } from '@test/store';
 import fc from 'fast-check';
 import { sql } from 'kysely';
+import { banCreator, unbanCreator } from '@/db/bans';
 import { saveCreators } from '@/db/creators';
+import { followCreators } from '@/db/follows';
+import { knownCreators } from '@/db/known-creators';
 import { appendToPlaylist, createPlaylist } from '@/db/playlists';
 import { UserStore, type Scope } from '@/db/user-store';
 import { createGuest } from '@/db/users';
@@ -141,6 +144,27 @@ test('a merge adds what is missing, keeps what is here, and does nothing the sec
   expect(await store.read(contents)).toEqual(['Day:d', 'Night:bczaa']);
   await restore(store, saved, 'replace');
   expect(await store.read(contents)).toEqual(['Night:abac']);
+});
+
+test('in a merge, the later of a follow and a ban stands', async () => {
+  let now = 0;
+  const store = await openStore(() => ++now);
+  const [pardoned, dropped] = ['a', 'b'].map((name) => ({
+    creatorId: name,
+    name,
+    avatarUrl: null,
+  }));
+  await store.write(banCreator, pardoned);
+  await store.write(followCreators, [dropped]);
+  const saved = await store.read(exportBackup);
+  await store.write(unbanCreator, 'a');
+  await store.write(followCreators, [pardoned]);
+  await store.write(banCreator, dropped);
+  await restore(store, saved, 'merge');
+  expect(await store.read(knownCreators, ['a', 'b'])).toMatchObject([
+    { isFollowed: true, isBanned: false },
+    { isFollowed: false, isBanned: true },
+  ]);
 });
 
 test('another user on the same device restores the same file without touching the first', async () => {

@@ -47,15 +47,19 @@ export async function restoreBackup(
     const isBadRow = /constraint|cannot store|datatype mismatch/i.test(String(error));
     throw isBadRow ? new Failure('invalid', { message: DAMAGED, cause: error }) : error;
   }
-  await db
-    .deleteFrom('follows')
-    .where('user_id', '=', userId)
-    .where(
-      'creator_id',
-      'in',
-      db.selectFrom('bans').select('creator_id').where('user_id', '=', userId),
-    )
-    .execute();
+  await keepLaterOfFollowAndBan(scope);
+}
+
+/** Nobody is both followed and banned, so an old ban must not undo a follow made since. */
+async function keepLaterOfFollowAndBan({ db, userId }: Scope): Promise<void> {
+  await sql`
+    delete from bans where user_id = ${userId} and banned_at < (
+      select followed_at from follows where user_id = ${userId} and creator_id = bans.creator_id)
+  `.execute(db);
+  await sql`
+    delete from follows where user_id = ${userId}
+      and creator_id in (select creator_id from bans where user_id = ${userId})
+  `.execute(db);
 }
 
 /**
