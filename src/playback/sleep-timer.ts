@@ -10,6 +10,8 @@ interface Dependencies {
 }
 
 const FADE_MS = 10_000;
+/** On Android, two volumes set in one instant echo each other for ever, so the fade has steps. */
+const FADE_STEP_MS = 250;
 const MINUTE_MS = 60_000;
 
 /** A deadline that is compared with the clock whenever the player reports anything. */
@@ -78,8 +80,9 @@ export class SleepTimer {
       pause();
       return this.end();
     }
+    const share = Math.min(1, (Math.ceil(leftMs / FADE_STEP_MS) * FADE_STEP_MS) / FADE_MS);
     // Loudness is heard as roughly the square root of the volume.
-    const volume = capabilities?.volume ? Math.min(1, leftMs / FADE_MS) ** 2 : 1;
+    const volume = capabilities?.volume ? share ** 2 : 1;
     if (volume !== this.volume) this.player.setVolume((this.volume = volume));
   }
 

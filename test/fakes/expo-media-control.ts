@@ -1,3 +1,5 @@
+import { Platform } from 'react-native';
+
 // The module keeps what it was last told, and sends only the commands that were enabled.
 
 export const PlaybackState = { NONE: 0, STOPPED: 1, PLAYING: 2, PAUSED: 3, BUFFERING: 4 };
@@ -21,6 +23,7 @@ const OFF = {
 
 export const lockScreen = {
   ...OFF,
+  fetchArtwork: async (_uri: string): Promise<unknown> => undefined,
   press(command: string, data?: object) {
     if (!lockScreen.capabilities.includes(command))
       throw new Error(`There is no ${command} button`);
@@ -34,7 +37,12 @@ export const MediaControl = {
   enableMediaControls: ({ capabilities }: { capabilities: string[] }) =>
     set({ isEnabled: true, capabilities }),
   disableMediaControls: () => set(OFF),
-  updateMetadata: (metadata: object) => set({ metadata }),
+  // iOS shows the track, with the position of when it was asked, once it has the artwork.
+  async updateMetadata(metadata: { artwork: { uri: string } }) {
+    const { position, rate } = lockScreen;
+    await lockScreen.fetchArtwork(metadata.artwork.uri);
+    await set(Platform.OS === 'ios' ? { metadata, position, rate } : { metadata });
+  },
   updatePlaybackState: (state: number, position: number, rate: number) =>
     set({ state, position, rate }),
   addListener(listener: (event: object) => void) {

@@ -26,6 +26,7 @@ export class FakeVideoPlayer {
     afterThisTest(() => (refuses = () => false));
   }
 
+  private heldEvents: (() => void)[] | null = null;
   private rate = 1;
   private playWhenReady = false;
   private realDuration = 0;
@@ -88,6 +89,14 @@ export class FakeVideoPlayer {
     }
   }
 
+  /** Events cross from the native thread, so a busy app hears them after the player has moved on. */
+  whileAppIsBusy(changes: () => void) {
+    const held: (() => void)[] = (this.heldEvents = []);
+    changes();
+    this.heldEvents = null;
+    for (const deliver of held) deliver();
+  }
+
   /** The stream breaks, or runs dry, or has enough again. */
   setStatus(status: 'idle' | 'loading' | 'readyToPlay' | 'error') {
     const oldStatus = this.status;
@@ -109,7 +118,8 @@ export class FakeVideoPlayer {
     this.emit('playingChange', { isPlaying, oldIsPlaying: !isPlaying });
   }
 
-  private emit(name: string, payload?: object) {
+  private emit(name: string, payload?: object): void {
+    if (this.heldEvents) return void this.heldEvents.push(() => this.emit(name, payload));
     for (const listener of [...(this.listeners.get(name) ?? [])]) listener(payload as never);
   }
 }

@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { VIDEOS } from '@e2e/stand-ins/catalogue';
 import { nativePlayer, startHeadless } from '@test/app';
+import { afterThisTest } from '@test/cleanup';
 import { lockScreen, PlaybackState } from '@test/fakes/expo-media-control';
 import { waitFor } from '@testing-library/react-native';
 import { createVideo } from '@/domain/video';
@@ -42,6 +43,22 @@ test('the lock screen shows what plays, and its buttons drive the queue', async 
 
   await stop();
   expect(lockScreen.isEnabled).toBe(false);
+});
+
+test('artwork that comes late leaves neither an old song nor an old position', async () => {
+  const { session } = await startHeadless();
+  const slow = Promise.withResolvers<void>();
+  const spy = jest
+    .spyOn(lockScreen, 'fetchArtwork')
+    .mockImplementation(async (uri) => uri.includes(first.videoId) && slow.promise);
+  afterThisTest(() => spy.mockRestore());
+  session.playback.playAll([first, second]);
+  session.playback.next();
+  await showing(second.title, PlaybackState.PLAYING);
+  session.playback.seek(100);
+  slow.resolve();
+  await new Promise((resolve) => setImmediate(resolve));
+  expect(lockScreen).toMatchObject({ metadata: { title: second.title }, position: 100, rate: 1 });
 });
 
 test("the headphones patch fits the installed expo-video's player builder, once", () => {

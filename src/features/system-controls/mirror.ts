@@ -20,7 +20,8 @@ export interface Position {
 
 /** The lock screen and notification of a phone, or the media keys of a browser. */
 export interface SystemControls {
-  showTrack(track: Track): void;
+  /** A phone shows it only once it has fetched the artwork. */
+  showTrack(track: Track): Promise<void> | void;
   showPosition(position: Position): void;
   hide(): void;
   close(): void;
@@ -37,6 +38,7 @@ export function mirrorPlayback(
   clock: Clock,
 ): Unsubscribe {
   let shownTrack: string | null = null;
+  let tracksOnTheirWay = 0;
   let shown: (Position & { at: number }) | null = null;
 
   function hasDrifted({ status, speed, positionSec }: Position): boolean {
@@ -46,6 +48,17 @@ export function mirrorPlayback(
       elapsedMs > REPEAT_MS ||
       Math.abs(shown.positionSec + (elapsedMs / 1000) * speed - positionSec) > DRIFT_SEC
     );
+  }
+
+  /** iOS then also puts back the position of when it was asked, and fetches end in any order. */
+  async function showTrack(track: Track, key: string): Promise<void> {
+    shownTrack = key;
+    tracksOnTheirWay++;
+    await controls.showTrack(track);
+    if (--tracksOnTheirWay > 0 || !shownTrack) return;
+    shownTrack = key;
+    shown = null;
+    update();
   }
 
   function update(): void {
@@ -66,8 +79,7 @@ export function mirrorPlayback(
       durationSec: video.durationSec ?? 0,
     };
     const trackKey = JSON.stringify(track);
-    if (trackKey !== shownTrack) controls.showTrack(track);
-    shownTrack = trackKey;
+    if (trackKey !== shownTrack) void showTrack(track, trackKey);
 
     const position = { status, speed, positionSec: Math.max(0, progress.get().positionSec) };
     if (!hasDrifted(position)) return;
@@ -79,6 +91,7 @@ export function mirrorPlayback(
   return () => {
     for (const stop of stops) stop();
     if (shownTrack) controls.hide();
+    shownTrack = null;
     controls.close();
   };
 }

@@ -13,7 +13,7 @@ export function connectControls(playback: PlaybackController, http: Http): Syste
   let enabling: Promise<void> | null = null;
 
   /** The module logs its own errors, and the music matters more than its controls. */
-  function whenEnabled(call: () => Promise<void>): void {
+  function whenEnabled(call: () => Promise<void>): Promise<void> {
     // No Stop: on Android it ends the service for good. No skips: iOS shows them in place of Next.
     enabling ??= MediaControl.enableMediaControls({
       capabilities: [
@@ -24,7 +24,7 @@ export function connectControls(playback: PlaybackController, http: Http): Syste
         Command.SEEK,
       ],
     });
-    enabling.then(call).catch(() => undefined);
+    return enabling.then(call).catch(() => undefined);
   }
 
   const close = MediaControl.addListener(({ command, data }) => {
@@ -46,7 +46,7 @@ export function connectControls(playback: PlaybackController, http: Http): Syste
         }),
       ),
     showPosition: ({ status, positionSec, speed }) =>
-      whenEnabled(() =>
+      void whenEnabled(() =>
         MediaControl.updatePlaybackState(
           STATES[status],
           positionSec,
@@ -54,7 +54,7 @@ export function connectControls(playback: PlaybackController, http: Http): Syste
         ),
       ),
     hide() {
-      whenEnabled(MediaControl.disableMediaControls);
+      void whenEnabled(MediaControl.disableMediaControls);
       enabling = null;
     },
     close,

@@ -12,7 +12,8 @@ const MAX_PICTURE = { high: { width: 1920, height: 1080 }, low: { width: 640, he
 export class DeckLoader {
   private readonly decks: Decks;
   private readonly http: Http;
-  private spareUrl: string | null = null;
+  /** What the spare deck was last given, and whether it has it yet. */
+  private spare: { url: string; isLoaded: boolean } | null = null;
 
   constructor(decks: Decks, http: Http) {
     this.decks = decks;
@@ -23,7 +24,9 @@ export class DeckLoader {
   async load(playable: Playable, choice: StreamChoice, startSec: number): Promise<VideoPlayer> {
     const { decks } = this;
     const isBuffered =
-      this.spareUrl === playable.stream.url && decks.spare.player.status !== 'error';
+      this.spare?.url === playable.stream.url &&
+      this.spare.isLoaded &&
+      decks.spare.player.status !== 'error';
     if (isBuffered) {
       decks.swap();
       this.emptySpare();
@@ -40,15 +43,18 @@ export class DeckLoader {
 
   async buffer(playable: Playable): Promise<void> {
     const { stream } = playable;
-    if (this.spareUrl === stream.url || stream.hasPicture || playable.details.video.isLive) return;
+    if (this.spare?.url === stream.url || stream.hasPicture || playable.details.video.isLive)
+      return;
     const { player, replace } = this.decks.spare;
-    this.spareUrl = null;
+    const spare = (this.spare = { url: stream.url, isLoaded: false });
     player.muted = true;
     player.bufferOptions = { preferredForwardBufferDuration: BUFFER_AHEAD_SEC.next };
     await replace(this.sourceOf(playable, 0));
+    // On iOS a load that another has cancelled resolves too.
+    if (spare !== this.spare) return;
     // On the web a new source starts playing.
     player.pause();
-    this.spareUrl = stream.url;
+    spare.isLoaded = true;
   }
 
   empty(): void {
@@ -59,7 +65,7 @@ export class DeckLoader {
 
   private emptySpare(): void {
     const { player, replace } = this.decks.spare;
-    this.spareUrl = null;
+    this.spare = null;
     player.timeUpdateEventInterval = 0;
     player.pause();
     void replace(null);

@@ -53,7 +53,7 @@ async function setUp() {
     await settle();
   }
   const last = (type: string) => events.findLast((event) => event.type === type);
-  return { engine, events, player, settle, load, last, time, ...preferences };
+  return { engine, events, media, player, settle, load, last, time, ...preferences };
 }
 
 describe.each([
@@ -135,6 +135,33 @@ test('a prepared song starts from the spare player with no request', async () =>
   expect(player()).not.toBe(first);
   expect(player()).toMatchObject({ playing: true, muted: false });
   expect(first).toMatchObject({ playing: false, source: null });
+});
+
+test('a spare player that was emptied while it loaded is not played from', async () => {
+  const { engine, media, load, player, settle } = await setUp();
+  await load(VIDEOS.song);
+  const { replace } = media.spare;
+  const slowLoad = Promise.withResolvers<void>();
+  media.spare.replace = (source) => replace(source).then(() => slowLoad.promise);
+  engine.prepare(toVideo(VIDEOS.secondSong));
+  await settle();
+  engine.stop();
+  slowLoad.resolve();
+  await settle();
+  await load(VIDEOS.secondSong);
+  expect(player().source?.uri).toContain(VIDEOS.secondSong.id);
+  expect(player().playing).toBe(true);
+});
+
+test('a stall that is over before the app hears of it is not a pause', async () => {
+  const { load, player, events, last } = await setUp();
+  await load(VIDEOS.song);
+  player().whileAppIsBusy(() => {
+    player().setStatus('loading');
+    player().setStatus('readyToPlay');
+  });
+  expect(events).not.toContainEqual({ type: 'status', status: 'paused' });
+  expect(last('status')).toMatchObject({ status: 'playing' });
 });
 
 test('an address that has expired is not used', async () => {

@@ -70,6 +70,8 @@ export class DirectEngine implements Engine {
   private current: Current | null = null;
   private attempt = 0;
   private status: EngineStatus | null = null;
+  /** As of the last event. By the time one arrives, the player's own `status` may have moved on. */
+  private isReady = false;
   private volume = 1;
   private tickSec = DEFAULT_TICK_SEC;
   private upcoming: Video | null = null;
@@ -174,14 +176,16 @@ export class DirectEngine implements Engine {
 
   private listenTo(player: VideoPlayer): void {
     this.stopListening();
+    this.isReady = player.status === 'readyToPlay';
     player.timeUpdateEventInterval = this.tickSec;
     this.playerListeners = [
       player.addListener('timeUpdate', (time) => this.onTime(time)),
       player.addListener('playingChange', ({ isPlaying }) => this.onPlayingChange(isPlaying)),
       player.addListener('playToEnd', () => this.onEnd()),
       player.addListener('statusChange', ({ status }) => {
+        this.isReady = status === 'readyToPlay';
         if (status === 'error') void this.onError();
-        else this.reportStatus(status === 'readyToPlay');
+        else this.reportStatus();
       }),
     ];
   }
@@ -201,7 +205,7 @@ export class DirectEngine implements Engine {
     current.isSounding = false;
     // Muted, not paused: iOS suspends a background app that has stopped playing.
     this.player.muted = true;
-    this.reportStatus(false);
+    this.reportStatus();
     try {
       const playable = await this.streams.get(current.video.videoId, choice);
       if (attempt !== this.attempt) return;
@@ -235,10 +239,10 @@ export class DirectEngine implements Engine {
     this.reportStatus();
   }
 
-  private reportStatus(isReady = this.player.status === 'readyToPlay'): void {
+  private reportStatus(): void {
     const { current } = this;
     if (!current) return;
-    const isHeard = current.attached !== null && current.isSounding && isReady;
+    const isHeard = current.attached !== null && current.isSounding && this.isReady;
     const status = !current.wantsPlay ? 'paused' : isHeard ? 'playing' : 'buffering';
     if (status === this.status) return;
     this.status = status;
@@ -252,14 +256,14 @@ export class DirectEngine implements Engine {
     const isAtEnd = player.duration > 0 && player.currentTime >= player.duration - END_MARGIN_SEC;
     if (!isPlaying && isAtEnd) return;
     if (isPlaying) current.wantsPlay = true;
-    else if (current.isSounding && player.status === 'readyToPlay') current.wantsPlay = false;
+    else if (current.isSounding && this.isReady) current.wantsPlay = false;
     current.isSounding = isPlaying;
     this.reportStatus();
   }
 
   private onTime({ currentTime, bufferedPosition }: TimeUpdateEventPayload): void {
     const { current } = this;
-    if (!current?.attached || this.player.status !== 'readyToPlay') return;
+    if (!current?.attached || !this.isReady) return;
     const { details, stream } = current.attached;
     const { durationSec } = details.video;
     const hasAdvanced = currentTime > current.positionSec;
@@ -297,7 +301,7 @@ export class DirectEngine implements Engine {
     current.attached = null;
     if (this.mayRetry(current)) return this.retryOrFail(current, new Failure('refused'));
     const attempt = ++this.attempt;
-    this.reportStatus(false);
+    this.reportStatus();
     const failure = await this.http
       .send(url, { headers: { range: 'bytes=0-0' } })
       .then(() => new Failure('refused'), toFailure);
