@@ -15,6 +15,11 @@ export interface ListOptions {
   sourcePlaylistId?: string;
 }
 
+interface AddOptions {
+  origin?: queues.Origin;
+  sourcePlaylistId?: string;
+}
+
 /** Later in an item than this, Previous starts it again. */
 const RESTART_AFTER_SEC = 3;
 
@@ -52,12 +57,12 @@ export class PlaybackController extends Sequencer {
     if (queues.isHandBuilt(before)) this.notices.emit({ type: 'replaced', undo });
   }
 
-  playNext(videos: readonly Video[]): Undo {
-    return this.add(queues.insertNext, videos);
+  playNext(videos: readonly Video[], options: AddOptions = {}): Undo {
+    return this.add(queues.insertNext, videos, options);
   }
 
-  enqueue(videos: readonly Video[], options: Pick<ListOptions, 'sourcePlaylistId'> = {}): Undo {
-    return this.add(queues.append, videos, options.sourcePlaylistId);
+  enqueue(videos: readonly Video[], options: AddOptions = {}): Undo {
+    return this.add(queues.append, videos, options);
   }
 
   /** Plays an item that is in the queue. The current one carries on. */
@@ -166,9 +171,9 @@ export class PlaybackController extends Sequencer {
   private add(
     insert: (queue: Queue, items: QueueItem[]) => Queue,
     videos: readonly Video[],
-    sourcePlaylistId?: string,
+    { origin = 'hand', sourcePlaylistId }: AddOptions,
   ): Undo {
-    const items = videos.map((video) => createItem(video, 'hand', sourcePlaylistId));
+    const items = videos.map((video) => createItem(video, origin, sourcePlaylistId));
     this.change((queue) => insert(queue, items));
     if (this.deck.current?.stage === 'ended') this.onEnded();
     return () => void this.remove(items);

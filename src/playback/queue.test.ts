@@ -1,4 +1,6 @@
+import { afterThisTest } from '@test/cleanup';
 import { openPlayback, settle, song, songs } from '@test/playback';
+import { banCreator } from '@/db/bans';
 import { saveCreators } from '@/db/creators';
 
 const [X, Y] = songs('XY');
@@ -153,6 +155,27 @@ test('a creator who is banned after the queue was made is passed over', async ()
   expect(heard).toEqual(['A', 'C']);
 });
 
+test('a ban reaches a queued list, but not a song that was queued alone', async () => {
+  const { playback, store, pass, heard } = await openPlayback();
+  playback.playNow(song('A'));
+  playback.enqueue(songs('BC'), { origin: 'listed' });
+  playback.enqueue(songs('B'));
+  await store.write(banCreator, { creatorId: 'by B', name: 'B', avatarUrl: null });
+  await pass(45);
+  expect(heard).toEqual(['A', 'C', 'B']);
+});
+
+test('an imported song that turns out to be by a banned creator is passed over', async () => {
+  const { playback, engine, store, pass, heard } = await openPlayback();
+  await store.write(banCreator, { creatorId: 'by B', name: 'B', avatarUrl: null });
+  playback.playAll([song('A'), { ...song('B'), creatorIds: [] }, song('C')]);
+  await pass(1);
+  engine.emit({ type: 'ended' });
+  engine.emit({ type: 'details', details: { video: song('B'), description: '', loudnessDb: 0 } });
+  await pass(1);
+  expect(heard).toEqual(['A', 'C']);
+});
+
 describe('offline', () => {
   async function loseNetwork() {
     const player = await openPlayback();
@@ -181,6 +204,26 @@ describe('offline', () => {
     engine.fail('offline');
     await pass(1);
     expect([engine.loads.length, state().status]).toEqual([2, 'paused']);
+  });
+
+  test('a signal that returns unannounced is found, by a few tries', async () => {
+    const { playback, engine, pass, state } = await openPlayback();
+    jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] });
+    afterThisTest(() => jest.useRealTimers());
+    playback.playNow(X);
+    await pass(1);
+    engine.fail('timeout');
+    jest.runOnlyPendingTimers();
+    await pass(1);
+    expect([engine.loads.length, state().status]).toEqual([2, 'playing']);
+
+    engine.failures.set('X', 'offline');
+    engine.fail('offline');
+    for (let round = 0; round < 10; round++) {
+      jest.runOnlyPendingTimers();
+      await pass(1);
+    }
+    expect([engine.loads.length, state().status]).toEqual([6, 'paused']);
   });
 
   test.each(['a pause', 'an hour', 'the sleep timer'])('after %s it stays silent', async (what) => {

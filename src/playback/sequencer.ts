@@ -72,7 +72,8 @@ export abstract class Sequencer {
   private continuation: Continuation | null = null;
   private continuingAfter: object | null = null;
   private prepared = '';
-  private mayPassOverRefusal = false;
+  /** The queue ran on to the current item, which has not sounded yet. */
+  private wasReachedByItself = false;
   private lastFailedSaveAt = -Infinity;
 
   constructor(io: Dependencies) {
@@ -143,6 +144,11 @@ export abstract class Sequencer {
     this.change((queue) => queues.select(queue, id), cue);
   }
 
+  private runOnTo(item: QueueItem, play: boolean): void {
+    this.moveTo(item, { play });
+    this.wasReachedByItself = true;
+  }
+
   /** Every change to the queue passes through here. With a cue the current item starts afresh. */
   protected change(edit: QueueEdit, cue?: Cue): void {
     this.saved.edit(edit);
@@ -154,7 +160,7 @@ export abstract class Sequencer {
     if (cue || item?.id !== this.deck.current?.itemId) {
       this.reconnector.cancel();
       this.prepared = '';
-      this.mayPassOverRefusal = false;
+      this.wasReachedByItself = false;
       this.deck.put(item, cue ?? { play: false });
       this.saved.savePosition(this.deck.playhead.sec);
     }
@@ -214,10 +220,15 @@ export abstract class Sequencer {
     if (!item || isKnown) return;
     this.change((queue) => queues.withVideo(queue, item.id, video));
     this.write((scope) => saveVideos(scope, [video], { fetched: true }));
+    // An imported video's creator may be known only now.
+    if (!this.wasReachedByItself || this.isWanted({ ...item, video })) return;
+    const next = this.neighbour(1);
+    if (next) this.runOnTo(next, this.state.get().status !== 'paused');
+    else this.pause();
   }
 
   private onFirstSound(video: Video): void {
-    this.mayPassOverRefusal = false;
+    this.wasReachedByItself = false;
     this.started.emit(video);
     this.lookAhead();
     if (!this.state.get().hasNext && this.queue.get().repeat === 'off') void this.continueQueue();
@@ -233,10 +244,8 @@ export abstract class Sequencer {
   protected onEnded({ mayContinue = true } = {}): void {
     const play = !this.timer.stopsAfterItem() && this.state.get().status !== 'paused';
     const next = this.queue.get().repeat === 'one' ? undefined : this.neighbour(1);
-    if (next) {
-      this.moveTo(next, { play });
-      this.mayPassOverRefusal = true;
-    } else if (this.queue.get().repeat === 'one') this.follow({ play, startSec: 0 });
+    if (next) this.runOnTo(next, play);
+    else if (this.queue.get().repeat === 'one') this.follow({ play, startSec: 0 });
     else if (play && mayContinue && this.continuation) {
       this.state.update({ status: 'buffering' });
       void this.continueQueue();
@@ -265,7 +274,7 @@ export abstract class Sequencer {
     const play = this.state.get().status !== 'paused';
     if (kind === 'offline' || kind === 'timeout') return play ? this.reconnector.wait() : undefined;
     // One refusal can be the video's own. Two in a row would run through the whole queue.
-    if (!item || !(isUnplayable(kind) || (kind === 'refused' && this.mayPassOverRefusal))) return;
+    if (!item || !(isUnplayable(kind) || (kind === 'refused' && this.wasReachedByItself))) return;
     if (isUnplayable(kind)) {
       const video = { ...item.video, unplayable: kind };
       this.change((queue) => queues.withVideo(queue, item.id, video));

@@ -53,5 +53,6 @@ export async function playWhole(
   const rest = (await everyVideo(first)).filter(({ videoId }) => !queued.has(videoId));
   const allowed = await store.read(withoutBanned, rest);
   // The user may have played something else meanwhile.
-  if (playback.queue.get().items.some(({ id }) => id === marker)) playback.enqueue(allowed);
+  if (playback.queue.get().items.some(({ id }) => id === marker))
+    playback.enqueue(allowed, { origin: 'played' });
 }

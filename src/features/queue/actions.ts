@@ -35,6 +35,6 @@ export async function queueList(
   if (videos.length === 0) return;
   const allowed = await store.read(withoutBanned, videos);
   if (allowed.length === 0) return showToast(ALL_BANNED);
-  const undo = playback.enqueue(allowed, options);
+  const undo = playback.enqueue(allowed, { ...options, origin: 'listed' });
   showToast(`Added ${countOf(allowed.length, 'song')} to the queue`, { label: 'Undo', run: undo });
 }

@@ -4,8 +4,11 @@ import { place } from './positions';
 
 export type Repeat = 'off' | 'all' | 'one';
 
-/** Whether an item came with something played, was queued or moved by hand, or by autoplay. */
-export type Origin = 'played' | 'hand' | 'suggested';
+/**
+ * Whether an item came with something played, was queued or moved by hand, came with a list that
+ * was queued, or came from autoplay. Only one chosen by hand plays despite a ban.
+ */
+export type Origin = 'played' | 'hand' | 'listed' | 'suggested';
 
 export type QueuedVideo = Video & { unplayable?: UnplayableReason | null };
 
@@ -160,5 +163,5 @@ export function withVideo(queue: Queue, id: number, video: QueuedVideo): Queue {
 
 /** Whether replacing the queue would lose something that the user lined up. */
 export function isHandBuilt({ items, index }: Queue): boolean {
-  return items.some((item, at) => at > index && item.origin === 'hand');
+  return items.some(({ origin }, at) => at > index && (origin === 'hand' || origin === 'listed'));
 }
