@@ -46,7 +46,8 @@ export class DeckLoader {
     if (this.spare?.url === stream.url || stream.hasPicture || playable.details.video.isLive)
       return;
     const { player, replace } = this.decks.spare;
-    const spare = (this.spare = { url: stream.url, isLoaded: false });
+    const spare = { url: stream.url, isLoaded: false };
+    this.spare = spare;
     player.muted = true;
     player.bufferOptions = { preferredForwardBufferDuration: BUFFER_AHEAD_SEC.next };
     await replace(this.sourceOf(playable, 0));
