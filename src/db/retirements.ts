@@ -1,11 +1,14 @@
 import { sql } from 'kysely';
 import type { Db } from './database';
+import type { Flag } from './schema';
 
 /** A library on its way out. The row stays until the work is done, so a restart can finish it. */
 export interface Retirement {
   retired_id: string;
   /** The user who gets a copy of it first. */
   merges_into: string | null;
+  /** Its owner asked for it to be deleted. The others are merged, or were never used. */
+  is_deletion: Flag;
 }
 
 declare module './schema' {
@@ -22,7 +25,10 @@ export function listRetirements(db: Db): Promise<Retirement[]> {
 export async function retireUser(
   db: Db,
   userId: string,
-  mergesInto: string | null = null,
+  {
+    mergesInto = null,
+    isDeletion = false,
+  }: { mergesInto?: string | null; isDeletion?: boolean } = {},
 ): Promise<void> {
   await db
     .updateTable('users')
@@ -31,7 +37,7 @@ export async function retireUser(
     .execute();
   await db
     .replaceInto('retirements')
-    .values({ retired_id: userId, merges_into: mergesInto })
+    .values({ retired_id: userId, merges_into: mergesInto, is_deletion: isDeletion ? 1 : 0 })
     .execute();
 }
 
@@ -47,11 +53,4 @@ export async function deleteUserRows(db: Db, userId: string): Promise<void> {
 /** Rewrites the file, whose free space still holds deleted rows. Not inside a transaction. */
 export async function scrubFile(db: Db): Promise<void> {
   await sql`vacuum`.execute(db);
-}
-
-export async function tableNames(db: Db): Promise<Set<string>> {
-  const { rows } = await sql<{
-    name: string;
-  }>`select name from sqlite_schema where type = 'table'`.execute(db);
-  return new Set(rows.map(({ name }) => name));
 }

@@ -2,6 +2,7 @@
 export const accounts = `
 CREATE TABLE retirements (
   retired_id TEXT PRIMARY KEY,
-  merges_into TEXT REFERENCES users ON DELETE CASCADE
+  merges_into TEXT REFERENCES users ON DELETE CASCADE,
+  is_deletion INTEGER NOT NULL
 ) STRICT, WITHOUT ROWID;
 `;

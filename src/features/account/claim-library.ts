@@ -23,7 +23,7 @@ export async function claimLibrary(
     .sort((a, b) => a.is_guest - b.is_guest);
   const userId = claimed[0]?.id ?? (await createGuest(db, now));
   for (const { id } of claimed.slice(1)) {
-    await retireUser(db, id, (await hasLibrary(db, id)) ? userId : null);
+    await retireUser(db, id, { mergesInto: (await hasLibrary(db, id)) ? userId : null });
   }
   await setIdentity(db, userId, identity);
   return userId;

@@ -1,4 +1,4 @@
-import { readdirSync, readFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import {
   ADA,
   addPlaylist,
@@ -23,11 +23,13 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { sql } from 'kysely';
 import type { Session } from '@/core/session';
 import type { Database } from '@/db/database';
+import { setDatabaseAside } from '@/db/open';
 import { retireUser } from '@/db/retirements';
 import { saveVideos } from '@/db/videos';
 import { takeSnapshot } from '@/features/backup/snapshots';
 import { vault } from '@/services/vault/device-vault';
 import { keyVault } from '@/services/youtube-api/key-vault';
+import { finishRetirements } from './retirements';
 
 const firebase = withEmulator();
 
@@ -160,11 +162,28 @@ test('the data of an account that is already gone can still be erased', async ()
   expect(await tablesWithRows(app.device.database)).toEqual([]);
 });
 
+test('a database that was set aside goes with a deletion, and not with an unused guest', async () => {
+  const setAside = databasePath('library.db');
+  writeFileSync(setAside, 'A library that would not open');
+  setDatabaseAside();
+  const { app } = await renderApp();
+  await signOut();
+  await act(() => finishRetirements(app.device));
+  expect([await usersOf(app), existsSync(setAside)]).toEqual([[], true]);
+
+  await enter('Register', ADA);
+  await askToDelete();
+  await sees('Your account and data were deleted');
+  expect(existsSync(setAside)).toBe(false);
+});
+
 test('a deletion that was interrupted is finished at the next start', async () => {
   const first = await renderApp();
   await addPlaylist(first.app, 'Secret');
   await act(() => takeSnapshot(first.session.store, 'daily', Date.now()));
-  await act(() => first.session.store.write(({ db, userId }) => retireUser(db, userId)));
+  await act(() =>
+    first.session.store.write(({ db, userId }) => retireUser(db, userId, { isDeletion: true })),
+  );
   await first.stop();
 
   const { app } = await renderApp({ asGuest: false });

@@ -84,7 +84,7 @@ async function askToEraseAnyway(): Promise<Extent> {
 /** The identity goes first: that step can fail, and then the library must still be whole. */
 async function retire(session: Session, user: User): Promise<Extent> {
   const retireLibrary = (): Promise<void> =>
-    session.database.write((db) => retireUser(db, user.id));
+    session.database.write((db) => retireUser(db, user.id, { isDeletion: true }));
   if (user.firebase_uid === null || !hasFirebaseProject()) {
     await retireLibrary();
     return 'data';

@@ -1,13 +1,13 @@
 import { Image } from 'expo-image';
 import pLimit from 'p-limit';
 import type { Device, Session } from '@/core/session';
+import { deleteOldDatabases } from '@/db/open';
 import {
   deleteUserRows,
   endRetirement,
   listRetirements,
   retireUser,
   scrubFile,
-  tableNames,
 } from '@/db/retirements';
 import { eraseApiKey } from '@/features/api-key';
 import { eraseSnapshots, mergeLibrary } from '@/features/backup';
@@ -31,14 +31,16 @@ async function erase({ database }: Device, userId: string): Promise<void> {
  */
 export function finishRetirements(device: Device, session?: Session): Promise<void> {
   return inTurn(async () => {
-    for (const { retired_id, merges_into } of await device.database.read(listRetirements)) {
+    for (const { retired_id, merges_into, is_deletion } of await device.database.read(
+      listRetirements,
+    )) {
       if (merges_into === session?.store.userId) {
         await mergeLibrary(session, retired_id);
         await device.database.write((db) => retireUser(db, retired_id));
-        // The merge names its tables at run time, so its commit did not tell the screens.
-        device.database.commits.emit(await device.database.read(tableNames));
         showToast('Your guest library was merged');
       } else if (merges_into !== null) continue;
+      // They may hold this user's rows, but also the only copy of a library that would not open.
+      if (is_deletion) await deleteOldDatabases();
       await erase(device, retired_id);
     }
   });

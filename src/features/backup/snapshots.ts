@@ -1,6 +1,5 @@
 import type { Selectable } from 'kysely';
 import { storageFailure } from '@/db/database';
-import { deleteOldDatabases } from '@/db/open';
 import type { Schema } from '@/db/schema';
 import type { Scope, UserStore } from '@/db/user-store';
 import { Observable } from '@/domain/emitter';
@@ -90,13 +89,11 @@ export function takeSnapshot(store: UserStore, reason: SnapshotReason, now: numb
   });
 }
 
-/** Also deletes old copies of the database, which may hold the user's rows. */
 export function eraseSnapshots(userId: string): Promise<void> {
   return inTurn(async () => {
     await eraseFromFolder(userId);
     for (const name of await vault.names()) {
       if (name.startsWith(`${userId}.`)) await vault.remove(name);
     }
-    await deleteOldDatabases();
   });
 }
