@@ -1,8 +1,6 @@
 import * as v from 'valibot';
 import { perSession, type Session } from '@/core/session';
-import { bannedCreatorIds } from '@/db/bans';
 import { defineSetting } from '@/db/settings';
-import { isBanned } from '@/domain/bans';
 import type { Unsubscribe } from '@/domain/emitter';
 import { Failure } from '@/domain/failure';
 import type { Video } from '@/domain/video';
@@ -15,7 +13,6 @@ interface Radio {
   seedItemId: number | undefined;
   /** Settles once its first songs are queued, or cannot be. */
   tuning?: Promise<void>;
-  firstSongIds: Set<string>;
 }
 
 /** Feeds the queue. It runs on the controller's calls alone, so it works with the screen off. */
@@ -28,10 +25,9 @@ class Station {
   }
 
   connect(): Unsubscribe {
-    const { playback, store } = this.session;
-    const bans = store.live(bannedCreatorIds);
+    const { playback } = this.session;
     playback.setContinuation((last) => this.continueAfter(last));
-    return bans.subscribe(() => this.dropBanned(bans.get().data ?? new Set()));
+    return () => playback.setContinuation(null);
   }
 
   /** Plays the song, unless it is playing already, and then songs like it. */
@@ -40,7 +36,7 @@ class Station {
     if (playback.state.get().video?.videoId === seed.videoId) playback.play();
     else playback.playAll([seed]);
     const { items, index } = playback.queue.get();
-    const radio: Radio = (this.radio = { seedItemId: items[index]?.id, firstSongIds: new Set() });
+    const radio: Radio = (this.radio = { seedItemId: items[index]?.id });
     return (radio.tuning = this.tune(radio, seed));
   }
 
@@ -48,8 +44,7 @@ class Station {
     const songs = await moreLike(this.session, seed, this.queued());
     if (this.radio !== radio || !this.isOn()) return;
     if (songs.length === 0) throw new Failure('gone', { message: 'No similar songs found' });
-    radio.firstSongIds = new Set(songs.map(({ videoId }) => videoId));
-    this.session.playback.playNext(songs);
+    this.session.playback.playNext(songs, { origin: 'listed' });
   }
 
   private async continueAfter(last: Video): Promise<Video[]> {
@@ -59,19 +54,6 @@ class Station {
     const isWanted = this.isOn() || settings.get(autoplaySetting);
     if (!isWanted || !suitsRadio(last) || playback.state.get().hasNext) return [];
     return moreLike(this.session, last, this.queued());
-  }
-
-  /** The controller takes a radio's first songs as chosen by hand, so it would play them. */
-  private dropBanned(bannedIds: ReadonlySet<string>): void {
-    if (!this.isOn()) return;
-    const { playback } = this.session;
-    const { items, index } = playback.queue.get();
-    const banned = items
-      .slice(index + 1)
-      .filter(
-        ({ video }) => this.radio?.firstSongIds.has(video.videoId) && isBanned(video, bannedIds),
-      );
-    if (banned.length > 0) playback.remove(banned);
   }
 
   private queued(): Video[] {
