@@ -19,6 +19,11 @@ declare module '@/db/schema' {
 const MOST_RECENT_PLAYS = 200;
 const MOST_PLAYED_MARKS = 10_000;
 
+/** As SQL on `plays`. A long video counts only once it has been heard to the end. */
+export const IS_PLAYED = sql`(played_at is not null and not exists (
+  select 1 from resume_positions as place
+  where place.user_id = plays.user_id and place.video_id = plays.video_id and not is_finished))`;
+
 type Play = Schema['plays'];
 
 export async function recordPlay({ db, userId, now }: Scope, video: Video): Promise<void> {
@@ -69,6 +74,16 @@ export async function restorePlays({ db, userId }: Scope, plays: readonly Play[]
   `.execute(db);
 }
 
+/** Takes plays before `cutoff` off the recently played, and keeps their marks. */
+export async function dropPlayDetails({ db, userId }: Scope, cutoff: number): Promise<void> {
+  await db
+    .updateTable('plays')
+    .set({ video: null })
+    .where('user_id', '=', userId)
+    .where('played_at', '<', cutoff)
+    .execute();
+}
+
 /** The latest first, without those of banned creators. */
 export async function recentPlays(scope: Scope): Promise<Video[]> {
   const { rows } = await sql<{ video: string }>`
@@ -86,8 +101,9 @@ export async function playedAmong(
   videoIds: readonly string[],
 ): Promise<Set<string>> {
   const { rows } = await sql<{ video_id: string }>`
-    select video_id from plays where user_id = ${userId}
-    and video_id in (select value from json_each(${JSON.stringify(videoIds)}))
+    select video_id from plays
+    where user_id = ${userId} and ${IS_PLAYED}
+      and video_id in (select value from json_each(${JSON.stringify(videoIds)}))
   `.execute(db);
   return new Set(rows.map((row) => row.video_id));
 }

@@ -16,12 +16,19 @@ interface Props {
 
 /** An upload, with its age and whether it has been played. */
 export function DatedRow({ video, isPlayed, hidesCreator }: Props): ReactElement {
-  const { store, clock } = useSession();
-  const { videoId, publishedAt } = video;
+  const { store, clock, playback } = useSession();
+  const { videoId, publishedAt, durationSec } = video;
+
+  async function markAsPlayed(): Promise<void> {
+    const { resumePositions } = playback;
+    if (durationSec && resumePositions.get(videoId)) await resumePositions.save(video, durationSec);
+    await store.write(markPlayed, videoId);
+  }
+
   const actions = (): SheetAction[] => [
     isPlayed
       ? { label: 'Mark as unplayed', icon: RotateCcw, run: () => store.write(forgetPlays, videoId) }
-      : { label: 'Mark as played', icon: Check, run: () => store.write(markPlayed, videoId) },
+      : { label: 'Mark as played', icon: Check, run: markAsPlayed },
   ];
   return (
     <VideoRow

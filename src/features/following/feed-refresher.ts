@@ -6,8 +6,8 @@ import { pruneFeed, readChecks, saveReplies, type FeedCheck, type FeedReply } fr
 import { withBackOff, type Outcome } from './with-back-off';
 
 export const FRESH_FOR_MS = 30 * 60_000;
-/** YouTube's policy for what is fetched with an API key. */
-const OFFICIAL_KEEP_MS = 30 * 24 * 60 * 60_000;
+/** YouTube's policy for what is fetched with an API key, which any row may have been. */
+const KEEP_MS = 30 * 24 * 60 * 60_000;
 
 /** Each write redraws the feed and loads its pictures. */
 const WRITE_EVERY_MS = 1000;
@@ -126,8 +126,7 @@ class FeedRefresher {
     for (const creatorId of givenUp) replies.add({ creatorId, failure: pushback });
     await replies.finish();
     if (this.isClosed) return;
-    const isOfficial = catalogue.capabilities.route === 'official';
-    await store.write(pruneFeed, isOfficial ? clock() - OFFICIAL_KEEP_MS : 0);
+    await store.write(pruneFeed, clock() - KEEP_MS);
     if (fatal) throw fatal;
   }
 }

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { withoutBanned } from '@/db/bans';
 import { saveCreators } from '@/db/creators';
+import { IS_PLAYED } from '@/db/plays';
 import type { Flag } from '@/db/schema';
 import type { Scope } from '@/db/user-store';
 import type { FailureKind } from '@/domain/failure';
@@ -68,11 +69,11 @@ async function newestRows(
   // The cross join makes SQLite walk the index by date and stop at the limit.
   const { rows } = await sql<{ video: string; publishedAt: number | null; isPlayed: Flag }>`
     select feed_items.video, iif(is_dated, published_at, null) as publishedAt,
-      played_at is not null as isPlayed
+      ${IS_PLAYED} as isPlayed
     from feed_items
     cross join follows using (user_id, creator_id)
     left join plays using (user_id, video_id)
-    where feed_items.user_id = ${userId} ${hidesPlayed ? sql`and played_at is null` : sql``}
+    where feed_items.user_id = ${userId} ${hidesPlayed ? sql`and not ${IS_PLAYED}` : sql``}
     order by published_at desc, feed_items.video_id desc limit ${take}
   `.execute(db);
   return rows.map(({ video, publishedAt, isPlayed }) => ({

@@ -11,7 +11,7 @@ import { standIns } from '@test/stand-ins';
 import { HttpResponse } from 'msw';
 import { banCreator } from '@/db/bans';
 import { followCreators, unfollowCreator } from '@/db/follows';
-import { markPlayed } from '@/db/plays';
+import { markPlayed, playedAmong, recordPlay } from '@/db/plays';
 import { routeSetting } from '@/services/catalogue/route';
 import { saveApiKey } from '@/services/youtube-api/api-key';
 import { feedRefresher } from './feed-refresher';
@@ -41,6 +41,7 @@ async function following(creators: StandInCreator[], route: 'direct' | 'official
   return {
     clock,
     store,
+    playback: session.playback,
     feed,
     refresher: feedRefresher(session),
     titles: async (hidesPlayed = false) => (await feed(hidesPlayed)).map(({ title }) => title),
@@ -179,4 +180,18 @@ test('played videos can be left out, and an unfollow is undone without the netwo
   expect(await titles()).toEqual([]);
   await store.write(followCreators, [asCreator(sine)]);
   expect(await titles()).toHaveLength(3);
+});
+
+test('an episode counts as played only once it has been heard to the end', async () => {
+  const { refresher, store, playback, feed, titles } = await following([talk]);
+  await refresher.refreshAll();
+  const episode = (await feed()).filter(({ kind }) => kind === 'longform')[0];
+  const marked = () => store.read(playedAmong, [episode.videoId]);
+  await store.write(recordPlay, episode);
+  await playback.resumePositions.save(episode, 600);
+  expect(await titles(true)).toContain(episode.title);
+  expect((await marked()).size).toBe(0);
+  await playback.resumePositions.save(episode, episode.durationSec ?? 0);
+  expect(await titles(true)).not.toContain(episode.title);
+  expect((await marked()).size).toBe(1);
 });

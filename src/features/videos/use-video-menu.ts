@@ -8,7 +8,7 @@ import { attempt } from '@/ui/Toast';
 interface MenuOptions {
   /** Without it the sheet has no Play. */
   play?(): void;
-  /** Actions of the list that the video is in, such as removing it. */
+  /** Actions of the list that the video is in, such as removing it. They replace any of the same name. */
   extra?: readonly SheetAction[];
 }
 
@@ -27,7 +27,9 @@ export function useVideoMenu(): (video: Video, options?: MenuOptions) => void {
         actions: [
           ...(play ? [{ label: 'Play', icon: Play, run: play }] : []),
           ...extra,
-          ...inOrder(offered.flat()),
+          ...inOrder(offered.flat()).filter(
+            ({ label }) => !extra.some((own) => own.label === label),
+          ),
         ],
       });
     });
