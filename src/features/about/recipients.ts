@@ -15,7 +15,8 @@ export const RECIPIENTS: readonly Recipient[] = [
   {
     name: 'YouTube Data API',
     hosts: ['youtube.googleapis.com'],
-    isSent: 'On the official route only: the same searches and look-ups, with the API key.',
+    isSent:
+      'On the official route: the same searches and look-ups, with the API key. Once you have used it, the ids of stored videos and creators every three weeks, until you remove the key.',
   },
   {
     name: 'YouTube’s media servers',

@@ -5,12 +5,14 @@ import { afterThisTest } from '@test/cleanup';
 import { standIns } from '@test/stand-ins';
 import type { Session } from '@/core/session';
 import { saveCreators } from '@/db/creators';
+import { recentPlays, recordPlay } from '@/db/plays';
 import { saveVideos } from '@/db/videos';
 import { createVideo } from '@/domain/video';
 import { routeSetting } from '@/services/catalogue/route';
 import { saveApiKey } from '@/services/youtube-api/api-key';
-import { refreshStoredData } from './refresh';
+import { creatorsRefreshedAt, refreshStoredData } from './refresh';
 
+const route = jest.requireActual('@/services/catalogue/route');
 const DAY_MS = 86_400_000;
 const takes = Array.from({ length: 120 }, (_, index) => video(`Take ${index}`, CREATORS.sine, 100));
 
@@ -43,6 +45,7 @@ function stored(session: Session) {
 
 test('old details are fetched again, recent ones are not, and a removed video keeps its place', async () => {
   const session = await sessionWithKey();
+  await session.settings.set(routeSetting, 'official');
   await store(session, [takes[0]], 29);
   await store(session, [takes[1]], null);
   await store(session, [takes[2]], 2);
@@ -82,7 +85,7 @@ test('when the quota runs out, the next refresh goes on from there', async () =>
   expect(standIns.requests).toHaveLength(4);
 });
 
-test('it runs by itself, on the official route only', async () => {
+test('it runs by itself, once the official route has been used', async () => {
   jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] });
   afterThisTest(() => jest.useRealTimers());
   const session = await sessionWithKey();
@@ -97,4 +100,32 @@ test('it runs by itself, on the official route only', async () => {
   await jest.advanceTimersByTimeAsync(10_000);
   await refreshed;
   expect(await stored(session)).toMatchObject([{ title: 'Take 0' }]);
+});
+
+test('back on the direct route, old details are still refreshed, and new ones are not sent', async () => {
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] });
+  afterThisTest(() => jest.useRealTimers());
+  const session = await sessionWithKey();
+  await store(session, [takes[0]], 29);
+  await store(session, [takes[1]], null);
+  const refreshed = new Promise((resolve) =>
+    session.database.commits.subscribe((tables) => tables.has('videos') && resolve(null)),
+  );
+  await session.settings.set(creatorsRefreshedAt, Date.now());
+  await jest.advanceTimersByTimeAsync(10_000);
+  await refreshed;
+  expect(await stored(session)).toMatchObject([{ title: 'Take 0' }, { title: 'Old title' }]);
+});
+
+test('an official-only build keeps nothing that a key fetched and cannot fetch again', async () => {
+  const session = await sessionWithKey();
+  const flag = jest.replaceProperty(route, 'OFFICIAL_ONLY', true);
+  afterThisTest(() => flag.restore());
+  await store(session, [video('Removed', CREATORS.sine, 1)], 29);
+  await session.store.write((scope) =>
+    recordPlay({ ...scope, now: scope.now - 29 * DAY_MS }, createVideo({ videoId: takes[0].id })),
+  );
+  await refreshStoredData(session, () => true);
+  expect(await stored(session)).toEqual([{ title: '', unplayable: 'removed' }]);
+  expect(await session.store.read(recentPlays)).toEqual([]);
 });

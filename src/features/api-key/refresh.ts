@@ -2,11 +2,14 @@ import * as v from 'valibot';
 import { AppState } from 'react-native';
 import type { Session } from '@/core/session';
 import { saveCreators } from '@/db/creators';
+import { anyOf } from '@/db/playlists';
+import { dropPlayDetails } from '@/db/plays';
 import { defineSetting, writeSetting } from '@/db/settings';
 import type { Scope } from '@/db/user-store';
 import type { Unsubscribe } from '@/domain/emitter';
 import type { Creator } from '@/domain/video';
-import { chosenRoute } from '@/services/catalogue/route';
+import type { Lookup } from '@/services/catalogue/catalogue';
+import { chosenRoute, OFFICIAL_ONLY } from '@/services/catalogue/route';
 import { saveLookups } from '@/services/catalogue/save-lookups';
 import { apiKeyChanges, dataApiFor } from '@/services/youtube-api/api-key';
 import { createApiCatalogue } from '@/services/youtube-api/catalogue';
@@ -17,20 +20,38 @@ import { toCreator } from '@/services/youtube-api/resources';
 const REFRESH_AFTER_MS = 21 * 86_400_000;
 const QUIET_MS = 10_000;
 
-const creatorsRefreshedAt = defineSetting('creatorsRefreshedAt', v.number(), 0);
+export const creatorsRefreshedAt = defineSetting('creatorsRefreshedAt', v.number(), 0);
 
-/** Those of unknown age count too: they may have been saved from a search. */
-async function staleVideoIds({ db, userId, now }: Scope): Promise<string[]> {
+/** On the official route those of unknown age count too: they may have been saved from a search. */
+async function staleVideoIds({ db, userId, now }: Scope, isOfficial: boolean): Promise<string[]> {
   const rows = await db
     .selectFrom('videos')
     .select('video_id')
     .where('user_id', '=', userId)
     .where((is) =>
-      is.or([is('fetched_at', 'is', null), is('fetched_at', '<', now - REFRESH_AFTER_MS)]),
+      is.or([
+        is('fetched_at', '<', now - REFRESH_AFTER_MS),
+        is.and([is('fetched_at', 'is', null), is.lit(isOfficial)]),
+      ]),
     )
     .orderBy('fetched_at')
     .execute();
   return rows.map((row) => row.video_id);
+}
+
+async function saveRefreshedVideos(scope: Scope, lookups: [string, Lookup][]): Promise<void> {
+  // Elsewhere a removed video's title may have come from a file or the direct route, and it stays.
+  if (OFFICIAL_ONLY) {
+    const removedIds = lookups.flatMap(([videoId, found]) => ('video' in found ? [] : videoId));
+    await scope.db
+      .updateTable('videos')
+      .set({ title: '', creator_name: '', search_text: '', duration_sec: null })
+      .where('user_id', '=', scope.userId)
+      .where('video_id', 'in', anyOf(removedIds))
+      .where('fetched_at', 'is not', null)
+      .execute();
+  }
+  await saveLookups(scope, lookups);
 }
 
 async function storedCreatorIds({ db, userId }: Scope): Promise<string[]> {
@@ -54,11 +75,12 @@ export async function refreshStoredData(
 ): Promise<void> {
   const api = dataApiFor(http, store.userId);
   const catalogue = createApiCatalogue(api);
-  const videoIds = await store.read(staleVideoIds);
+  if (OFFICIAL_ONLY) await store.write(dropPlayDetails, clock() - REFRESH_AFTER_MS);
+  const videoIds = await store.read(staleVideoIds, chosenRoute(settings) === 'official');
   for (let start = 0; start < videoIds.length; start += MOST_PER_CALL) {
     const lookups = await catalogue.lookUp(videoIds.slice(start, start + MOST_PER_CALL));
     if (!isWanted()) return;
-    await store.write(saveLookups, [...lookups]);
+    await store.write(saveRefreshedVideos, [...lookups]);
   }
 
   if (clock() - settings.get(creatorsRefreshedAt) < REFRESH_AFTER_MS) return;
@@ -66,12 +88,17 @@ export async function refreshStoredData(
   if (isWanted()) await store.write(saveRefreshedCreators, [...channels.values()].map(toCreator));
 }
 
-/** On the official route, refreshes a little after each moment at which it may have become due. */
+/**
+ * Refreshes a little after each moment at which it may have become due. What a key once fetched
+ * stays after a return to the direct route, so it goes on then too, until the key is removed.
+ */
 export function keepStoredDataFresh(session: Session): Unsubscribe {
   let isOpen = true;
   let isBusy = false;
   let timer: ReturnType<typeof setTimeout> | undefined;
-  const isWanted = (): boolean => isOpen && chosenRoute(session.settings) === 'official';
+  const isWanted = (): boolean =>
+    isOpen &&
+    (chosenRoute(session.settings) === 'official' || session.settings.get(creatorsRefreshedAt) > 0);
 
   async function run(): Promise<void> {
     // Offline, or without a key or quota, it waits for the next such moment.

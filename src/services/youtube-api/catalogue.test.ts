@@ -15,6 +15,7 @@ import {
   videoResource,
 } from '@e2e/stand-ins/data-api-replies';
 import { catalogueContract, everyItem } from '@test/catalogue-contract';
+import { afterThisTest } from '@test/cleanup';
 import { standIns } from '@test/stand-ins';
 import { HttpResponse } from 'msw';
 import { Http } from '@/services/http/http';
@@ -174,6 +175,26 @@ test.each([
     cause: undefined,
   });
   expect(calls()).toEqual(['search']);
+});
+
+test("once the day's searches are spent, none is sent until the reset or another key", async () => {
+  const now = jest.spyOn(Date, 'now').mockReturnValue(Date.parse('2027-01-05T20:00Z'));
+  afterThisTest(() => now.mockRestore());
+  let key = API_KEY;
+  const catalogue = createApiCatalogue(new DataApi(new Http(transport), async () => key));
+  standIns.use(dataApi('search', searchesSpent));
+  async function searchesSentAt(time: string) {
+    now.mockReturnValue(Date.parse(`2027-01-06T${time}Z`));
+    await expect(catalogue.searchVideos('a', 'all')).rejects.toMatchObject({ kind: 'quota' });
+    return calls().filter((name) => name === 'search').length;
+  }
+  const counts = [];
+  for (const time of ['00:00', '06:59', '07:00', '07:59', '08:00', '23:00'])
+    counts.push(await searchesSentAt(time));
+  expect(counts).toEqual([1, 1, 2, 2, 3, 3]);
+  expect((await catalogue.lookUp([VIDEOS.song.id])).get(VIDEOS.song.id)).toHaveProperty('video');
+  key += '2';
+  expect(await searchesSentAt('23:01')).toBe(4);
 });
 
 test.each([

@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import { Failure } from '@/domain/failure';
 import type { Page } from '@/services/catalogue/catalogue';
 import { parseReply, type Http } from '@/services/http/http';
-import { failureOf } from './errors';
+import { failureOf, namesDailyLimit } from './errors';
 import { identityHeaders } from './identity';
 import {
   ChannelResource,
@@ -38,10 +38,20 @@ const ListReply = v.union([
   ),
 ]);
 
+const HOUR_MS = 3_600_000;
+
+/** Quotas reset at midnight Pacific time: 07:00 UTC in summer, 08:00 in winter. Both are tried. */
+function nextReset(now: number): number {
+  const next = new Date(now).setUTCHours(7, 0, 0, 0);
+  return [next, next + HOUR_MS].find((time) => time > now) ?? next + 24 * HOUR_MS;
+}
+
 /** The `list` methods of YouTube Data API v3. */
 export class DataApi {
   private readonly http: Http;
   private readonly readKey: () => Promise<string | null>;
+  /** Searches have a quota of their own, and Google asks for none to be tried once it is spent. */
+  private searchesSpent: { key: string; until: number } | null = null;
 
   constructor(http: Http, readKey: () => Promise<string | null>) {
     this.http = http;
@@ -78,6 +88,8 @@ export class DataApi {
   private async get(name: Name, params: Params): Promise<string> {
     const key = await this.readKey().catch(() => null);
     if (!key) throw new Failure('bad-key', { message: 'The official route needs an API key' });
+    const spent = name === 'search' ? this.searchesSpent : null;
+    if (spent?.key === key && Date.now() < spent.until) throw new Failure('quota');
     const reply = await this.http.send(
       `${BASE_URL}${name}?${new URLSearchParams({ ...params, key })}`,
       {
@@ -85,6 +97,8 @@ export class DataApi {
         headers: { 'cache-control': 'no-store', ...identityHeaders() },
       },
     );
+    if (name === 'search' && namesDailyLimit(reply))
+      this.searchesSpent = { key, until: nextReset(Date.now()) };
     if (reply.status >= 300) throw failureOf(reply);
     return reply.text;
   }

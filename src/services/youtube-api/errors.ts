@@ -31,8 +31,13 @@ const REASONS: [reason: RegExp, kind: FailureKind, message?: string][] = [
 /** Only the name of the limit tells a spent day from brief throttling. */
 const DAILY_LIMIT = /per ?day/i;
 
-export function failureOf({ status, text }: HttpReply): Failure {
-  if ((status === 429 || status === 403) && DAILY_LIMIT.test(text)) return new Failure('quota');
+export function namesDailyLimit({ status, text }: HttpReply): boolean {
+  return (status === 429 || status === 403) && DAILY_LIMIT.test(text);
+}
+
+export function failureOf(reply: HttpReply): Failure {
+  const { status, text } = reply;
+  if (namesDailyLimit(reply)) return new Failure('quota');
   const body = v.safeParse(ErrorBody, text);
   const given = body.success ? [...body.output.error.details, ...body.output.error.errors] : [];
   const [, kind, message] =
