@@ -27,8 +27,10 @@ export async function openDatabase(): Promise<Database> {
 }
 
 /** From now on a new file is opened. The old one is not moved, changed or deleted. */
-export function setDatabaseAside(): void {
-  writeGeneration(readGeneration() + 1);
+export function setDatabaseAside(): { undo(): void } {
+  const generation = readGeneration();
+  writeGeneration(generation + 1);
+  return { undo: () => writeGeneration(generation) };
 }
 
 /** Deletes the files that were set aside, and the copy from before the last migration. */

@@ -3,7 +3,7 @@ import type { Device, Session } from '@/core/session';
 import { openDatabase } from '@/db/open';
 import { activeUserId, setActiveUser } from '@/db/users';
 import { Observable } from '@/domain/emitter';
-import { Failure } from '@/domain/failure';
+import { Failure, toFailure } from '@/domain/failure';
 import { hasLostLibrary } from '@/features/backup';
 import { Http } from '@/services/http/http';
 import { transport } from '@/services/http/transport';
@@ -48,7 +48,8 @@ export async function startApp(): Promise<RunningApp> {
   try {
     const userId = await database.read(activeUserId);
     if (userId === null && (await hasLostLibrary(database))) throw new Failure('damaged-library');
-    await enter(userId);
+    // A fault from here on is not the file's, and setting the file aside would not cure it.
+    await enter(userId).catch((error: unknown) => Promise.reject(toFailure(error)));
   } catch (error) {
     await database.close();
     throw error;

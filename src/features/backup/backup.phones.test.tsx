@@ -8,6 +8,7 @@ import { sql } from 'kysely';
 import { Platform } from 'react-native';
 import { themeSetting } from '@/core/theme-slice';
 import { appendToPlaylist, createPlaylist } from '@/db/playlists';
+import { Settings } from '@/db/settings';
 import type { Scope } from '@/db/user-store';
 import { createVideo } from '@/domain/video';
 import { vault } from '@/services/vault/device-vault';
@@ -146,6 +147,20 @@ test('recovery passes over a snapshot with a bad row', async () => {
   await recoverFromSnapshots(Date.now());
   const { session } = await startHeadless({ asGuest: false });
   expect(await session.store.read(names)).toEqual(['Night']);
+});
+
+test('a fault outside the file is not damage, and a failed recovery leaves it in use', async () => {
+  const first = await startHeadless();
+  await first.session.store.write(addPlaylist, 'Night');
+  await snapshotIfDue(first.session);
+  await first.session.store.write(addPlaylist, 'Since');
+  await first.stop();
+  jest.spyOn(Settings, 'load').mockRejectedValueOnce(new TypeError('A passing fault'));
+  await expect(startHeadless()).rejects.toMatchObject({ kind: 'unexpected' });
+  jest.spyOn(vault, 'read').mockRejectedValueOnce(new Error('A passing fault'));
+  await expect(recoverFromSnapshots(Date.now())).rejects.toThrow('A passing fault');
+  const { session } = await startHeadless({ asGuest: false });
+  expect((await session.store.read(names)).sort()).toEqual(['Night', 'Since']);
 });
 
 test('an emptied file is not taken for a first start', async () => {

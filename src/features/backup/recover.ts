@@ -28,8 +28,7 @@ async function restoreNewestGood(scope: Scope, snapshots: Snapshot[]): Promise<v
   }
 }
 
-/** Leaves the old database as it is, and builds a new one from each user's newest snapshot. */
-export async function recoverFromSnapshots(now: number): Promise<void> {
+async function rebuild(now: number): Promise<void> {
   const snapshots = await listSnapshots();
   const owners = await Promise.all(
     [...new Set(snapshots.map(({ userId }) => userId))].map(
@@ -42,7 +41,6 @@ export async function recoverFromSnapshots(now: number): Promise<void> {
         },
     ),
   );
-  setDatabaseAside();
   const database = await openDatabase();
   try {
     await database.write(async (db) => {
@@ -57,5 +55,17 @@ export async function recoverFromSnapshots(now: number): Promise<void> {
     });
   } finally {
     await database.close();
+  }
+}
+
+/** Leaves the old database as it is, and builds a new one from each user's newest snapshot. */
+export async function recoverFromSnapshots(now: number): Promise<void> {
+  const { undo } = setDatabaseAside();
+  try {
+    await rebuild(now);
+  } catch (error) {
+    // What stopped this may be all that was wrong with the old file too.
+    undo();
+    throw error;
   }
 }
