@@ -162,7 +162,7 @@ describe('tracks from Spotify', () => {
     expect(trackMatcher(session).progress.get()).toBeNull();
   });
 
-  test('a spent quota pauses matching, which asks nothing more until it is resumed next day', async () => {
+  test('a spent quota pauses matching, which asks nothing more until the next day', async () => {
     const { session } = await startHeadless();
     await saveApiKey(session.http, session.store.userId, API_KEY);
     await session.settings.set(routeSetting, 'official');
@@ -176,7 +176,11 @@ describe('tracks from Spotify', () => {
     expect(await session.store.read(countWaiting)).toBe(3);
 
     standIns.reset();
-    jest.setSystemTime(Date.now() + 24 * 3600_000);
+    matcher.resume();
+    await pass(10);
+    expect(standIns.requestsTo(/v3\/search/)).toEqual([]);
+
+    await jest.advanceTimersByTimeAsync(24 * 3600_000);
     matcher.resume();
     await pass(10);
     expect(await session.store.read(countWaiting)).toBe(0);

@@ -47,7 +47,7 @@ test('the lock screen shows what plays, and its buttons drive the queue', async 
 
 test('artwork that comes late leaves neither an old song nor an old position', async () => {
   const { session } = await startHeadless();
-  const slow = Promise.withResolvers<void>();
+  const slow = Promise.withResolvers<null>();
   const spy = jest
     .spyOn(lockScreen, 'fetchArtwork')
     .mockImplementation(async (uri) => uri.includes(first.videoId) && slow.promise);
@@ -56,7 +56,7 @@ test('artwork that comes late leaves neither an old song nor an old position', a
   session.playback.next();
   await showing(second.title, PlaybackState.PLAYING);
   session.playback.seek(100);
-  slow.resolve();
+  slow.resolve(null);
   await new Promise((resolve) => setImmediate(resolve));
   expect(lockScreen).toMatchObject({ metadata: { title: second.title }, position: 100, rate: 1 });
 });

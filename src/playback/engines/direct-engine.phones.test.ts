@@ -141,12 +141,12 @@ test('a spare player that was emptied while it loaded is not played from', async
   const { engine, media, load, player, settle } = await setUp();
   await load(VIDEOS.song);
   const { replace } = media.spare;
-  const slowLoad = Promise.withResolvers<void>();
-  media.spare.replace = (source) => replace(source).then(() => slowLoad.promise);
+  const slowLoad = Promise.withResolvers<null>();
+  media.spare.replace = (source) => replace(source).then(async () => void (await slowLoad.promise));
   engine.prepare(toVideo(VIDEOS.secondSong));
   await settle();
   engine.stop();
-  slowLoad.resolve();
+  slowLoad.resolve(null);
   await settle();
   await load(VIDEOS.secondSong);
   expect(player().source?.uri).toContain(VIDEOS.secondSong.id);
