@@ -1,9 +1,10 @@
-import { readFileSync, writeFileSync } from 'node:fs';
+import { readFileSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { gzipSync } from 'node:zlib';
 import { run } from './shell.mjs';
 import { filesIn, unlessFresh } from './stamps.mjs';
 
+const WEB_BUNDLER = 'scripts/bundle-web.mjs';
 const INPUTS = [
   'src',
   'public',
@@ -12,6 +13,8 @@ const INPUTS = [
   'index.ts',
   'app.config.ts',
   'metro.config.js',
+  WEB_BUNDLER,
+  'scripts/lib/svg-elements.js',
   'package-lock.json',
   '.env',
   '.env.local',
@@ -24,8 +27,12 @@ export function exportApp(folder, platforms, env = {}) {
     .sort();
   const files = INPUTS.flatMap(filesIn).filter((file) => !/\.test\.tsx?$/.test(file));
   unlessFresh(path.join(folder, '.built'), { files, settings }, () => {
-    const targets = platforms.flatMap((platform) => ['--platform', platform]);
-    run('expo', ['export', ...targets, '--output-dir', folder], { env, isSetUp: true });
+    const options = { env, isSetUp: true };
+    const phones = platforms.filter((platform) => platform !== 'web');
+    const targets = phones.flatMap((platform) => ['--platform', platform]);
+    rmSync(folder, { recursive: true, force: true });
+    if (phones.length > 0) run('expo', ['export', ...targets, '--output-dir', folder], options);
+    if (platforms.includes('web')) run('node', [WEB_BUNDLER, folder], options);
     for (const file of filesIn(folder).filter((name) => /\.(js|css|wasm|ttf)$/.test(name))) {
       writeFileSync(`${file}.gz`, gzipSync(readFileSync(file)));
     }

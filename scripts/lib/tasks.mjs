@@ -58,6 +58,11 @@ export const tasks = {
     bundleForNode('scripts/doctor.ts', outfile, alias, '--external:youtubei.js');
     run('node', [outfile]);
   },
+  bench(args) {
+    requireBrowser();
+    buildForStandIns();
+    run('tsx', ['bench/main.ts', ...args]);
+  },
   inspect(args) {
     run('tsx', ['scripts/inspect.ts', ...args]);
   },

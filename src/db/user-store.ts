@@ -110,7 +110,8 @@ function createLiveQuery<Result>(
     subscribe(listener) {
       const unsubscribe = state.subscribe(listener);
       if (watchers++ === 0) {
-        stopWatching = database.commits.subscribe((written) => {
+        // The newest queries are those of the screen on top, so they are read again first.
+        stopWatching = database.commits.subscribeFirst((written) => {
           if ([...written].some((table) => tracker.named.has(table))) refresh();
         });
         refresh();

@@ -1,6 +1,6 @@
-import { Image } from 'expo-image';
 import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { Picture } from './Picture';
 import { radius, themedStyles } from './theme';
 
 /** Turns a picture's URL into the address that this platform loads it from. */
@@ -18,17 +18,7 @@ export function Artwork({ url, style, children }: Props): ReactElement {
   const address = useContext(ImageAddressContext);
   return (
     <View style={[styles.frame, style]}>
-      {url ? (
-        // Memory only: pictures on disk would outlive a deleted account.
-        <Image
-          source={{ uri: address(url) }}
-          recyclingKey={url}
-          cachePolicy="memory"
-          contentFit="cover"
-          accessibilityLabel=""
-          style={StyleSheet.absoluteFill}
-        />
-      ) : null}
+      {url ? <Picture uri={address(url)} /> : null}
       {children}
     </View>
   );

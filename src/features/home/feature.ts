@@ -1,6 +1,6 @@
 import type { Feature } from '@/core/feature';
+import { DeferredHome } from './DeferredHome';
 import { GetStarted } from './GetStarted';
-import { HomeScreen } from './HomeScreen';
 import { PresetScreen } from './PresetScreen';
 import { PresetShelf } from './PresetShelf';
 
@@ -12,7 +12,7 @@ declare module '@/core/navigation' {
 
 export const home: Feature = {
   screens: {
-    Home: { component: HomeScreen, path: '', title: 'Home' },
+    Home: { component: DeferredHome, path: '', title: 'Home' },
     Preset: { component: PresetScreen, path: 'preset/:id', title: 'Preset' },
   },
   homeShelves: [

@@ -1,0 +1,74 @@
+import { globSync, readFileSync } from 'node:fs';
+import { gzipSync } from 'node:zlib';
+import { VIDEOS } from './stand-ins/catalogue';
+import { LibrarySteps } from './support/library';
+import { expect, test } from './support/test';
+
+/** Four fifths of the 634 kB that FreeTube loads. */
+const MOST_GZIPPED_BYTES = 507_000;
+/** Text that survives minifying, by the library that holds it. */
+const LARGE_LIBRARIES = {
+  'youtubei.js': 'X-Youtube-Client-Name',
+  Firebase: 'auth/network-request-failed',
+  'hls.js': 'hlsManifestParsed',
+  'the CSV reader': 'UndetectableDelimiter',
+};
+
+/** The scripts that the page names, SQLite's worker among them. */
+function startUpScripts(webRoot: string) {
+  return readFileSync(`${webRoot}/index.html`, 'utf8').match(/\/_expo\/[\w/-]+\.js/g) ?? [];
+}
+
+const isLateScript = (webRoot: string) => {
+  const early: string[] = startUpScripts(webRoot);
+  return ({ pathname }: URL) => pathname.startsWith('/_expo/') && !early.includes(pathname);
+};
+
+test('the start-up scripts are within budget and hold none of the large libraries', ({
+  webRoot,
+}) => {
+  const scripts = startUpScripts(webRoot).map((script) => readFileSync(webRoot + script));
+  expect(scripts.reduce((sum, code) => sum + gzipSync(code).length, 0)).toBeLessThan(
+    MOST_GZIPPED_BYTES,
+  );
+  const everything = globSync(`${webRoot}/_expo/**/*.js`).map((file) => readFileSync(file));
+  for (const [library, trace] of Object.entries(LARGE_LIBRARIES)) {
+    const holds = (code: Buffer) => code.includes(trace);
+    expect({ library, early: scripts.some(holds), anywhere: everything.some(holds) }).toEqual({
+      library,
+      early: false,
+      anywhere: true,
+    });
+  }
+});
+
+test('a playlist opens on the start-up scripts alone, and Home waits until it is seen', async ({
+  app,
+  page,
+  webRoot,
+}) => {
+  const library = new LibrarySteps(app);
+  await library.startWith({ Night: [VIDEOS.song] });
+  await page.route(isLateScript(webRoot), (route) => route.abort());
+  await page.reload();
+  await library.entry('Night').click();
+  await library.expectRows([VIDEOS.song]);
+  await expect(page.locator('[aria-label="Settings"]')).toHaveCount(0);
+  await app.back();
+  await app.back();
+  await expect(app.button('Settings')).toBeVisible();
+});
+
+test('code that could not be fetched is fetched at the next try', async ({
+  app,
+  page,
+  webRoot,
+}) => {
+  await page.route(isLateScript(webRoot), (route) => route.abort());
+  await app.enterAsGuest();
+  await app.search(VIDEOS.song.title);
+  await expect(app.button('Retry')).toBeVisible();
+  await page.unrouteAll();
+  await app.button('Retry').click();
+  await expect(app.row(VIDEOS.song.title)).toBeVisible();
+});

@@ -1,0 +1,108 @@
+// Builds the production web app: `node scripts/bundle-web.mjs FOLDER [--source-maps]`.
+// Metro keeps unused exports and wraps each module in a function, which costs a browser a third
+// more bytes and a slower start. The phones and the development server still use it.
+import assert from 'node:assert/strict';
+import { copyFileSync, cpSync, existsSync, readFileSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+import { build } from 'esbuild';
+import expoConfig from 'expo/config';
+import { isDirectRouteFile } from './lib/direct-route.cjs';
+
+const SCRIPT_NAMES = '_expo/static/js/web/[name]-[hash]';
+const NEW_WORKER = "new Worker(new URL('./worker', window.location.href))";
+const EMPTY_MODULE = { contents: 'module.exports = {};' };
+
+const [folder, ...flags] = process.argv.slice(2);
+if (!process.env.EXPO_NO_DOTENV) {
+  for (const file of ['.env.local', '.env'].filter(existsSync)) process.loadEnvFile(file);
+}
+const { exp: app } = expoConfig.getConfig('.', { isPublicConfig: true });
+const settings = [
+  ...Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_')),
+  ['NODE_ENV', 'production'],
+  ['EXPO_OS', 'web'],
+  ['APP_MANIFEST', JSON.stringify(app)],
+];
+
+const addressOf = (file) => `/${path.relative(folder, file).replaceAll('\\', '/')}`;
+
+/** Gives the address of the entry's script, then those of the chunks that it needs at once. */
+async function bundle(entry, options) {
+  const { metafile } = await build({
+    entryPoints: [entry],
+    outdir: folder,
+    publicPath: '/',
+    entryNames: SCRIPT_NAMES,
+    chunkNames: SCRIPT_NAMES,
+    assetNames: 'assets/[name]-[hash]',
+    bundle: true,
+    minify: true,
+    metafile: true,
+    sourcemap: flags.includes('--source-maps'),
+    target: 'es2022',
+    jsx: 'automatic',
+    alias: {
+      'react-native': 'react-native-web',
+      'react-native-svg': './scripts/lib/svg-elements.js',
+    },
+    resolveExtensions: ['.web', ''].flatMap((platform) =>
+      ['.tsx', '.ts', '.mjs', '.js'].map((extension) => platform + extension),
+    ),
+    loader: { '.js': 'jsx', '.png': 'file', '.ttf': 'file', '.wasm': 'file' },
+    define: {
+      __DEV__: 'false',
+      global: 'globalThis',
+      'process.env': '{}',
+      ...Object.fromEntries(
+        settings.map(([name, value]) => [`process.env.${name}`, JSON.stringify(value)]),
+      ),
+    },
+    logLevel: 'warning',
+    ...options,
+  });
+  const [script, { imports }] = Object.entries(metafile.outputs).find(
+    ([, { entryPoint }]) => entryPoint === entry,
+  );
+  const chunks = imports.filter(({ kind }) => kind === 'import-statement');
+  return [script, ...chunks.map((chunk) => chunk.path)].map(addressOf);
+}
+
+const [worker] = await bundle('node_modules/expo-sqlite/web/worker.ts', { format: 'iife' });
+
+/** What Expo's Metro does for these packages, and what metro.config.js adds. */
+function setup({ onLoad, onResolve }) {
+  // expo-font imports it for rendering on a server.
+  onResolve({ filter: /^node:async_hooks$/ }, () => ({ path: 'nothing', namespace: 'empty' }));
+  onLoad({ filter: /./, namespace: 'empty' }, () => EMPTY_MODULE);
+  onLoad({ filter: /expo-sqlite.web.SQLiteModule\.ts$/ }, (file) => {
+    const source = readFileSync(file.path, 'utf8');
+    assert(source.includes(NEW_WORKER), 'expo-sqlite starts its worker in a new way.');
+    return { contents: source.replace(NEW_WORKER, 'window.sqliteWorker'), loader: 'ts' };
+  });
+  if (process.env.EXPO_PUBLIC_OFFICIAL_ONLY === '1') {
+    onLoad({ filter: /./ }, (file) => (isDirectRouteFile(file.path) ? EMPTY_MODULE : null));
+  }
+}
+
+const [script, ...chunks] = await bundle('index.ts', {
+  format: 'esm',
+  splitting: true,
+  plugins: [{ name: 'expo', setup }],
+});
+
+const tags = [
+  '<link rel="icon" href="/favicon.png" />',
+  // SQLite compiles on its own thread while the app's code loads. This opens no file.
+  `<script>(window.sqliteWorker = new Worker('${worker}')).postMessage({ type: 'init' })</script>`,
+  `<script type="module" src="${script}"></script>`,
+  ...chunks.map((chunk) => `<link rel="modulepreload" href="${chunk}" />`),
+];
+cpSync('public', folder, { recursive: true });
+copyFileSync(app.web.favicon, path.join(folder, 'favicon.png'));
+writeFileSync(
+  path.join(folder, 'index.html'),
+  readFileSync('public/index.html', 'utf8')
+    .replace('%LANG_ISO_CODE%', 'en')
+    .replace('%WEB_TITLE%', app.name)
+    .replace('</head>', `${tags.join('')}</head>`),
+);
