@@ -19,7 +19,7 @@ const SCREENS =
 async function useEveryFeature(app: App) {
   const { page } = app;
   const library = new LibrarySteps(app);
-  await app.button('Play Night Drive by The Sine Waves').click();
+  await app.button('Play Night Drive, The Sine Waves').click();
   await app.expectSound();
   await app.openPlayer();
   await app.button('Lyrics').click();

@@ -7,7 +7,7 @@ test('a recommendation is played, added and banned, and Home follows', async ({
   standIns,
 }) => {
   const library = new LibrarySteps(app);
-  const nightDrive = app.button('Play Night Drive by The Sine Waves');
+  const nightDrive = app.button('Play Night Drive, The Sine Waves');
   await app.enterAsGuest();
   await expect(nightDrive).toBeVisible();
   await app.screenshot('recommended-shelf');
@@ -25,9 +25,9 @@ test('a recommendation is played, added and banned, and Home follows', async ({
   expect(standIns.requestsTo(/v1\/search/)).toHaveLength(1);
 
   await app.act('Warm Up', /^Ban/);
-  await expect(app.button(/ by Relay Click$/)).toHaveCount(0);
+  await expect(app.button(/^Play .*, Relay Click/)).toHaveCount(0);
   await app.back();
-  await expect(app.button('Play Carrier Tone by The Sine Waves')).toBeVisible();
+  await expect(app.button('Play Carrier Tone, The Sine Waves')).toBeVisible();
   await expect(nightDrive).toHaveCount(0);
 });
 

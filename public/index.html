@@ -2,7 +2,10 @@
 <html lang="%LANG_ISO_CODE%">
   <head>
     <meta charset="utf-8" />
-    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, interactive-widget=resizes-content"
+    />
     <meta name="theme-color" />
     <title>%WEB_TITLE%</title>
     <style>
@@ -16,6 +19,26 @@
       }
       #root {
         display: flex;
+      }
+      /* These work on any ground and accent, and cost a row nothing to draw. */
+      @media (hover: hover) {
+        [tabindex='0']:is(
+            button,
+            [role='radio'],
+            [role='switch'],
+            [role='checkbox'],
+            [role='link']
+          ):not([aria-label='Close']):hover {
+          background-image: linear-gradient(#80808024, #80808024);
+        }
+      }
+      [tabindex='0']:not(input, textarea):focus-visible,
+      div:has(> [role='searchbox']:focus-visible) {
+        outline: 2px solid CanvasText;
+        outline-offset: -2px;
+      }
+      [data-ornament]::before {
+        content: attr(data-ornament);
       }
     </style>
     <script>

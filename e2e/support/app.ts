@@ -1,11 +1,20 @@
 import { expect, type Page } from '@playwright/test';
 
+/** A row's name is its label, then the details that it shows. */
+function withDetails(label: string | RegExp) {
+  if (typeof label !== 'string') return label;
+  const literal = label
+    .replace(/\s+/g, ' ')
+    .replace(/\W/g, (mark) => `\\u${mark.charCodeAt(0).toString(16).padStart(4, '0')}`);
+  return new RegExp(`^${literal}(, |$)`);
+}
+
 /** The steps that most journeys share, as a user would take them. */
 export class App {
   constructor(readonly page: Page) {}
 
   button(name: string | RegExp) {
-    return this.page.getByRole('button', { name, exact: true });
+    return this.page.getByRole('button', { name: withDetails(name) });
   }
 
   /** Text on the screen that is showing, not on those under it. */
@@ -49,7 +58,10 @@ export class App {
   /** Chooses from a row's action sheet. */
   async act(title: string, action: string | RegExp) {
     await this.button(`Actions for ${title}`).first().click();
-    await this.page.getByRole('dialog').getByRole('button', { name: action, exact: true }).click();
+    await this.page
+      .getByRole('dialog')
+      .getByRole('button', { name: withDetails(action) })
+      .click();
   }
 
   async searchAndPlay(title: string) {

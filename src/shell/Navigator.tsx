@@ -3,11 +3,13 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactElement } from 'react';
 import type { ScreenEntry } from '@/core/feature';
 import { navigationRef, type RouteName, type RouteParams } from '@/core/navigation';
+import { useReducedMotion } from '@/ui/motion';
 import { usePalette } from '@/ui/theme';
 import { FEATURES } from './features';
 import { ScreenBoundary } from './ScreenBoundary';
 
 const Stack = createNativeStackNavigator<RouteParams>();
+const STILL = { animation: 'none' } as const;
 
 interface Props {
   isInside: boolean;
@@ -20,6 +22,7 @@ export function Navigator({ isInside, onRouteChange }: Props): ReactElement {
     () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: ground } }),
     [ground],
   );
+  const stillness = useReducedMotion() ? STILL : null;
   const firstRoute = isInside ? 'Home' : 'Welcome';
 
   const { screens, linking } = useMemo(() => {
@@ -57,7 +60,7 @@ export function Navigator({ isInside, onRouteChange }: Props): ReactElement {
             key={name}
             name={name}
             component={component}
-            options={{ title, ...options }}
+            options={{ title, ...options, ...stillness }}
           />
         ))}
       </Stack.Navigator>

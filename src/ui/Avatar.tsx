@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import type { Creator } from '@/domain/video';
 import { Artwork } from './Artwork';
 import { Text } from './Text';
@@ -13,7 +13,7 @@ interface Props {
 /** A creator's picture, over their initial for as long as there is none. */
 export function Avatar({ creator, size = 48 }: Props): ReactElement {
   const styles = useStyles();
-  const [initial = ''] = creator.name;
+  const [initial = ''] = creator.name.toUpperCase();
   return (
     <View aria-hidden style={[styles.disc, { width: size, height: size }]}>
       <Text
@@ -21,9 +21,9 @@ export function Avatar({ creator, size = 48 }: Props): ReactElement {
         tone="muted"
         allowFontScaling={false}
         style={{ fontSize: size * 0.44, lineHeight: size * 0.56 }}
-      >
-        {initial.toUpperCase()}
-      </Text>
+        // An ornament, so on the web it is drawn by the style sheet and is no part of the text.
+        {...(Platform.OS === 'web' ? { dataSet: { ornament: initial } } : { children: initial })}
+      />
       <Artwork url={creator.avatarUrl} style={styles.picture} />
     </View>
   );

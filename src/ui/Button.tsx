@@ -100,5 +100,6 @@ const useStyles = themedStyles((colors) => ({
     height: TOUCH_TARGET,
     alignItems: 'center',
     justifyContent: 'center',
+    borderRadius: radius.key,
   },
 }));

@@ -3,6 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ComponentProps, ReactElement } from 'react';
 import { TextInput, View } from 'react-native';
 import { IconButton } from './Button';
+import { scaleText } from './font-scale';
 import { fonts } from './fonts';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -27,7 +28,7 @@ export function Field({
         aria-label={label}
         placeholderTextColor={colors.muted}
         selectionColor={colors.accentText}
-        style={[styles.input, styles.boxed, Boolean(error) && styles.invalid, style]}
+        style={scaleText([styles.input, styles.boxed, Boolean(error) && styles.invalid, style])}
         {...rest}
       />
       {error ? (
@@ -55,7 +56,7 @@ export function SearchField({ label, ...rest }: InputProps): ReactElement {
         autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}
-        style={[styles.input, styles.bare]}
+        style={scaleText([styles.input, styles.bare])}
         {...rest}
       />
       {rest.value ? (

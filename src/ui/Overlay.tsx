@@ -9,8 +9,9 @@ import { Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Observable } from '@/domain/emitter';
 import { beforeOverlay, useOverlayKeys } from './dismiss';
+import { Entrance } from './motion';
 import { Text } from './Text';
-import { radius, space, themedStyles } from './theme';
+import { radius, space, themedStyles, TOUCH_TARGET } from './theme';
 
 interface OverlayOptions<Result> {
   title: string;
@@ -88,40 +89,49 @@ function Frame({
   const isSheet = kind === 'sheet';
   return (
     <View
-      style={[styles.layer, { paddingTop: insets.top + space.xl }, !isSheet && styles.dialogLayer]}
+      style={[
+        styles.layer,
+        // A tall sheet leaves enough of the backdrop to tap.
+        { paddingTop: insets.top + (isSheet ? TOUCH_TARGET : space.lg) },
+        !isSheet && [styles.dialogLayer, { paddingBottom: insets.bottom + space.lg }],
+      ]}
     >
-      <Pressable
-        role="button"
-        aria-label="Close"
-        disabled={!closesOnScrim}
-        onPress={dismiss}
-        style={styles.scrim}
-      />
-      <View
-        ref={frame}
-        role="dialog"
-        aria-label={title}
-        tabIndex={-1}
-        onAccessibilityEscape={dismiss}
-        style={[
-          styles.frame,
-          isSheet ? [styles.sheet, { paddingBottom: insets.bottom }] : styles.dialog,
-        ]}
-      >
-        <View style={[styles.header, isSheet && styles.ruled]}>
-          <Text role="heading" variant="heading" numberOfLines={isSheet ? 2 : 4}>
-            {title}
-          </Text>
-          {subtitle ? (
-            <Text variant="detail" tone="muted" numberOfLines={2}>
-              {subtitle}
+      <Entrance rises={false} style={styles.scrim}>
+        <Pressable
+          role="button"
+          aria-label="Close"
+          disabled={!closesOnScrim}
+          onPress={dismiss}
+          style={styles.fill}
+        />
+      </Entrance>
+      <Entrance style={isSheet ? styles.sheetPlace : styles.dialogPlace}>
+        <View
+          ref={frame}
+          role="dialog"
+          aria-label={title}
+          tabIndex={-1}
+          onAccessibilityEscape={dismiss}
+          style={[
+            styles.frame,
+            isSheet ? [styles.sheet, { paddingBottom: insets.bottom }] : styles.dialog,
+          ]}
+        >
+          <View style={[styles.header, isSheet && styles.ruled]}>
+            <Text role="heading" variant="heading" numberOfLines={isSheet ? 2 : 4}>
+              {title}
             </Text>
-          ) : null}
+            {subtitle ? (
+              <Text variant="detail" tone="muted" numberOfLines={2}>
+                {subtitle}
+              </Text>
+            ) : null}
+          </View>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {content}
+          </ScrollView>
         </View>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-          {content}
-        </ScrollView>
-      </View>
+      </Entrance>
     </View>
   );
 }
@@ -129,16 +139,18 @@ function Frame({
 const useStyles = themedStyles((colors) => ({
   fill: { flex: 1 },
   layer: { ...StyleSheet.absoluteFill, justifyContent: 'flex-end' },
-  dialogLayer: { justifyContent: 'center', alignItems: 'center', padding: space.xl },
+  dialogLayer: { justifyContent: 'center', alignItems: 'center', paddingHorizontal: space.xl },
   scrim: { ...StyleSheet.absoluteFill, backgroundColor: colors.scrim },
   frame: {
-    maxHeight: '100%',
+    flexShrink: 1,
     backgroundColor: colors.panel,
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
   sheet: { borderTopLeftRadius: radius.sheet, borderTopRightRadius: radius.sheet },
-  dialog: { width: '100%', maxWidth: 400, borderRadius: radius.sheet },
+  sheetPlace: { flexShrink: 1, width: '100%', maxWidth: 560, alignSelf: 'center' },
+  dialogPlace: { flexShrink: 1, width: '100%', maxWidth: 400 },
+  dialog: { borderRadius: radius.sheet },
   header: { padding: space.lg, paddingBottom: 0, gap: 2 },
   ruled: { paddingBottom: space.md, borderBottomWidth: 1, borderColor: colors.line },
   content: { paddingTop: space.sm, paddingBottom: space.md },

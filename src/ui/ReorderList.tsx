@@ -13,6 +13,7 @@ import {
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { clamp } from '@/domain/numbers';
 import { DragRowContext } from './DragHandle';
+import { useFontScale } from './font-scale';
 import { SkeletonRows } from './states';
 import { space, themedStyles } from './theme';
 import { useRowDrag, type DragControls, type Geometry } from './use-row-drag';
@@ -35,6 +36,8 @@ interface Props<Item> {
   onMove?(from: number, to: number, item: Item): unknown;
   /** The rows being drawn, from `first` up to but not including `end`. */
   onRangeChange?(first: number, end: number): void;
+  /** Called as the list scrolls, with its offset. */
+  onScroll?(offset: number): void;
   initialScrollIndex?: number;
   ListHeaderComponent?: ReactNode;
   ListEmptyComponent?: ReactNode;
@@ -54,6 +57,7 @@ export function ReorderList<Item>({
   renderItem,
   onMove,
   onRangeChange,
+  onScroll,
   initialScrollIndex = 0,
   ListHeaderComponent,
   ListEmptyComponent,
@@ -61,7 +65,7 @@ export function ReorderList<Item>({
   const styles = useStyles();
   const window = useWindowDimensions();
   // Two lines of title and one of details.
-  const rowHeight = Math.ceil(10 + 60 * Math.max(1, window.fontScale));
+  const rowHeight = Math.ceil(10 + 60 * Math.max(1, useFontScale()));
   const scroller = useRef<ComponentRef<typeof ScrollView>>(null);
   const [topRow, setTopRow] = useState(initialScrollIndex);
   // The first frame draws only what fits under a header. The rest follows at low priority.
@@ -116,6 +120,7 @@ export function ReorderList<Item>({
       }}
       onScroll={({ nativeEvent: { contentOffset } }) => {
         geometry.current.offset = contentOffset.y;
+        onScroll?.(contentOffset.y);
         setSpare(SPARE_ROWS);
         setTopRow(Math.floor((contentOffset.y - geometry.current.headerHeight) / rowHeight));
       }}

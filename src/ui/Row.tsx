@@ -1,3 +1,4 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon, type Glyph } from './Icon';
@@ -52,7 +53,11 @@ export function Row({
   return (
     <View style={styles.row}>
       {rest.onPress ? (
-        <Touchable style={styles.main} {...rest}>
+        <Touchable
+          more={detail && !rest['aria-label']?.includes(detail) && detail}
+          style={styles.main}
+          {...rest}
+        >
           {content}
         </Touchable>
       ) : (
@@ -61,6 +66,12 @@ export function Row({
       {trailing}
     </View>
   );
+}
+
+/** A row that opens another screen. */
+export function ScreenRow(props: RowProps): ReactElement {
+  const chevron = <Icon glyph={ChevronRight} size={19} tone="muted" />;
+  return <Row aria-label={props.title} accessory={chevron} {...props} />;
 }
 
 interface SwitchRowProps extends Pick<

@@ -36,7 +36,7 @@ export function Screen({
           <IconButton label="Back" icon={backIcon} onPress={() => navigation.goBack()} />
           <View style={styles.title}>
             {typeof title === 'string' ? (
-              <Text role="heading" variant="heading" numberOfLines={1}>
+              <Text role="heading" variant="heading" numberOfLines={1} maxFontSizeMultiplier={1.3}>
                 {title}
               </Text>
             ) : (

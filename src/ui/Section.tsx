@@ -59,5 +59,10 @@ const useStyles = themedStyles((colors) => ({
     alignItems: 'flex-end',
     justifyContent: 'center',
   },
-  inset: { paddingHorizontal: space.lg, paddingVertical: space.xs, gap: space.md },
+  inset: {
+    paddingHorizontal: space.lg,
+    paddingTop: space.xs,
+    paddingBottom: space.sm,
+    gap: space.md,
+  },
 }));

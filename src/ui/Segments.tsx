@@ -41,6 +41,7 @@ export function Segments<Value>({ label, options, value, onChange }: Props<Value
 const useStyles = themedStyles((colors) => ({
   group: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     borderRadius: radius.key,
     borderWidth: 1,
     borderColor: colors.line,
@@ -53,7 +54,9 @@ const useStyles = themedStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 3,
-    paddingHorizontal: space.md,
+    minWidth: TOUCH_TARGET,
+    paddingHorizontal: 6,
+    paddingVertical: space.xs,
   },
   segmentOn: { backgroundColor: colors.panel },
   label: { textAlign: 'center' },

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+import { Platform, Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+import { scaleText } from './font-scale';
 import { fonts } from './fonts';
 import { usePalette } from './theme';
 
@@ -10,9 +11,31 @@ interface Props extends TextProps {
   tone?: Tone;
 }
 
+const LARGEST_SCALE: Partial<Record<keyof typeof variants, number>> = {
+  display: 1.4,
+  heading: 1.6,
+};
+
+/** Takes no room. Without it a page's text runs one line's last word into the next one's first. */
+const WORD_BREAK = Platform.OS === 'web' ? ' ' : null;
+
 export function Text({ variant = 'body', tone = 'text', style, ...rest }: Props): ReactElement {
   const color = usePalette()[tone];
-  return <NativeText style={[variants[variant], { color }, style]} {...rest} />;
+  // Headings are large already. Doubled, a word would not fit a line.
+  const limit = rest.maxFontSizeMultiplier ?? LARGEST_SCALE[variant];
+  return (
+    <>
+      <NativeText
+        maxFontSizeMultiplier={limit}
+        style={scaleText(
+          [variants[variant], { color }, style],
+          rest.allowFontScaling === false ? 1 : limit,
+        )}
+        {...rest}
+      />
+      {WORD_BREAK}
+    </>
+  );
 }
 
 const variants = StyleSheet.create({

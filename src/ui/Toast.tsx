@@ -2,6 +2,7 @@ import { useEffect, useSyncExternalStore, type ReactElement } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { Observable } from '@/domain/emitter';
 import { toFailure } from '@/domain/failure';
+import { Entrance } from './motion';
 import { Text } from './Text';
 import { radius, space, themedStyles, TOUCH_TARGET } from './theme';
 import { Touchable } from './Touchable';
@@ -46,7 +47,7 @@ export function ToastHost(): ReactElement {
   return (
     <View role="status" style={styles.host}>
       {toast && (
-        <View style={styles.toast}>
+        <Entrance style={styles.toast}>
           <Text variant="title" tone="ground" numberOfLines={3} style={styles.message}>
             {toast.message}
           </Text>
@@ -64,7 +65,7 @@ export function ToastHost(): ReactElement {
               </Text>
             </Touchable>
           )}
-        </View>
+        </Entrance>
       )}
     </View>
   );
@@ -94,6 +95,7 @@ const useStyles = themedStyles((colors) => ({
   },
   action: {
     maxWidth: '50%',
+    minWidth: TOUCH_TARGET,
     minHeight: TOUCH_TARGET,
     justifyContent: 'center',
     paddingHorizontal: space.lg,

@@ -1,27 +1,45 @@
 import type { ReactElement } from 'react';
 import {
+  Platform,
   Pressable,
   StyleSheet,
   type PressableProps,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { haptic } from './haptics';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
+  /** The text on it that its label leaves out, which a screen reader says after the label. */
+  more?: string | false | null;
 }
 
-/** The base of everything that can be tapped. */
+/** The base of everything that can be tapped. public/index.html styles hover and focus. */
 export function Touchable({
   style,
   disabled,
   role = 'button',
+  'aria-label': label,
+  more,
+  onLongPress,
   ...rest
 }: TouchableProps): ReactElement {
+  const hint = label && more ? more : undefined;
   return (
     <Pressable
       role={role}
+      // The web has no hints, so there it ends the name.
+      aria-label={hint && Platform.OS === 'web' ? `${label}, ${hint}` : label}
+      accessibilityHint={hint}
       disabled={disabled}
+      onLongPress={
+        onLongPress &&
+        ((event) => {
+          haptic('hold');
+          onLongPress(event);
+        })
+      }
       style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
       {...rest}
     />

@@ -1,11 +1,14 @@
 import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { Button, type ButtonKind } from './Button';
 import { Field } from './Field';
 import type { Glyph } from './Icon';
+import { Keypad } from './Keypad';
 import { openOverlay } from './Overlay';
 import { Row } from './Row';
 import { Inset } from './Section';
 import { Text } from './Text';
+import { space } from './theme';
 import { attempt } from './Toast';
 
 export interface SheetAction {
@@ -15,27 +18,44 @@ export interface SheetAction {
   run(): unknown;
 }
 
-export function showActions(sheet: {
+interface Sheet {
   title: string;
   subtitle?: string;
+  /** The few most wanted, as a row of keys over the rest. */
+  keys?: readonly SheetAction[];
   actions: readonly SheetAction[];
-}): void {
+}
+
+export function showActions({ keys = [], actions, ...heading }: Sheet): void {
   void openOverlay({
-    ...sheet,
-    render: (close) =>
-      sheet.actions.map(({ label, icon, isDestructive, run }, index) => (
-        <Row
-          key={index}
-          title={label}
-          icon={icon}
-          lines={2}
-          tone={isDestructive ? 'danger' : undefined}
-          onPress={() => {
-            close();
-            attempt(run);
-          }}
-        />
-      )),
+    ...heading,
+    render(close) {
+      const choose =
+        ({ run }: SheetAction) =>
+        (): void => {
+          close();
+          attempt(run);
+        };
+      return (
+        <>
+          {keys.length > 0 && (
+            <View style={{ paddingVertical: space.sm }}>
+              <Keypad keys={keys.map((key) => ({ ...key, onPress: choose(key) }))} />
+            </View>
+          )}
+          {actions.map((action, index) => (
+            <Row
+              key={index}
+              title={action.label}
+              icon={action.icon}
+              lines={2}
+              tone={action.isDestructive ? 'danger' : undefined}
+              onPress={choose(action)}
+            />
+          ))}
+        </>
+      );
+    },
   });
 }
 

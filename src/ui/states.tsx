@@ -1,7 +1,7 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import type { FailureKind } from '@/domain/failure';
 import { Button } from './Button';
 import { Icon, type Glyph } from './Icon';
@@ -19,7 +19,13 @@ interface EmptyProps {
 export function EmptyState({ icon, title, hint, children }: EmptyProps): ReactElement {
   const styles = useStyles();
   return (
-    <View style={styles.state}>
+    // It scrolls only where a short screen or large text leaves it too little room.
+    <ScrollView
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.fitted}
+      contentContainerStyle={styles.state}
+    >
       <View style={styles.knob}>
         <Icon glyph={icon} size={30} tone="muted" />
       </View>
@@ -32,7 +38,7 @@ export function EmptyState({ icon, title, hint, children }: EmptyProps): ReactEl
         </Text>
       ) : null}
       {children ? <View style={styles.actions}>{children}</View> : null}
-    </View>
+    </ScrollView>
   );
 }
 
@@ -45,7 +51,7 @@ interface FailureProps {
 export function FailureState({ failure, onRetry, children }: FailureProps): ReactElement {
   const isOffline = failure.kind === 'offline';
   return (
-    <View role="alert">
+    <View role="alert" style={useStyles().fitted}>
       <EmptyState
         icon={isOffline ? WifiOff : TriangleAlert}
         title={failure.message}
@@ -90,7 +96,8 @@ export function SkeletonRows({ count = 8 }: { count?: number }): ReactElement {
 }
 
 const useStyles = themedStyles((colors) => ({
-  state: { alignItems: 'center', gap: space.sm, padding: space.xxl },
+  fitted: { flexGrow: 0, flexShrink: 1 },
+  state: { alignItems: 'center', gap: space.sm, padding: space.xl },
   knob: {
     width: 76,
     height: 76,
@@ -124,7 +131,7 @@ const useStyles = themedStyles((colors) => ({
     paddingVertical: space.sm,
   },
   bone: { height: 12, borderRadius: radius.artwork, backgroundColor: colors.well },
-  picture: { width: 96, height: 54 },
+  picture: { width: '34%', maxWidth: 96, aspectRatio: 16 / 9 },
   lines: { flex: 1, gap: space.sm },
   short: { width: '40%' },
 }));

@@ -1,5 +1,6 @@
 import { useEffect, useMemo, useRef, useState, type RefObject } from 'react';
 import { clamp } from '@/domain/numbers';
+import { haptic } from './haptics';
 import { attempt } from './Toast';
 
 /** What a list of equal rows knows about itself at this moment. */
@@ -94,6 +95,7 @@ export function useRowDrag<Item>(
       follow,
       cancel,
       start(item, index, fingerY) {
+        haptic('hold');
         const { offset } = geometry.current;
         held.current = {
           item,
@@ -109,6 +111,7 @@ export function useRowDrag<Item>(
       drop() {
         const row = held.current;
         if (!row || row.from === row.to) return cancel();
+        haptic('click');
         held.current = null;
         setDrag({ ...row, place: row.to, droppedOn: geometry.current.data });
         return move(row.item, row.from, row.to);

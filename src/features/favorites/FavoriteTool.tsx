@@ -14,7 +14,7 @@ export function FavoriteTool({ video }: { video: Video }): ReactElement {
   return (
     <PlayerTool
       label={label}
-      caption="Favorite"
+      caption={isOn ? 'Saved' : 'Favorite'}
       icon={Heart}
       isOn={isOn}
       filled={isOn}

@@ -5,6 +5,7 @@ import { addFavorites } from '@/db/favorites';
 import type { Video } from '@/domain/video';
 import { removeFromFavorites } from '@/features/library';
 import type { SheetAction } from '@/ui/dialogs';
+import { haptic } from '@/ui/haptics';
 import { showToast } from '@/ui/Toast';
 
 export function favoriteAction(session: Session, video: Video, isFavorite: boolean): SheetAction {
@@ -17,6 +18,7 @@ export function favoriteAction(session: Session, video: Video, isFavorite: boole
     icon: Heart,
     async run() {
       await session.store.write(addFavorites, [video]);
+      haptic('click');
       showToast('Added to favorites');
     },
   };

@@ -1,17 +1,15 @@
-import Play from 'lucide-react-native/icons/play';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useSession } from '@/core/session';
 import type { KnownCreator } from '@/db/known-creators';
 import { displayCreator } from '@/domain/creator';
 import type { Video } from '@/domain/video';
 import { playList } from '@/features/queue';
 import { Avatar } from '@/ui/Avatar';
-import { Button } from '@/ui/Button';
-import { Text } from '@/ui/Text';
-import { space } from '@/ui/theme';
+import { Masthead, MASTHEAD_PICTURE } from '@/ui/Masthead';
+import { PlayKeys, WideKey } from '@/ui/PlayKeys';
+import { Inset } from '@/ui/Section';
 import { attempt } from '@/ui/Toast';
 import { follow, unfollow } from './actions';
 import { SpeedKey } from './SpeedKey';
@@ -25,41 +23,25 @@ export function CreatorHeader({ creator, videos = [] }: Props): ReactElement {
   const session = useSession();
   const { isFollowed, isBanned, speed } = creator;
   return (
-    <View style={styles.header}>
-      <View style={styles.line}>
-        <Avatar creator={creator} size={84} />
-        <Text role="heading" variant="display" numberOfLines={3} style={styles.name}>
-          {displayCreator(creator)}
-        </Text>
-      </View>
+    <Inset>
+      <Masthead
+        picture={<Avatar creator={creator} size={MASTHEAD_PICTURE} />}
+        name={displayCreator(creator)}
+      />
       {!isBanned && (
-        <View style={styles.keys}>
-          <Button
-            label="Play"
-            aria-label="Play newest"
-            kind="primary"
-            icon={Play}
-            disabled={videos.length === 0}
-            style={styles.key}
-            onPress={() => attempt(() => playList(session, videos))}
-          />
-          <Button
+        <PlayKeys
+          label="Play newest"
+          list={{ play: () => playList(session, videos) }}
+          disabled={videos.length === 0}
+        >
+          <WideKey
             label={isFollowed ? 'Unfollow' : 'Follow'}
             icon={isFollowed ? UserMinus : UserPlus}
-            style={styles.key}
             onPress={() => attempt(() => (isFollowed ? unfollow : follow)(session, creator))}
           />
           <SpeedKey creator={creator} speed={speed} />
-        </View>
+        </PlayKeys>
       )}
-    </View>
+    </Inset>
   );
 }
-
-const styles = StyleSheet.create({
-  header: { gap: space.lg, paddingHorizontal: space.lg, paddingBottom: space.md },
-  line: { flexDirection: 'row', alignItems: 'center', gap: space.lg },
-  name: { flex: 1 },
-  keys: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  key: { flexGrow: 1 },
-});

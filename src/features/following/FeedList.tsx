@@ -2,19 +2,16 @@ import { FlashList } from '@shopify/flash-list';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import Play from 'lucide-react-native/icons/play';
 import Rss from 'lucide-react-native/icons/rss';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import * as v from 'valibot';
 import { useObservable, useQuery, useSetting } from '@/core/hooks';
 import { useSession } from '@/core/session';
 import { defineSetting } from '@/db/settings';
 import { playList } from '@/features/queue';
-import { Button } from '@/ui/Button';
+import { PlayKeys, WideKey } from '@/ui/PlayKeys';
+import { Inset } from '@/ui/Section';
 import { EmptyState, FailureState, SkeletonRows } from '@/ui/states';
-import { space } from '@/ui/theme';
-import { attempt } from '@/ui/Toast';
 import { DatedRow } from './DatedRow';
 import { feedRefresher } from './feed-refresher';
 import { readFeed } from './feed-store';
@@ -49,22 +46,19 @@ export function FeedList(): ReactElement {
       refreshing={false}
       onRefresh={() => void feedRefresher(session).refreshAll()}
       ListHeaderComponent={
-        <View style={styles.keys}>
-          <Button
+        <Inset>
+          <PlayKeys
             label="Play newest"
-            kind="primary"
-            icon={Play}
+            list={{ play: () => playList(session, videos.slice(0, FIRST_ROWS)) }}
             disabled={videos.length === 0}
-            style={styles.key}
-            onPress={() => attempt(() => playList(session, videos.slice(0, FIRST_ROWS)))}
-          />
-          <Button
-            label={hidesPlayed ? 'Show played' : 'Hide played'}
-            icon={hidesPlayed ? Eye : EyeOff}
-            style={styles.key}
-            onPress={() => setHidesPlayed(!hidesPlayed)}
-          />
-        </View>
+          >
+            <WideKey
+              label={hidesPlayed ? 'Show played' : 'Hide played'}
+              icon={hidesPlayed ? Eye : EyeOff}
+              onPress={() => setHidesPlayed(!hidesPlayed)}
+            />
+          </PlayKeys>
+        </Inset>
       }
       ListEmptyComponent={<EmptyFeed hidesPlayed={hidesPlayed} />}
     />
@@ -80,13 +74,3 @@ function EmptyFeed({ hidesPlayed }: { hidesPlayed: boolean }): ReactElement {
     <EmptyState icon={Rss} title="No videos yet" hint="Refresh to look for new videos." />
   );
 }
-
-const styles = StyleSheet.create({
-  keys: {
-    flexDirection: 'row',
-    gap: space.sm,
-    paddingHorizontal: space.lg,
-    paddingVertical: space.sm,
-  },
-  key: { flex: 1 },
-});

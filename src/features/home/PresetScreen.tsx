@@ -1,6 +1,4 @@
-import Play from 'lucide-react-native/icons/play';
 import SearchX from 'lucide-react-native/icons/search-x';
-import Shuffle from 'lucide-react-native/icons/shuffle';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ScreenProps } from '@/core/navigation';
@@ -8,14 +6,13 @@ import { useSession } from '@/core/session';
 import { usePages } from '@/core/use-pages';
 import { Failure } from '@/domain/failure';
 import type { Video } from '@/domain/video';
-import { playList } from '@/features/queue';
+import { playList, queueList } from '@/features/queue';
 import { VideoPages } from '@/features/videos';
-import { Button } from '@/ui/Button';
+import { PlayKeys, type Playable } from '@/ui/PlayKeys';
 import { Screen } from '@/ui/Screen';
 import { Inset } from '@/ui/Section';
 import { EmptyState, FailureState } from '@/ui/states';
 import { radius, space } from '@/ui/theme';
-import { attempt } from '@/ui/Toast';
 import { PresetArt } from './PresetArt';
 import { PRESETS, type Preset } from './presets';
 
@@ -38,8 +35,11 @@ function PresetSongs({ preset }: { preset: Preset }): ReactElement {
     () => catalogue.searchVideos(preset.query, 'songs'),
     idOf,
   );
-  const play = (shuffle: boolean): void =>
-    attempt(() => playList(session, pages.items ?? [], { shuffle }));
+  const videos = pages.items ?? [];
+  const list: Playable = {
+    play: (options) => playList(session, videos, options),
+    queue: () => queueList(session, videos),
+  };
   return (
     <VideoPages
       pages={pages}
@@ -48,16 +48,7 @@ function PresetSongs({ preset }: { preset: Preset }): ReactElement {
           <View style={[styles.art, { backgroundColor: preset.ground }]}>
             <PresetArt preset={preset} height={64} />
           </View>
-          <View style={styles.keys}>
-            <Button
-              label="Play all"
-              kind="primary"
-              icon={Play}
-              style={styles.key}
-              onPress={() => play(false)}
-            />
-            <Button label="Shuffle" icon={Shuffle} style={styles.key} onPress={() => play(true)} />
-          </View>
+          <PlayKeys list={list} disabled={videos.length === 0} />
         </Inset>
       }
       empty={<EmptyState icon={SearchX} title="No songs found" hint="Try another preset." />}
@@ -67,6 +58,4 @@ function PresetSongs({ preset }: { preset: Preset }): ReactElement {
 
 const styles = StyleSheet.create({
   art: { paddingVertical: space.xl, borderRadius: radius.artwork },
-  keys: { flexDirection: 'row', gap: space.sm, marginBottom: space.xs },
-  key: { flex: 1 },
 });

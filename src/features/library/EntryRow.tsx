@@ -73,5 +73,5 @@ export const EntryRow = memo(function EntryRow({
 
 // The picture and the title stay where a video row has them.
 const styles = StyleSheet.create({
-  picture: { width: 96, height: 54, marginRight: space.md - space.lg },
+  picture: { width: '26.5%', maxWidth: 96, aspectRatio: 16 / 9, marginRight: space.md - space.lg },
 });

@@ -6,6 +6,7 @@ import type { ScreenProps } from '@/core/navigation';
 import { useSession } from '@/core/session';
 import { Button, IconButton } from '@/ui/Button';
 import { showActions } from '@/ui/dialogs';
+import { PlayKeys } from '@/ui/PlayKeys';
 import { Screen } from '@/ui/Screen';
 import { Inset, Section } from '@/ui/Section';
 import { EmptyState, FailureState, SkeletonRows } from '@/ui/states';
@@ -14,7 +15,6 @@ import { Gone } from './Gone';
 import { playlistItems, playlistsIn, sumTotals } from './library-items';
 import { LibraryList } from './LibraryList';
 import { ListHeading } from './ListHeading';
-import { PlayKeys } from './PlayKeys';
 import { folderActions, newPlaylist, playable } from './playlist-actions';
 import { useContents } from './use-contents';
 

@@ -54,7 +54,7 @@ const ItemRow = memo(
         const detail = `${countOf(playlists.length, 'playlist')} · ${songs}`;
         return (
           <Row
-            aria-label={`${folder.name}, folder, ${detail}`}
+            aria-label={`${folder.name}, ${detail}, folder`}
             title={folder.name}
             detail={detail}
             lines={1}

@@ -6,6 +6,7 @@ import ListMusic from 'lucide-react-native/icons/list-music';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSession, type Session } from '@/core/session';
 import { startImport } from '@/features/import';
 import { Button, IconButton } from '@/ui/Button';
@@ -14,6 +15,7 @@ import { SearchField } from '@/ui/Field';
 import { Screen } from '@/ui/Screen';
 import { Inset } from '@/ui/Section';
 import { EmptyState, FailureState, SkeletonRows } from '@/ui/states';
+import { space } from '@/ui/theme';
 import { attempt } from '@/ui/Toast';
 import { searchSongs } from './data/search';
 import { useQueryInFocus, useSettledText } from './hooks';
@@ -72,18 +74,22 @@ export function LibraryScreen(): ReactElement {
       actions={
         <>
           <IconButton label="Import" icon={Import} onPress={importFile} />
-          <IconButton
-            label="New folder"
-            icon={FolderPlus}
-            onPress={() => attempt(() => newFolder(session))}
-          />
           <IconButton label="New playlist" icon={Plus} onPress={create} />
           <IconButton label="Actions for Library" icon={EllipsisVertical} onPress={showMenu} />
         </>
       }
     >
       <Inset>
-        <SearchField label="Search your library" value={typed} onChangeText={setTyped} />
+        <View style={styles.line}>
+          <View style={styles.fill}>
+            <SearchField label="Search your library" value={typed} onChangeText={setTyped} />
+          </View>
+          <IconButton
+            label="New folder"
+            icon={FolderPlus}
+            onPress={() => attempt(() => newFolder(session))}
+          />
+        </View>
       </Inset>
       {failure ? (
         <FailureState failure={failure} />
@@ -95,3 +101,8 @@ export function LibraryScreen(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  fill: { flex: 1 },
+});

@@ -11,6 +11,8 @@ import { IconButton } from '@/ui/Button';
 import { showActions, type SheetAction } from '@/ui/dialogs';
 import type { Glyph } from '@/ui/Icon';
 import { ReorderList } from '@/ui/ReorderList';
+import { MASTHEAD_PICTURE } from '@/ui/Masthead';
+import { PlayKeys } from '@/ui/PlayKeys';
 import { Screen } from '@/ui/Screen';
 import { Inset } from '@/ui/Section';
 import { EmptyState, FailureState, SkeletonRows } from '@/ui/states';
@@ -18,7 +20,6 @@ import { AS_STORED, isAsStored, type Arrangement, type Entry } from './data/entr
 import type { EntryKey, ListSource } from './data/sources';
 import type { ListSummary } from './data/summaries';
 import { ListHeading } from './ListHeading';
-import { PlayKeys } from './PlayKeys';
 import { EntryRow } from './EntryRow';
 import { FilterBar } from './FilterBar';
 import { ListCommands } from './list-commands';
@@ -40,6 +41,7 @@ export function ListScreen({ title, source, summary, icon, menu, empty }: Props)
   const session = useSession();
   const [arrangement, setArrangement] = useState(AS_STORED);
   const [selection, setSelection] = useState<Selection | null>(null);
+  const [isNameHidden, setNameHidden] = useState(false);
   const { rows, failure = summary.failure, onRangeChange } = useEntries(source, arrangement);
   usePreventRemove(selection !== null, () => setSelection(null));
 
@@ -103,7 +105,9 @@ export function ListScreen({ title, source, summary, icon, menu, empty }: Props)
   );
   return (
     <Screen
-      title={selection ? countOf(selection.size, 'selected', 'selected') : title}
+      title={
+        selection ? countOf(selection.size, 'selected', 'selected') : isNameHidden ? name : title
+      }
       backIcon={selection ? X : undefined}
       actions={
         selection ? (
@@ -118,6 +122,7 @@ export function ListScreen({ title, source, summary, icon, menu, empty }: Props)
         keyExtractor={({ key }) => key}
         renderItem={renderItem}
         onRangeChange={onRangeChange}
+        onScroll={(offset) => setNameHidden(offset > MASTHEAD_PICTURE)}
         onMove={(_from, to, { key }) => commands.move(key, to)}
         ListHeaderComponent={
           <Inset>

@@ -27,6 +27,7 @@ export function PlaylistsShelf(): ReactElement | null {
           <Touchable
             key={playlist.id}
             aria-label={`Open ${playlist.name}`}
+            more={countOf(playlist.count, 'song')}
             onPress={() => goTo('Playlist', { id: playlist.id })}
             onLongPress={() => showPlaylistMenu(session, playlist)}
             style={styles.card}

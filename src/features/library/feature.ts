@@ -23,7 +23,7 @@ export const library: Feature = {
     Playlist: { component: PlaylistScreen, path: 'library/playlist/:id', title: 'Playlist' },
   },
   destinations: [{ order: 20, label: 'Library', icon: LibraryBig, open: () => goTo('Library') }],
-  homeShelves: [{ order: 50, component: PlaylistsShelf }],
+  homeShelves: [{ order: 25, component: PlaylistsShelf }],
   videoActions: (video, session) => [
     {
       order: 30,

@@ -22,13 +22,13 @@ import { startImport } from '@/features/import';
 import { playList, queueList } from '@/features/queue';
 import { shareFile } from '@/services/files/share-file';
 import { ask, showActions, type SheetAction } from '@/ui/dialogs';
+import type { Playable } from '@/ui/PlayKeys';
 import { showToast } from '@/ui/Toast';
 import { readEntries, videosOf } from './data/entries';
 import * as organise from './data/organise';
 import { playlistSource, type ListSource } from './data/sources';
 import { listFolders, type Folder, type PlaylistSummary } from './data/summaries';
 import { EXPORT_FORMATS } from './export-formats';
-import type { Playable } from './PlayKeys';
 import { askForName } from './prompts';
 import { offerUndo } from './undo';
 import { byName } from './wording';
@@ -40,7 +40,10 @@ async function readVideos(scope: Scope, playlistIds: readonly string[]): Promise
 }
 
 /** One playlist, or a folder's playlists one after another. */
-export function playable(session: Session, playlists: readonly { id: string }[]): Playable {
+export function playable(
+  session: Session,
+  playlists: readonly { id: string }[],
+): Required<Playable> {
   const ids = playlists.map(({ id }) => id);
   const sourcePlaylistId = ids.length === 1 ? ids[0] : undefined;
   const read = (): Promise<Video[]> => session.store.read(readVideos, ids);

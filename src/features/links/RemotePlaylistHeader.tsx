@@ -1,10 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import ListEnd from 'lucide-react-native/icons/list-end';
 import ListPlus from 'lucide-react-native/icons/list-plus';
-import Play from 'lucide-react-native/icons/play';
-import Shuffle from 'lucide-react-native/icons/shuffle';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSession } from '@/core/session';
 import { countOf } from '@/domain/text';
 import { artworkUrl, type Video } from '@/domain/video';
@@ -13,8 +10,9 @@ import { playList, queueList } from '@/features/queue';
 import type { RemotePlaylist } from '@/services/catalogue/catalogue';
 import { Artwork } from '@/ui/Artwork';
 import { Button } from '@/ui/Button';
-import { Text } from '@/ui/Text';
-import { space } from '@/ui/theme';
+import { Masthead, MASTHEAD_PICTURE } from '@/ui/Masthead';
+import { PlayKeys, type Playable } from '@/ui/PlayKeys';
+import { Inset } from '@/ui/Section';
 import { attempt } from '@/ui/Toast';
 import { everyVideo } from './whole-playlist';
 
@@ -40,52 +38,36 @@ export function RemotePlaylistHeader({ playlist, videos, hasMore, onPlay }: Prop
   }
 
   const count = `${hasMore ? 'Over ' : ''}${countOf(videos.length, 'video')}`;
-  const key = { disabled: fetched !== null, style: styles.key };
+  const isFetching = fetched !== null;
+  const list: Playable = {
+    play: (options) =>
+      options?.shuffle ? withEveryVideo((all) => playList(session, all, options)) : onPlay(),
+    queue: () => withEveryVideo((all) => queueList(session, all)),
+  };
   return (
-    <View style={styles.header}>
-      <View style={styles.identity}>
-        <Artwork url={cover ? artworkUrl(cover) : null} style={styles.cover} />
-        <View style={styles.texts}>
-          <Text role="heading" aria-level={2} variant="heading" numberOfLines={3}>
-            {playlist.title}
-          </Text>
-          <Text aria-live="polite" variant="detail" tone="muted">
-            {fetched === null ? count : `Fetching the rest: ${countOf(fetched, 'video')} so far`}
-          </Text>
-        </View>
-      </View>
-      {cover && (
-        <View style={styles.keys}>
-          <Button label="Play all" kind="primary" icon={Play} onPress={onPlay} {...key} />
-          <Button
-            label="Shuffle"
-            icon={Shuffle}
-            onPress={() => withEveryVideo((all) => playList(session, all, { shuffle: true }))}
-            {...key}
-          />
+    <Inset>
+      <Masthead
+        picture={<Artwork url={cover ? artworkUrl(cover) : null} style={styles.cover} />}
+        name={playlist.title}
+        detail={isFetching ? `Fetching the rest: ${countOf(fetched, 'video')} so far` : count}
+      >
+        {cover && (
           <Button
             label="Save to Library"
+            kind="plain"
             icon={ListPlus}
+            disabled={isFetching}
+            style={styles.save}
             onPress={() => withEveryVideo((all) => saveAsPlaylist(session, all, playlist.title))}
-            {...key}
           />
-          <Button
-            label="Add all to queue"
-            icon={ListEnd}
-            onPress={() => withEveryVideo((all) => queueList(session, all))}
-            {...key}
-          />
-        </View>
-      )}
-    </View>
+        )}
+      </Masthead>
+      {cover && <PlayKeys list={list} disabled={isFetching} />}
+    </Inset>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { gap: space.lg, padding: space.lg, paddingTop: space.xs },
-  identity: { flexDirection: 'row', alignItems: 'center', gap: space.lg },
-  cover: { width: 96, height: 96 },
-  texts: { flex: 1, gap: space.xs },
-  keys: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  key: { flexGrow: 1, flexBasis: '40%' },
+  cover: { width: MASTHEAD_PICTURE, height: MASTHEAD_PICTURE },
+  save: { alignSelf: 'flex-start', paddingHorizontal: 0 },
 });

@@ -22,6 +22,7 @@ export function MiniPlayer(): ReactElement | null {
       <View style={styles.row}>
         <Touchable
           aria-label={`Open player, ${displayTitle(video)}`}
+          more={failure?.message ?? video.creatorName}
           onPress={() => goTo('Player')}
           style={styles.main}
         >
@@ -73,7 +74,8 @@ const useStyles = themedStyles((colors) => ({
     alignItems: 'center',
     gap: space.md,
     paddingLeft: space.lg,
+    paddingVertical: space.xs,
   },
-  artwork: { width: 72, height: 40 },
+  artwork: { width: '25%', maxWidth: 72, aspectRatio: 16 / 9 },
   texts: { flex: 1 },
 }));

@@ -2,7 +2,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Disc3 from 'lucide-react-native/icons/disc-3';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSlot } from '@/core/feature';
 import { goTo } from '@/core/navigation';
 import { useRedux } from '@/core/redux';
@@ -14,8 +14,9 @@ import { Screen } from '@/ui/Screen';
 import { Segments } from '@/ui/Segments';
 import { EmptyState, FailureBanner } from '@/ui/states';
 import { Text } from '@/ui/Text';
-import { space } from '@/ui/theme';
-import { JumpRow } from './JumpRow';
+import { space, themedStyles } from '@/ui/theme';
+import { ChapterKey } from './Chapters';
+import { JumpKey } from './JumpKey';
 import { SeekBar } from './SeekBar';
 import { Stage } from './Stage';
 import { TimerReturn } from './TimerReturn';
@@ -27,7 +28,12 @@ const VIEWS = [
   { value: 'video', label: 'Video' },
 ] as const;
 
+/** Under this the type and the gaps shrink, so that every key is on screen. */
+const ROOMY_HEIGHT = 700;
+
 export function PlayerScreen(): ReactElement {
+  const styles = useStyles();
+  const isShort = useWindowDimensions().height < ROOMY_HEIGHT;
   const { playback } = useSession();
   const { video, view, failure, capabilities } = useRedux((state) => state.playback);
   const tools = useSlot('playerTools');
@@ -47,7 +53,6 @@ export function PlayerScreen(): ReactElement {
   const hasStage = capabilities?.route !== 'official';
   return (
     <Screen
-      scrolls
       backIcon={ChevronDown}
       title={
         hasStage && capabilities?.audioView ? (
@@ -67,56 +72,74 @@ export function PlayerScreen(): ReactElement {
         <IconButton label="More actions" icon={EllipsisVertical} onPress={() => openMenu(video)} />
       }
     >
-      {hasStage && (
-        <View style={styles.stage}>
-          <Stage video={video} />
-        </View>
-      )}
-      {failure && <FailureBanner failure={failure} onRetry={() => playback.play()} />}
-      <View style={styles.panel}>
-        <TimerReturn />
-        <View>
-          <Text role="heading" variant="display" numberOfLines={2} style={styles.title}>
-            {displayTitle(video)}
-          </Text>
-          <Text tone="muted" numberOfLines={1}>
-            {video.creatorName}
-          </Text>
-        </View>
-        {video.isLive ? (
-          <Text variant="legend" tone="danger" style={styles.live}>
-            Live
-          </Text>
-        ) : (
+      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.scrolled}>
+        <View style={[styles.panel, !isShort && styles.roomy]}>
+          {hasStage && <Stage video={video} />}
+          {failure && (
+            <View style={styles.fullWidth}>
+              <FailureBanner failure={failure} onRetry={() => playback.play()} />
+            </View>
+          )}
+          <TimerReturn />
           <View>
-            <SeekBar />
-            <JumpRow />
+            <Text
+              role="heading"
+              variant={isShort ? 'heading' : 'display'}
+              numberOfLines={2}
+              style={!isShort && styles.title}
+            >
+              {displayTitle(video)}
+            </Text>
+            <Text tone="muted" numberOfLines={1}>
+              {video.creatorName}
+            </Text>
+            <ChapterKey />
           </View>
-        )}
-        <Transport />
-        <View style={styles.keys}>
+          <View>
+            {video.isLive ? (
+              <Text variant="legend" tone="danger" style={styles.live}>
+                Live
+              </Text>
+            ) : (
+              <SeekBar>
+                <JumpKey seconds={-10} />
+                <JumpKey seconds={30} />
+              </SeekBar>
+            )}
+            <Transport />
+          </View>
+        </View>
+        <View style={styles.tools}>
           {tools.map(({ order, component: Tool }) => (
             <Tool key={order} video={video} />
           ))}
         </View>
         <UpNext />
-      </View>
+      </ScrollView>
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({
-  views: { width: 190, maxWidth: '100%', alignSelf: 'center' },
-  stage: { flexGrow: 1, justifyContent: 'center', padding: space.lg },
-  panel: { gap: space.sm, paddingHorizontal: space.xl },
+const useStyles = themedStyles((colors) => ({
+  views: { minWidth: 160, maxWidth: '100%', alignSelf: 'center' },
+  scrolled: { flexGrow: 1 },
+  panel: {
+    flexGrow: 1,
+    justifyContent: 'flex-end',
+    gap: space.xs,
+    paddingHorizontal: space.lg,
+    paddingBottom: space.sm,
+  },
+  roomy: { gap: space.md, paddingBottom: space.xl },
+  fullWidth: { marginHorizontal: -space.lg },
   live: { textAlign: 'center', paddingVertical: space.xl },
   title: { fontSize: 26, lineHeight: 31 },
-  // Wider than the panel, so that six keys fit one row on the smallest phones.
-  keys: {
-    marginHorizontal: -space.lg,
+  tools: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'center',
+    borderTopWidth: 1,
+    borderBottomWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.panel,
   },
-});
+}));

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { useFontScale } from '@/ui/font-scale';
 import { Icon, type Glyph } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
 import { Touchable } from '@/ui/Touchable';
@@ -24,7 +25,12 @@ export function PlayerTool({
   onPress,
 }: Props): ReactElement {
   return (
-    <Touchable aria-label={label} onPress={onPress} style={styles.tool}>
+    <Touchable
+      aria-label={label}
+      more={!label.toLowerCase().includes(caption.toLowerCase()) && caption}
+      onPress={onPress}
+      style={[styles.tool, { flexBasis: 52 * useFontScale() }]}
+    >
       <Icon glyph={icon} tone={isOn ? 'accentText' : 'text'} filled={filled} />
       <Text
         variant="figure"
@@ -41,7 +47,8 @@ export function PlayerTool({
 const styles = StyleSheet.create({
   tool: {
     flexGrow: 1,
-    minWidth: 48,
+    paddingVertical: 6,
+    paddingHorizontal: 2,
     minHeight: 56,
     alignItems: 'center',
     justifyContent: 'center',

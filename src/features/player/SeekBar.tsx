@@ -1,4 +1,4 @@
-import { useState, useSyncExternalStore, type ReactElement } from 'react';
+import { useState, useSyncExternalStore, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSession } from '@/core/session';
 import { formatClock } from '@/domain/time';
@@ -6,7 +6,8 @@ import { Slider } from '@/ui/Slider';
 import { Text } from '@/ui/Text';
 import { SeekMarks } from './SeekMarks';
 
-export function SeekBar(): ReactElement {
+/** Its children sit between the two times. */
+export function SeekBar({ children }: { children: ReactNode }): ReactElement {
   const { playback } = useSession();
   const { subscribe, get } = playback.progress;
   // In quarters of a second, so that the fast ticks before a segment draw nothing more.
@@ -27,11 +28,12 @@ export function SeekBar(): ReactElement {
       >
         {durationSec > 0 && <SeekMarks durationSec={durationSec} />}
       </Slider>
-      <View style={styles.times} aria-hidden>
-        <Text variant="figure" tone="accentText">
+      <View style={styles.times}>
+        <Text aria-hidden variant="figure" tone="accentText" style={styles.time}>
           {formatClock(draggedSec ?? positionSec)}
         </Text>
-        <Text variant="figure" tone="muted">
+        {children}
+        <Text aria-hidden variant="figure" tone="muted" style={[styles.time, styles.end]}>
           {length}
         </Text>
       </View>
@@ -40,5 +42,7 @@ export function SeekBar(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  times: { flexDirection: 'row', justifyContent: 'space-between' },
+  times: { flexDirection: 'row', alignItems: 'flex-start' },
+  time: { flexGrow: 1, flexBasis: 0 },
+  end: { textAlign: 'right' },
 });

@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useRedux } from '@/core/redux';
 import { displayTitle } from '@/domain/video';
 import { Text } from '@/ui/Text';
-import { space, themedStyles } from '@/ui/theme';
+import { space } from '@/ui/theme';
 
 /** The Player's last line. Toasts land here, where they cover no key. */
 export function UpNext(): ReactElement {
-  const styles = useStyles();
   const { upNext, repeat } = useRedux((state) => state.playback);
   const line =
     repeat === 'one'
@@ -24,7 +23,12 @@ export function UpNext(): ReactElement {
   );
 }
 
-const useStyles = themedStyles((colors) => ({
-  line: { paddingTop: space.md, borderTopWidth: 1, borderColor: colors.line },
+const styles = StyleSheet.create({
+  line: {
+    minHeight: '6.5%',
+    justifyContent: 'center',
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+  },
   text: { textAlign: 'center' },
-}));
+});

@@ -12,10 +12,11 @@ import { showToast } from '@/ui/Toast';
 
 interface Props {
   item: QueueItem;
-  isCurrent: boolean;
+  /** Where it is in relation to what is playing: -1 before, 0 that one, 1 after. */
+  side: number;
 }
 
-export const QueueRow = memo(function QueueRow({ item, isCurrent }: Props): ReactElement {
+export const QueueRow = memo(function QueueRow({ item, side }: Props): ReactElement {
   const { playback } = useSession();
   // Looked up when needed, since the queue can change while the sheet is open.
   const indexNow = (): number => playback.queue.get().items.findIndex(({ id }) => id === item.id);
@@ -41,7 +42,8 @@ export const QueueRow = memo(function QueueRow({ item, isCurrent }: Props): Reac
   return (
     <VideoRow
       video={item.video}
-      isCurrent={isCurrent}
+      isCurrent={side === 0}
+      isPast={side < 0}
       detail={item.origin === 'suggested' ? 'Autoplay' : undefined}
       onPress={() => playback.playItem(item.id)}
       actions={actions}

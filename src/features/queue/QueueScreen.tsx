@@ -1,6 +1,6 @@
 import ListMusic from 'lucide-react-native/icons/list-music';
 import { useMemo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useObservable } from '@/core/hooks';
 import { goTo } from '@/core/navigation';
 import { useSession } from '@/core/session';
@@ -14,7 +14,7 @@ import { ReorderList } from '@/ui/ReorderList';
 import { Screen } from '@/ui/Screen';
 import { EmptyState, SkeletonRows } from '@/ui/states';
 import { Text } from '@/ui/Text';
-import { space } from '@/ui/theme';
+import { space, themedStyles } from '@/ui/theme';
 import { attempt, showToast } from '@/ui/Toast';
 import { earlierQueue } from './notices';
 import { QueueRow } from './QueueRow';
@@ -56,7 +56,9 @@ export function QueueScreen(): ReactElement {
       <ReorderList
         data={queue.items}
         keyExtractor={(item) => item.id}
-        renderItem={({ item, index }) => <QueueRow item={item} isCurrent={index === queue.index} />}
+        renderItem={({ item, index }) => (
+          <QueueRow item={item} side={Math.sign(index - queue.index)} />
+        )}
         onMove={(from, to) => playback.move(from, to)}
         initialScrollIndex={Math.max(0, queue.index - 1)}
       />
@@ -65,6 +67,7 @@ export function QueueScreen(): ReactElement {
 }
 
 function Summary({ queue: { items, index } }: { queue: Queue }): ReactElement {
+  const styles = useStyles();
   const session = useSession();
   const bringBack = useObservable(earlierQueue(session));
   const totalSec = useMemo(
@@ -73,12 +76,14 @@ function Summary({ queue: { items, index } }: { queue: Queue }): ReactElement {
   );
   return (
     <View style={styles.summary}>
-      <Text variant="detail" tone="muted">
-        {`${index + 1} of ${countOf(items.length, 'song')} · ${formatClock(totalSec)}`}
-      </Text>
-      <View style={styles.keys}>
+      <View style={styles.line}>
+        <Text variant="detail" tone="muted" style={styles.totals}>
+          {`${index + 1} of ${countOf(items.length, 'song')} · ${formatClock(totalSec)}`}
+        </Text>
         <Button
-          label="Save as playlist"
+          label="Save"
+          aria-label="Save as playlist"
+          kind="plain"
           style={styles.key}
           onPress={() =>
             attempt(() =>
@@ -91,22 +96,31 @@ function Summary({ queue: { items, index } }: { queue: Queue }): ReactElement {
         />
         <Button
           label="Clear"
+          kind="plain"
           disabled={items.length < 2}
           style={styles.key}
           onPress={() =>
             showToast('Queue cleared', { label: 'Undo', run: session.playback.clear() })
           }
         />
-        {bringBack && (
-          <Button label="Bring back the earlier queue" style={styles.key} onPress={bringBack} />
-        )}
       </View>
+      {bringBack && (
+        <Button label="Bring back the earlier queue" style={styles.offer} onPress={bringBack} />
+      )}
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  summary: { gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.sm },
-  keys: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  key: { flexGrow: 1 },
-});
+const useStyles = themedStyles((colors) => ({
+  summary: { borderBottomWidth: 1, borderColor: colors.line },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    paddingLeft: space.lg,
+    paddingRight: space.xs,
+  },
+  totals: { flexGrow: 1, flexShrink: 1 },
+  key: { paddingHorizontal: space.md },
+  offer: { marginHorizontal: space.lg, marginBottom: space.md },
+}));

@@ -63,7 +63,7 @@ function TrackRow({ track }: { track: DeezerTrack }): ReactElement {
   const { title, artist, durationSec } = track;
   return (
     <Row
-      aria-label={`Play ${title} by ${artist}`}
+      aria-label={`Play ${title}`}
       title={title}
       detail={durationSec ? `${artist} · ${formatClock(durationSec)}` : artist}
       lines={2}

@@ -39,7 +39,7 @@ function TrackCard({ track }: { track: DeezerTrack }): ReactElement {
   const { isMatching, isPlaying, play, showMenu } = useTrackActions(track);
   return (
     <Touchable
-      aria-label={`Play ${track.title} by ${track.artist}`}
+      aria-label={`Play ${track.title}, ${track.artist}`}
       onPress={play}
       onLongPress={showMenu}
       style={styles.card}

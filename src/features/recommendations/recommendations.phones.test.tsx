@@ -11,14 +11,14 @@ const chart = (reply: () => Response) =>
 
 test('a card on Home plays its video', async () => {
   await renderApp();
-  await press('Play Night Drive by The Sine Waves');
+  await press('Play Night Drive, The Sine Waves');
   await waitFor(() => expect(nativePlayer().source?.uri).toContain(VIDEOS.song.id));
 });
 
 test('a track with no match says so and plays nothing', async () => {
   chart(() => HttpResponse.json({ data: [{ ...trackRow(VIDEOS.song), title: 'Day Drive' }] }));
   const { session } = await renderApp();
-  await press('Play Day Drive by The Sine Waves');
+  await press('Play Day Drive, The Sine Waves');
   await screen.findByText('No video matches “Day Drive”');
   expect(session.playback.state.get().video).toBeNull();
 });

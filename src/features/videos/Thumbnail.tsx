@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { formatClock } from '@/domain/time';
 import { artworkUrl, type Video } from '@/domain/video';
 import { Artwork } from '@/ui/Artwork';
@@ -8,22 +8,22 @@ import { themedStyles } from '@/ui/theme';
 
 interface Props {
   video: Video;
-  width: number;
+  /** Gives its width. */
+  style: StyleProp<ViewStyle>;
   progress?: number;
   isDimmed?: boolean;
   isPlayed?: boolean;
 }
 
-export function Thumbnail({ video, width, progress, isDimmed, isPlayed }: Props): ReactElement {
+export function badgeOf({ isLive, durationSec }: Video): string | false {
+  return isLive ? 'LIVE' : durationSec !== null && formatClock(durationSec);
+}
+
+export function Thumbnail({ video, style, progress, isDimmed, isPlayed }: Props): ReactElement {
   const styles = useStyles();
-  const badge = video.isLive
-    ? 'LIVE'
-    : video.durationSec !== null && formatClock(video.durationSec);
+  const badge = badgeOf(video);
   return (
-    <Artwork
-      url={artworkUrl(video)}
-      style={[{ width, height: (width * 9) / 16 }, isDimmed && styles.dimmed]}
-    >
+    <Artwork url={artworkUrl(video)} style={[styles.picture, style, isDimmed && styles.dimmed]}>
       {isPlayed && (
         <View style={styles.veil}>
           <Text variant="legend" maxFontSizeMultiplier={1.3} style={styles.played}>
@@ -51,6 +51,7 @@ export function Thumbnail({ video, width, progress, isDimmed, isPlayed }: Props)
 
 // Badges sit on pictures, so they are the same in every theme.
 const useStyles = themedStyles((colors) => ({
+  picture: { aspectRatio: 16 / 9 },
   dimmed: { opacity: 0.35 },
   badge: {
     position: 'absolute',

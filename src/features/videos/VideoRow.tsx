@@ -10,7 +10,7 @@ import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
 import { space } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
-import { Thumbnail } from './Thumbnail';
+import { badgeOf, Thumbnail } from './Thumbnail';
 import { useRowMarks } from './use-row-marks';
 import { useVideoMenu } from './use-video-menu';
 
@@ -30,6 +30,8 @@ interface Props {
   isCurrent?: boolean;
   /** For lists of what is new. In a playlist every song would be marked. */
   isPlayed?: boolean;
+  /** Already behind the listener, in the queue. */
+  isPast?: boolean;
   leading?: ReactNode;
   trailing?: ReactNode;
 }
@@ -43,6 +45,7 @@ export const VideoRow = memo(function VideoRow({
   actions,
   isCurrent,
   isPlayed,
+  isPast,
   leading,
   trailing,
 }: Props): ReactElement {
@@ -53,6 +56,7 @@ export const VideoRow = memo(function VideoRow({
   const isUnderWay = isPlaying || (progress !== undefined && progress < 1);
   const showsPlayed = !isUnderWay && (isPlayed ?? marks.isPlayed);
   const isLit = isCurrent ?? isPlaying;
+  const isDimmed = isPast || Boolean(dimmedBecause);
   const title = displayTitle(video);
   const details = [dimmedBecause ?? (hidesCreator ? '' : video.creatorName), detail]
     .filter(Boolean)
@@ -65,22 +69,16 @@ export const VideoRow = memo(function VideoRow({
       {leading}
       <Touchable
         aria-label={[`Play ${title}`, details, showsPlayed && 'Played'].filter(Boolean).join(', ')}
+        more={badgeOf(video)}
         onPress={play}
         onLongPress={onLongPress ?? showMenu}
         style={styles.main}
       >
-        <Thumbnail
-          video={video}
-          width={96}
-          progress={progress}
-          isDimmed={Boolean(dimmedBecause)}
-          isPlayed={showsPlayed}
-        />
         <View style={styles.texts}>
           <Text
             variant="title"
             numberOfLines={2}
-            tone={isLit ? 'accentText' : dimmedBecause ? 'muted' : 'text'}
+            tone={isLit ? 'accentText' : isDimmed ? 'muted' : 'text'}
           >
             {title}
           </Text>
@@ -91,6 +89,13 @@ export const VideoRow = memo(function VideoRow({
             </Text>
           </View>
         </View>
+        <Thumbnail
+          video={video}
+          style={styles.picture}
+          progress={progress}
+          isDimmed={isDimmed}
+          isPlayed={showsPlayed}
+        />
       </Touchable>
       <IconButton
         label={`Actions for ${title}`}
@@ -109,12 +114,15 @@ const styles = StyleSheet.create({
   main: {
     flex: 1,
     minHeight: 70,
-    flexDirection: 'row',
+    // The title is read first, and the picture is drawn first.
+    flexDirection: 'row-reverse',
     alignItems: 'center',
     gap: space.md,
     paddingLeft: space.lg,
     paddingVertical: space.xs,
   },
+  // It gives way to the title on a narrow phone.
+  picture: { width: '34%', maxWidth: 96 },
   texts: { flex: 1, gap: 1 },
   details: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   detail: { flexShrink: 1 },

@@ -8,7 +8,7 @@ import type { SheetAction } from '@/ui/dialogs';
 import { Text } from '@/ui/Text';
 import { space, TOUCH_TARGET } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
-import { Thumbnail } from './Thumbnail';
+import { badgeOf, Thumbnail } from './Thumbnail';
 import { useRowMarks } from './use-row-marks';
 import { useVideoMenu } from './use-video-menu';
 
@@ -40,25 +40,32 @@ export function VideoCard({ video, detail, actions }: CardProps): ReactElement {
   const openMenu = useVideoMenu();
   const { isPlaying, dimmedBecause, progress } = useRowMarks(video);
   const title = displayTitle(video);
+  const details = dimmedBecause ?? detail ?? video.creatorName;
   const play = (): void => playback.playNow(video);
   const showMenu = (): void => openMenu(video, { play, extra: actions?.() });
   return (
     <View style={styles.card}>
-      <Touchable aria-label={`Play ${title}`} onPress={play} onLongPress={showMenu}>
-        <Thumbnail
-          video={video}
-          width={CARD_WIDTH}
-          progress={progress}
-          isDimmed={Boolean(dimmedBecause)}
-        />
+      <Touchable
+        aria-label={`Play ${title}`}
+        more={[details, badgeOf(video)].filter(Boolean).join(', ')}
+        onPress={play}
+        onLongPress={showMenu}
+        style={styles.main}
+      >
         <View style={styles.texts}>
           <Text variant="title" numberOfLines={2} tone={isPlaying ? 'accentText' : 'text'}>
             {title}
           </Text>
           <Text variant="detail" tone="muted" numberOfLines={1}>
-            {dimmedBecause ?? detail ?? video.creatorName}
+            {details}
           </Text>
         </View>
+        <Thumbnail
+          video={video}
+          style={styles.card}
+          progress={progress}
+          isDimmed={Boolean(dimmedBecause)}
+        />
       </Touchable>
       <IconButton
         label={`Actions for ${title}`}
@@ -75,6 +82,8 @@ export function VideoCard({ video, detail, actions }: CardProps): ReactElement {
 const styles = StyleSheet.create({
   shelf: { gap: space.md, paddingHorizontal: space.lg },
   card: { width: CARD_WIDTH },
+  // The title is read first, and the picture is drawn first.
+  main: { flexDirection: 'column-reverse' },
   texts: { minHeight: TOUCH_TARGET, paddingTop: space.sm, paddingRight: space.lg },
   menu: {
     position: 'absolute',

@@ -1,0 +1,95 @@
+import ListEnd from 'lucide-react-native/icons/list-end';
+import Play from 'lucide-react-native/icons/play';
+import Shuffle from 'lucide-react-native/icons/shuffle';
+import { memo, useState, type ComponentProps, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { Button, IconButton } from './Button';
+import { useFontScale } from './font-scale';
+import { radius, space, themedStyles, TOUCH_TARGET } from './theme';
+import { attempt } from './Toast';
+
+export interface Playable {
+  play(options?: { shuffle?: boolean }): unknown;
+  /** Without it there is no key for the queue. */
+  queue?(): unknown;
+}
+
+interface Props {
+  list: Playable;
+  /** What a screen reader calls Play. */
+  label?: string;
+  disabled?: boolean;
+  /** Keys in place of Shuffle, for a list whose order is its point. */
+  children?: ReactNode;
+}
+
+type Key = 'play' | 'shuffle' | 'queue';
+
+/** The keys at the head of every list. A long list takes a moment to read, and its key says so. */
+export const PlayKeys = memo(function PlayKeys({
+  list,
+  label = 'Play all',
+  disabled,
+  children,
+}: Props): ReactElement {
+  const styles = useStyles();
+  const [busy, setBusy] = useState<Key | null>(null);
+  const press = (key: Key) => (): void =>
+    attempt(async () => {
+      setBusy(key);
+      try {
+        await (key === 'queue' ? list.queue?.() : list.play({ shuffle: key === 'shuffle' }));
+      } finally {
+        setBusy(null);
+      }
+    });
+  return (
+    <View style={styles.keys}>
+      <WideKey
+        label="Play"
+        aria-label={label}
+        kind="primary"
+        icon={Play}
+        busy={busy === 'play'}
+        disabled={disabled}
+        onPress={press('play')}
+      />
+      {children ?? (
+        <WideKey
+          label="Shuffle"
+          icon={Shuffle}
+          busy={busy === 'shuffle'}
+          disabled={disabled}
+          onPress={press('shuffle')}
+        />
+      )}
+      {list.queue && (
+        <IconButton
+          label="Add all to queue"
+          icon={ListEnd}
+          disabled={disabled || busy === 'queue'}
+          onPress={press('queue')}
+          style={styles.square}
+        />
+      )}
+    </View>
+  );
+});
+
+/** Shares the row equally with Play, and takes a row of its own under large text. */
+export function WideKey(props: ComponentProps<typeof Button>): ReactElement {
+  return <Button style={[useStyles().wide, { flexBasis: 96 * useFontScale() }]} {...props} />;
+}
+
+const useStyles = themedStyles((colors) => ({
+  keys: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  wide: { flexGrow: 1, paddingHorizontal: space.xs },
+  square: {
+    height: 'auto',
+    minHeight: TOUCH_TARGET,
+    borderRadius: radius.key,
+    borderWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.panel,
+  },
+}));

@@ -1,0 +1,2 @@
+/** A browser has only a coarse buzz, so it stays still. */
+export function haptic(): void {}
