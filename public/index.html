@@ -29,7 +29,7 @@
             [role='checkbox'],
             [role='link']
           ):not([aria-label='Close']):hover {
-          background-image: linear-gradient(#80808024, #80808024);
+          background-image: linear-gradient(rgb(128 128 128 / 14%), rgb(128 128 128 / 14%));
         }
       }
       [tabindex='0']:not(input, textarea):focus-visible,
