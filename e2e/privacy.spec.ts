@@ -1,6 +1,6 @@
 import { RECIPIENTS } from '@/features/about/recipients';
 import { isKnownAddress } from '@/services/http/hosts';
-import { RELAY_PATH } from '@/services/http/relay-protocol';
+import { EMBED_PATH, RELAY_PATH } from '@/services/http/relay-protocol';
 import { FIREBASE } from './auth-emulator';
 import { VIDEOS } from './stand-ins/catalogue';
 import { API_KEY } from './stand-ins/data-api';
@@ -73,11 +73,17 @@ test('only the listed hosts are contacted, and only Firebase learns who the user
   firebase,
 }) => {
   test.slow();
+  const embedPage = await page.request.get(EMBED_PATH);
+  const ownOrigins = [baseURL, new URL(embedPage.url()).origin];
   // The browser's view also has what the relay refuses, and what would go around it.
   const sent: { url: URL; content: string }[] = [];
   context.on('request', (request) => {
-    const url = new URL(request.url().replace(baseURL + RELAY_PATH, 'https://'));
-    if (url.origin === baseURL || url.protocol === 'data:') return;
+    const { origin } = new URL(request.url());
+    const isOwn = ownOrigins.includes(origin);
+    const url = new URL(
+      isOwn ? request.url().replace(origin + RELAY_PATH, 'https://') : request.url(),
+    );
+    if (ownOrigins.includes(url.origin) || url.protocol === 'data:') return;
     sent.push({ url, content: JSON.stringify([request.headers(), request.postData()]) });
   });
 
