@@ -4,6 +4,8 @@ import { sharedFiles } from '@test/fakes/expo-sharing';
 import { statements } from '@test/fakes/expo-sqlite';
 import { addPlaylist, song, songs, titlesIn } from '@test/library';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { sql } from 'kysely';
+import { failureMessage } from '@/domain/failure';
 import type { Video } from '@/domain/video';
 import { listPlaylists } from './data/summaries';
 
@@ -128,4 +130,23 @@ test('deleting the open playlist leaves its screen, and Undo brings it back', as
   expect(await session.store.read(listPlaylists)).toEqual([]);
   await press('Undo');
   expect(await screen.findByRole('button', { name: 'Open Night' })).toHaveTextContent(/1 song/);
+});
+
+test('a removed row goes before the write ends, and comes back if the write fails', async () => {
+  const { session, stored } = await openPlaylist(songs(3));
+  await session.store.write(({ db }) =>
+    sql`create temp trigger full before delete on playlist_items
+      begin select raise(abort, 'database or disk is full'); end`.execute(db),
+  );
+  await press('Actions for Song 1');
+  const remove = await screen.findByRole('button', { name: 'Remove from playlist' });
+  let release = () => {};
+  void session.store.read(() => new Promise<void>((resolve) => (release = resolve)));
+  await fireEvent.press(remove);
+  expect(shown()).toEqual(['Song 0', 'Song 2']);
+
+  await act(async () => release());
+  await screen.findByText(failureMessage('disk-full'));
+  expect(shown()).toEqual(['Song 0', 'Song 1', 'Song 2']);
+  expect(await stored()).toHaveLength(3);
 });

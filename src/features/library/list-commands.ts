@@ -14,6 +14,7 @@ import { readEntries, readKeys, videosOf, type Arrangement, type Entry } from '.
 import { keepOrder, moveItem, moveToEnd, setPositions } from './data/order';
 import type { EntryKey, ListSource } from './data/sources';
 import { removeFromFavorites } from './favorite-commands';
+import { hideWhile } from './leaving';
 import { offerUndo } from './undo';
 
 /** What can be done with a playlist or with Favorites, as it is sorted and filtered now. */
@@ -77,7 +78,11 @@ export class ListCommands {
   rowActions(entry: Entry): SheetAction[] {
     if (!this.source.playlistId) return [];
     return [
-      { label: 'Remove from playlist', icon: ListMinus, run: () => this.remove([entry.key]) },
+      {
+        label: 'Remove from playlist',
+        icon: ListMinus,
+        run: () => hideWhile(this.session, entry.key, () => this.remove([entry.key])),
+      },
       ...this.moveActions(async () => [entry]),
     ];
   }

@@ -1,9 +1,12 @@
 import { useCallback, useMemo, useState } from 'react';
+import { useObservable } from '@/core/hooks';
+import { useSession } from '@/core/session';
 import type { Failure } from '@/domain/failure';
 import type { Rows } from '@/ui/ReorderList';
 import { stretchReader, type Arrangement, type Entry } from './data/entries';
 import type { ListSource } from './data/sources';
 import { useQueryInFocus } from './hooks';
+import { leavingKeys } from './leaving';
 
 /** Rows are read in whole pages, with at least one to spare on each side of the screen. */
 const PAGE = 25;
@@ -27,10 +30,13 @@ export function useEntries(source: ListSource, arrangement: Arrangement): Entrie
   const read = useMemo(() => stretchReader(source, arrangement), [source, arrangement]);
   const { data, failure } = useQueryInFocus(read, range.first, range.end);
 
-  const rows = useMemo(
-    () => data && { length: data.length, at: (index: number) => data.entries[index - data.first] },
-    [data],
-  );
+  const leaving = useObservable(leavingKeys(useSession()));
+  const rows = useMemo(() => {
+    if (!data) return undefined;
+    const entries = data.entries.filter(({ key }) => !leaving.includes(key));
+    const length = data.length - (data.entries.length - entries.length);
+    return { length, at: (index: number) => entries[index - data.first] };
+  }, [data, leaving]);
   const onRangeChange = useCallback((first: number, end: number) => {
     const next = pagesAround(first, end);
     setRange((old) => (old.first === next.first && old.end === next.end ? old : next));
