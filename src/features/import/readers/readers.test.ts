@@ -234,3 +234,9 @@ test('columns may be moved or added, and JSON may sit in a code fence', async ()
     only('Mix', A),
   );
 });
+
+test('a file that was saved again as UTF-16 gives the same result', async () => {
+  const text = `Video ID\tTitle\r\n${A}\t夜\r\n${B}\tTwo\r\n`;
+  const found = await readImport(new Uint8Array(Buffer.from(`\ufeff${text}`, 'utf16le')));
+  expect(found.playlists[0].videos).toMatchObject([{ videoId: A, title: '夜' }, { videoId: B }]);
+});

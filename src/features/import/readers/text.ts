@@ -2,7 +2,9 @@ import { Refusal, requireSize } from './found';
 
 export function decode(bytes: Uint8Array): string {
   requireSize(bytes.length, 'unpackedBytes');
-  return new TextDecoder().decode(bytes);
+  // Spreadsheets and Windows tools save "Unicode" text as UTF-16, with this mark.
+  const isUtf16 = bytes[0] === 0xff && bytes[1] === 0xfe;
+  return new TextDecoder(isUtf16 ? 'utf-16le' : 'utf-8').decode(bytes);
 }
 
 export function linesOf(text: string): string[] {
