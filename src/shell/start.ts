@@ -10,7 +10,7 @@ import { transport } from '@/services/http/transport';
 import { watchConnection } from '@/services/network/network';
 import { loadFonts } from '@/ui/fonts';
 import { closeOverlays } from '@/ui/Overlay';
-import { hideToast } from '@/ui/Toast';
+import { clearToasts } from '@/ui/Toast';
 import { openSession, type OpenSession } from './open-session';
 
 export interface RunningApp {
@@ -27,7 +27,7 @@ export async function startApp(): Promise<RunningApp> {
 
   async function enter(userId: string | null): Promise<void> {
     closeOverlays();
-    hideToast();
+    clearToasts();
     open?.close();
     open = userId === null ? null : await openSession(device, userId);
     session.set(open?.session ?? null);

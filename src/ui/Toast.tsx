@@ -10,16 +10,24 @@ import { Touchable } from './Touchable';
 interface ToastAction {
   label: string;
   run(): unknown;
+  /** The only way back from a deletion. If another toast covers it, it returns afterwards. */
+  isLastChance?: boolean;
 }
 
-const shown = new Observable<{ message: string; action?: ToastAction } | null>(null);
+/** The last one shows. */
+const toasts = new Observable<{ message: string; action?: ToastAction }[]>([]);
 
 export function showToast(message: string, action?: ToastAction): void {
-  shown.set({ message, action });
+  const covered = toasts.get().filter((toast) => toast.action?.isLastChance);
+  toasts.set([...covered, { message, action }]);
 }
 
-export function hideToast(): void {
-  shown.set(null);
+export function clearToasts(): void {
+  toasts.set([]);
+}
+
+function hideToast(): void {
+  toasts.set(toasts.get().slice(0, -1));
 }
 
 /** Runs what a tap asked for, and tells the user if it fails. */
@@ -34,7 +42,7 @@ export function attempt(action: () => unknown): void {
 /** Shows the latest toast at the foot of its parent. */
 export function ToastHost(): ReactElement {
   const styles = useStyles();
-  const toast = useSyncExternalStore(shown.subscribe, shown.get);
+  const toast = useSyncExternalStore(toasts.subscribe, toasts.get).at(-1);
 
   useEffect(() => {
     if (!toast) return undefined;

@@ -135,7 +135,9 @@ export function playlistActions(
   async function remove(): Promise<void> {
     const removed = await session.store.write(organise.deletePlaylists, [id]);
     onDeleted?.();
-    offerUndo(session, `Deleted ${name}`, organise.restorePlaylists, removed);
+    offerUndo(session, `Deleted ${name}`, organise.restorePlaylists, removed, {
+      isLastChance: true,
+    });
   }
   return [
     renameAction(session, 'playlist', playlist),
@@ -175,7 +177,9 @@ export function folderActions(
     if (!playlists) return;
     const removed = await session.store.write(organise.deleteFolder, folder.id, playlists);
     onDeleted?.();
-    offerUndo(session, `Deleted ${folder.name}`, organise.restoreFolder, removed);
+    offerUndo(session, `Deleted ${folder.name}`, organise.restoreFolder, removed, {
+      isLastChance: true,
+    });
   }
   return [
     renameAction(session, 'folder', folder),

@@ -8,6 +8,7 @@ export function offerUndo<Done>(
   message: string,
   undo: Operation<[Done], void>,
   done: Done,
+  { isLastChance = false } = {},
 ): void {
-  showToast(message, { label: 'Undo', run: () => store.write(undo, done) });
+  showToast(message, { label: 'Undo', run: () => store.write(undo, done), isLastChance });
 }
