@@ -2,9 +2,12 @@ import { Refusal, requireSize } from './found';
 
 export function decode(bytes: Uint8Array): string {
   requireSize(bytes.length, 'unpackedBytes');
-  // Spreadsheets and Windows tools save "Unicode" text as UTF-16, with this mark.
-  const isUtf16 = bytes[0] === 0xff && bytes[1] === 0xfe;
-  return new TextDecoder(isUtf16 ? 'utf-16le' : 'utf-8').decode(bytes);
+  try {
+    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+  } catch (error) {
+    const advice = 'If it is a list, save it again as UTF-8 (in Excel, "CSV UTF-8").';
+    throw new Refusal('damaged', `It is neither a zip nor UTF-8 text. ${advice}`, error);
+  }
 }
 
 export function linesOf(text: string): string[] {
