@@ -18,6 +18,8 @@ const MESSAGES = {
   quota: 'Search unavailable, try later',
   'bad-key': 'The API key was not accepted',
   refused: 'YouTube refused the request',
+  'off-screen': 'Stopped, because YouTube’s own player plays only while the app is on screen',
+  'embed-set-up': 'YouTube’s player did not accept this app',
   gone: 'This no longer exists',
   server: 'The service is having trouble, try again later',
   unreadable: 'The service sent a reply that could not be read',

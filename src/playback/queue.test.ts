@@ -143,6 +143,14 @@ test('one refusal is passed over, and two in a row stop the queue', async () => 
   expect([order(), state().failure?.kind]).toEqual(['ABCD[E]F', 'refused']);
 });
 
+test.each(['off-screen', 'embed-set-up'])('%s stops the queue where it is', async (kind) => {
+  const { playback, engine, pass, order, state } = await openPlayback();
+  engine.failures.set('B', kind);
+  playback.playAll(songs('ABC'));
+  await pass(60);
+  expect([order(), state().failure?.kind]).toEqual(['A[B]C', kind]);
+});
+
 test('a creator who is banned after the queue was made is passed over', async () => {
   const { playback, store, pass, heard } = await openPlayback();
   playback.playAll(songs('ABC'));

@@ -89,7 +89,7 @@ test('with the screen off it stops with the queue intact, says why, and Play car
   await setAppState('background');
   refuseEverything();
   await breakStream();
-  await waitFor(() => expect(playback.state.get().failure?.kind).toBe('refused'));
+  await waitFor(() => expect(playback.state.get().failure?.kind).toBe('off-screen'));
   expect(mountedWebViews.size).toBe(0);
   expect(playback.queue.get().items.map(({ video }) => video.videoId)).toEqual([
     first.videoId,

@@ -1,9 +1,9 @@
 import { createVideoPlayer, isPictureInPictureSupported, VideoView } from 'expo-video';
 import { createRef, useSyncExternalStore, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Decks, type Deck } from './media-player';
+import { PlayerPair, type PlayerSlot } from './player-pair';
 
-function createDeck(): Deck {
+function createSlot(): PlayerSlot {
   const player = createVideoPlayer(null);
   // Android's default is false, whatever the documentation says.
   player.preservesPitch = true;
@@ -16,10 +16,10 @@ function createDeck(): Deck {
   };
 }
 
-let decks: Decks | undefined;
+let players: PlayerPair | undefined;
 
-export function devicePlayer(): Decks {
-  return (decks ??= new Decks(createDeck));
+export function devicePlayer(): PlayerPair {
+  return (players ??= new PlayerPair(createSlot));
 }
 
 const surface = createRef<VideoView>();

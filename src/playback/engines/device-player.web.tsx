@@ -1,10 +1,10 @@
 import { createVideoPlayer, type VideoPlayer } from 'expo-video';
 import type Hls from 'hls.js';
 import { useLayoutEffect, useRef, useSyncExternalStore, type ReactElement } from 'react';
-import { Decks, type Deck } from './media-player';
+import { PlayerPair, type PlayerSlot } from './player-pair';
 
 type WebPlayer = VideoPlayer & { mountVideoView(element: HTMLVideoElement): void };
-type WebDeck = Deck & { element: HTMLVideoElement };
+type WebSlot = PlayerSlot & { element: HTMLVideoElement };
 
 const parking = document.createElement('div');
 
@@ -12,7 +12,7 @@ const parking = document.createElement('div');
  * On the web expo-video plays only through mounted elements, and its view reloads the source when
  * it renders again. So the elements live outside React, and screens borrow them.
  */
-function createDeck(): WebDeck {
+function createSlot(): WebSlot {
   const element = document.createElement('video');
   element.playsInline = true;
   element.preload = 'auto';
@@ -27,7 +27,7 @@ function createDeck(): WebDeck {
   let hls: Hls | undefined;
   let latest = 0;
 
-  const replace: Deck['replace'] = async (source) => {
+  const replace: PlayerSlot['replace'] = async (source) => {
     const turn = ++latest;
     hls?.destroy();
     hls = undefined;
@@ -50,16 +50,16 @@ function createDeck(): WebDeck {
   return { player, element, replace };
 }
 
-let decks: Decks<WebDeck> | undefined;
+let players: PlayerPair<WebSlot> | undefined;
 
-export function devicePlayer(): Decks<WebDeck> {
-  if (decks) return decks;
+export function devicePlayer(): PlayerPair<WebSlot> {
+  if (players) return players;
   parking.hidden = true;
   document.body.append(parking);
-  decks = new Decks(createDeck);
+  players = new PlayerPair(createSlot);
   // Extensions and assistive tools take the page's first media element for the one that plays.
-  decks.active.subscribe(({ element }) => parking.prepend(element));
-  return decks;
+  players.active.subscribe(({ element }) => parking.prepend(element));
+  return players;
 }
 
 /** Shows the picture, filling its parent. */

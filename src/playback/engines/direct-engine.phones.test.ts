@@ -14,7 +14,7 @@ import type { Connection } from '@/services/network/network';
 import { createDirectRoute } from '@/services/youtube-direct';
 import type { EngineEvent, LoadRequest } from '../engine';
 import { DirectEngine } from './direct-engine';
-import { Decks } from './media-player';
+import { PlayerPair } from './player-pair';
 import { levelLoudnessSetting } from './preferences';
 
 const toVideo = ({ id, seconds }: StandInVideo) =>
@@ -25,7 +25,7 @@ async function setUp() {
   const http = new Http(transport);
   const resolver = createDirectRoute(http);
   await resolver.suggest('connect');
-  const media = new Decks(() => {
+  const media = new PlayerPair(() => {
     const player = createVideoPlayer();
     return { player, replace: (source) => player.replaceAsync(source) };
   });

@@ -15,14 +15,14 @@ import {
   type LoadRequest,
   type PlayerView,
 } from '../engine';
-import { DeckLoader } from './deck-loader';
-import type { Decks } from './media-player';
+import { StreamLoader } from './stream-loader';
+import type { PlayerPair } from './player-pair';
 import { loudnessGain, wantedQuality, type Preferences } from './preferences';
 import { StreamCache, type Playable } from './stream-cache';
 
 interface Dependencies {
-  media: Decks;
-  preferences?: Preferences;
+  media: PlayerPair;
+  preferences: Preferences;
   resolver: StreamResolver;
   http: Http;
   clock: Clock;
@@ -61,9 +61,9 @@ export class DirectEngine implements Engine {
   private readonly events = new Emitter<EngineEvent>();
   readonly subscribe = this.events.subscribe;
 
-  private readonly decks: Decks;
-  private readonly loader: DeckLoader;
-  private readonly preferences?: Preferences;
+  private readonly players: PlayerPair;
+  private readonly loader: StreamLoader;
+  private readonly preferences: Preferences;
   private readonly http: Http;
   private readonly streams: StreamCache;
   private playerListeners: { remove(): void }[] = [];
@@ -77,10 +77,10 @@ export class DirectEngine implements Engine {
   private upcoming: Video | null = null;
 
   constructor({ media, resolver, http, clock, preferences }: Dependencies) {
-    this.decks = media;
-    this.loader = new DeckLoader(media, http);
+    this.players = media;
+    this.loader = new StreamLoader(media, http);
     this.preferences = preferences;
-    preferences?.settings.subscribe(() => this.applyVolume());
+    preferences.settings.subscribe(() => this.applyVolume());
     this.http = http;
     this.streams = new StreamCache(resolver, clock);
   }
@@ -160,14 +160,13 @@ export class DirectEngine implements Engine {
   }
 
   private get player(): VideoPlayer {
-    return this.decks.player;
+    return this.players.player;
   }
 
   private applyVolume(): void {
     const loudnessDb = this.current?.attached?.details.loudnessDb;
     if (loudnessDb === undefined) return;
-    this.player.volume =
-      this.volume * (this.preferences ? loudnessGain(this.preferences, loudnessDb) : 1);
+    this.player.volume = this.volume * loudnessGain(this.preferences, loudnessDb);
   }
 
   private stopListening(): void {
@@ -191,16 +190,13 @@ export class DirectEngine implements Engine {
   }
 
   private choice(view: PlayerView): StreamChoice {
-    return {
-      picture: view === 'video',
-      quality: this.preferences ? wantedQuality(this.preferences) : 'high',
-    };
+    return { picture: view === 'video', quality: wantedQuality(this.preferences) };
   }
 
   private async attach(current: Current): Promise<void> {
     const attempt = ++this.attempt;
     const choice = this.choice(current.view);
-    current.connection = this.preferences?.connection.get();
+    current.connection = this.preferences.connection.get();
     current.attached = null;
     current.isSounding = false;
     // Muted, not paused: iOS suspends a background app that has stopped playing.
@@ -309,7 +305,7 @@ export class DirectEngine implements Engine {
   }
 
   private mayRetry({ retriedAtSec, positionSec, connection }: Current): boolean {
-    if (connection !== this.preferences?.connection.get()) return true;
+    if (connection !== this.preferences.connection.get()) return true;
     return retriedAtSec === null || positionSec - retriedAtSec > RETRY_AGAIN_AFTER_SEC;
   }
 

@@ -195,7 +195,7 @@ export class RoutingEngine implements Engine {
     if (!choices.get().mayFallBack) return this.fail(current, refusal);
     this.refusals.add(current.video.videoId);
     if (isOnScreen()) this.carryOnIn(embed);
-    else this.fail(current, new Failure('refused', { message: REFUSED_OFF_SCREEN }));
+    else this.fail(current, new Failure('off-screen', { message: REFUSED_OFF_SCREEN }));
   }
 
   private fail({ startSec }: LoadRequest, failure: Failure): void {

@@ -30,8 +30,8 @@ test.each([
   [100, 'removed'],
   [101, 'not-embeddable'],
   [150, 'not-embeddable'],
-  [152, 'refused'],
-  [153, 'refused'],
+  [152, 'embed-set-up'],
+  [153, 'embed-set-up'],
   [999, 'server'],
 ])('error %i is %s', async (code, kind) => {
   const { say, last } = await loaded();
@@ -49,7 +49,7 @@ test('a player that never answers times out, and its page goes', async () => {
 test('off screen it fails, says why and opens no page', async () => {
   const { engine, last } = await loaded({ isOnScreen: false });
   expect(last()).toMatchObject({
-    failure: { kind: 'refused', message: expect.stringMatching(/on screen/) },
+    failure: { kind: 'off-screen', message: expect.stringMatching(/on screen/) },
   });
   expect(engine.page.get()).toBeNull();
 });

@@ -10,7 +10,7 @@ import {
   type LoadRequest,
 } from '@/playback/engine';
 import type { EmbedFacts } from './facts';
-import { failureForCode, offScreenFailure, PLAYBACK_FAULT } from './failures';
+import { failureForCode, PLAYBACK_FAULT } from './failures';
 import { PageLink, STATE, type PageCommand, type PageMessage, type Report } from './link';
 import { Playthrough, type Wish } from './playthrough';
 
@@ -168,7 +168,7 @@ export class EmbedEngine implements Engine {
   private start(): void {
     const { current } = this;
     if (!current?.wantsPlay) return;
-    if (!this.dependencies.isOnScreen.get()) return this.fail(offScreenFailure());
+    if (!this.dependencies.isOnScreen.get()) return this.fail(new Failure('off-screen'));
     this.openPage();
     this.after(ANSWER_TIMEOUT_MS, () => this.failWithPage(new Failure('timeout')));
     if (!this.isPageReady || !current.host) return;

@@ -1,37 +1,37 @@
 import type { VideoPlayer } from 'expo-video';
 import type { StreamChoice } from '@/services/catalogue/streams';
 import type { Http } from '@/services/http/http';
-import type { Decks, MediaSource } from './media-player';
+import type { PlayerPair, MediaSource } from './player-pair';
 import type { Playable } from './stream-cache';
 
 /** Sound is small enough to carry a song through a tunnel. The next song needs only its start. */
 const BUFFER_AHEAD_SEC = { sound: 600, picture: 90, next: 20 };
 const MAX_PICTURE = { high: { width: 1920, height: 1080 }, low: { width: 640, height: 360 } };
 
-/** Puts streams on the decks, using the spare one's buffer where it holds the right stream. */
-export class DeckLoader {
-  private readonly decks: Decks;
+/** Puts streams on the players, using the spare one's buffer where it holds the right stream. */
+export class StreamLoader {
+  private readonly players: PlayerPair;
   private readonly http: Http;
-  /** What the spare deck was last given, and whether it has it yet. */
+  /** What the spare slot was last given, and whether it has it yet. */
   private spare: { url: string; isLoaded: boolean } | null = null;
 
-  constructor(decks: Decks, http: Http) {
-    this.decks = decks;
+  constructor(players: PlayerPair, http: Http) {
+    this.players = players;
     this.http = http;
   }
 
   /** Resolves with the player that now holds the stream. */
   async load(playable: Playable, choice: StreamChoice, startSec: number): Promise<VideoPlayer> {
-    const { decks } = this;
+    const { players } = this;
     const isBuffered =
       this.spare?.url === playable.stream.url &&
       this.spare.isLoaded &&
-      decks.spare.player.status !== 'error';
+      players.spare.player.status !== 'error';
     if (isBuffered) {
-      decks.swap();
+      players.swap();
       this.emptySpare();
     }
-    const { player, replace } = decks.active.get();
+    const { player, replace } = players.active.get();
     player.bufferOptions = {
       preferredForwardBufferDuration: BUFFER_AHEAD_SEC[choice.picture ? 'picture' : 'sound'],
     };
@@ -45,7 +45,7 @@ export class DeckLoader {
     const { stream } = playable;
     if (this.spare?.url === stream.url || stream.hasPicture || playable.details.video.isLive)
       return;
-    const { player, replace } = this.decks.spare;
+    const { player, replace } = this.players.spare;
     const spare = { url: stream.url, isLoaded: false };
     this.spare = spare;
     player.muted = true;
@@ -60,12 +60,12 @@ export class DeckLoader {
 
   empty(): void {
     this.emptySpare();
-    this.decks.player.pause();
-    void this.decks.active.get().replace(null);
+    this.players.player.pause();
+    void this.players.active.get().replace(null);
   }
 
   private emptySpare(): void {
-    const { player, replace } = this.decks.spare;
+    const { player, replace } = this.players.spare;
     this.spare = null;
     player.timeUpdateEventInterval = 0;
     player.pause();

@@ -9,13 +9,13 @@ export interface MediaSource {
 }
 
 /** One of expo-video's players, with this platform's way of loading it. */
-export interface Deck {
+export interface PlayerSlot {
   player: VideoPlayer;
   replace(source: MediaSource | null): Promise<void>;
 }
 
-/** Two decks: one plays while the other buffers the next song. */
-export class Decks<One extends Deck = Deck> {
+/** Two players: one plays while the other buffers the next song. */
+export class PlayerPair<One extends PlayerSlot = PlayerSlot> {
   readonly active: Observable<One>;
   spare: One;
 
