@@ -28,6 +28,21 @@ function claimForThisTab(): Promise<void> {
   });
 }
 
+/**
+ * Finalizing a statement that failed fails too, and on the web that error, which names no cause,
+ * replaces the first. A full disk or a damaged file could then not be told from anything else.
+ */
+function withRealErrors(sqlite: SQLiteDatabase): SQLiteDatabase {
+  const prepare = sqlite.prepareAsync.bind(sqlite);
+  sqlite.prepareAsync = async (source) => {
+    const statement = await prepare(source);
+    const finalize = statement.finalizeAsync.bind(statement);
+    statement.finalizeAsync = () => finalize().catch(() => undefined);
+    return statement;
+  };
+  return sqlite;
+}
+
 export async function openFile(name: string): Promise<SQLiteDatabase> {
   if (!isOurs) await claimForThisTab();
   // Without this a browser that is short of space may clear the library.
@@ -35,7 +50,7 @@ export async function openFile(name: string): Promise<SQLiteDatabase> {
   const deadline = Date.now() + HANDOVER_MS;
   for (;;) {
     try {
-      return await openDatabaseAsync(name);
+      return withRealErrors(await openDatabaseAsync(name));
     } catch (error) {
       if (!/access handle/i.test(String(error))) throw error;
       if (Date.now() > deadline) throw new Failure('open-elsewhere');
