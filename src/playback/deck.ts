@@ -111,7 +111,11 @@ export class Deck {
   play(): void {
     const { take, playhead } = this;
     const { engine, state } = this.io;
-    if (take?.stage === 'loaded') return engine.play();
+    if (take?.stage === 'loaded') {
+      engine.play();
+      // They come from memory, unless SponsorBlock could not be reached before.
+      return this.fetchSegments();
+    }
     if (!take || take.stage === 'ended') return;
     const { video } = take;
     playhead.reset(video.isLive ? 0 : this.rewound(take), playhead.get().durationSec);

@@ -27,7 +27,8 @@ export interface Identities {
 }
 
 const PROBLEMS = {
-  offline: ['offline', 'You are offline. Connect and try again'],
+  // The SDK has one code for no connection, a time-out and a reply that is not JSON.
+  offline: ['offline', 'You are offline, or the sign-in service is not answering. Try again later'],
   'wrong-password': ['invalid', 'Wrong password or unknown email'],
   'email-in-use': ['invalid', 'Email in use. Sign in, or use another address'],
   'bad-email': ['invalid', 'Enter an email address, such as name@example.com'],

@@ -13,11 +13,16 @@ interface Rendition {
   default?: boolean;
 }
 
-/** The address of the sound alone in an HLS master playlist, or null where it is not separate. */
+/** The address of the sound alone in an HLS master playlist, or null where it names none. */
 export function audioRendition(master: string, masterUrl: string, wanted: Wanted): string | null {
   const parser = new Parser();
-  parser.push(master);
-  parser.end();
+  try {
+    parser.push(master);
+    parser.end();
+  } catch {
+    // The parser throws on a line that was cut short.
+    return null;
+  }
   const { playlists = [], mediaGroups } = parser.manifest;
 
   // Audio groups state no bit rate, but the better ones go with the better pictures.
