@@ -4,10 +4,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useRedux } from '@/core/redux';
 import { MiniPlayer } from '@/features/player';
 import { EmbedDock } from '@/features/route';
+import { Boundary } from '@/ui/Boundary';
 import { OverlayHost } from '@/ui/Overlay';
 import { COLUMN_WIDTH, themedStyles } from '@/ui/theme';
 import { ToastHost } from '@/ui/Toast';
 import { Navigator } from './Navigator';
+import { WindowBoundary } from './ScreenBoundary';
 
 /** The screens, with what stays in place while they change. */
 export function Layout({ isInside }: { isInside: boolean }): ReactElement {
@@ -20,18 +22,24 @@ export function Layout({ isInside }: { isInside: boolean }): ReactElement {
     <KeyboardAvoidingView behavior="padding" style={styles.window}>
       <View style={styles.column}>
         <EmbedDock>
-          <OverlayHost>
-            <View role="main" style={styles.fill}>
-              <Navigator
-                isInside={isInside}
-                onRouteChange={(name) => setOnPlayer(name === 'Player')}
-              />
-              <ToastHost />
-            </View>
-            <View style={[{ paddingBottom: bottom }, showsMiniPlayer && styles.dock]}>
-              {showsMiniPlayer && <MiniPlayer />}
-            </View>
-          </OverlayHost>
+          <WindowBoundary>
+            <OverlayHost>
+              <View role="main" style={styles.fill}>
+                <Navigator
+                  isInside={isInside}
+                  onRouteChange={(name) => setOnPlayer(name === 'Player')}
+                />
+                <ToastHost />
+              </View>
+              <View style={[{ paddingBottom: bottom }, showsMiniPlayer && styles.dock]}>
+                {showsMiniPlayer && (
+                  <Boundary>
+                    <MiniPlayer />
+                  </Boundary>
+                )}
+              </View>
+            </OverlayHost>
+          </WindowBoundary>
         </EmbedDock>
       </View>
     </KeyboardAvoidingView>

@@ -1,23 +1,47 @@
-import { Component, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Failure } from '@/domain/failure';
+import { Boundary } from '@/ui/Boundary';
+import { closeOverlays } from '@/ui/Overlay';
 import { Screen } from '@/ui/Screen';
 import { FailureState } from '@/ui/states';
 
-/** Keeps a fault in one screen from taking the app, and the music, with it. */
-export class ScreenBoundary extends Component<{ children: ReactNode }, { hasFailed: boolean }> {
-  override state = { hasFailed: false };
+const NOT_SHOWN = new Failure('unexpected', { message: 'This screen could not be shown' });
 
-  static getDerivedStateFromError(): { hasFailed: boolean } {
-    return { hasFailed: true };
-  }
-
-  override render(): ReactNode {
-    if (!this.state.hasFailed) return this.props.children;
-    const failure = new Failure('unexpected', { message: 'This screen could not be shown' });
-    return (
-      <Screen title="Problem" scrolls>
-        <FailureState failure={failure} onRetry={() => this.setState({ hasFailed: false })} />
-      </Screen>
-    );
-  }
+/** A screen that throws keeps its Back key, and the music goes on. */
+export function ScreenBoundary({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <Boundary
+      fallback={(retry) => (
+        <Screen title="Problem" scrolls>
+          <FailureState failure={NOT_SHOWN} onRetry={retry} />
+        </Screen>
+      )}
+    >
+      {children}
+    </Boundary>
+  );
 }
+
+/** For what is drawn outside every screen, such as a sheet. Retry starts the screens afresh. */
+export function WindowBoundary({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <Boundary
+      fallback={(retry) => (
+        <View style={styles.centred}>
+          <FailureState
+            failure={NOT_SHOWN}
+            onRetry={() => {
+              closeOverlays();
+              retry();
+            }}
+          />
+        </View>
+      )}
+    >
+      {children}
+    </Boundary>
+  );
+}
+
+const styles = StyleSheet.create({ centred: { flex: 1, justifyContent: 'center' } });

@@ -4,6 +4,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { useSlot } from '@/core/feature';
 import { useObservable } from '@/core/hooks';
 import { useSession } from '@/core/session';
+import { Boundary } from '@/ui/Boundary';
 import { Icon } from '@/ui/Icon';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
@@ -47,7 +48,9 @@ export function HomeScreen(): ReactElement {
         ))}
       </View>
       {shelves.map(({ order, component: Shelf }) => (
-        <Shelf key={order} />
+        <Boundary key={order}>
+          <Shelf />
+        </Boundary>
       ))}
     </Screen>
   );

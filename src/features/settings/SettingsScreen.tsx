@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useSlot } from '@/core/feature';
+import { Boundary } from '@/ui/Boundary';
 import { Screen } from '@/ui/Screen';
 
 export function SettingsScreen(): ReactElement {
@@ -7,7 +8,9 @@ export function SettingsScreen(): ReactElement {
   return (
     <Screen title="Settings" scrolls>
       {sections.map(({ order, component: Section }) => (
-        <Section key={order} />
+        <Boundary key={order}>
+          <Section />
+        </Boundary>
       ))}
     </Screen>
   );
