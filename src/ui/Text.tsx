@@ -19,6 +19,9 @@ const LARGEST_SCALE: Partial<Record<keyof typeof variants, number>> = {
 /** Takes no room. Without it a page's text runs one line's last word into the next one's first. */
 const WORD_BREAK = Platform.OS === 'web' ? ' ' : null;
 
+/** In a browser's row, text would otherwise be at least as wide as its longest word. */
+const SHRINKS = { minWidth: 0 };
+
 export function Text({ variant = 'body', tone = 'text', style, ...rest }: Props): ReactElement {
   const color = usePalette()[tone];
   // Headings are large already. Doubled, a word would not fit a line.
@@ -28,7 +31,7 @@ export function Text({ variant = 'body', tone = 'text', style, ...rest }: Props)
       <NativeText
         maxFontSizeMultiplier={limit}
         style={scaleText(
-          [variants[variant], { color }, style],
+          [variants[variant], SHRINKS, { color }, style],
           rest.allowFontScaling === false ? 1 : limit,
         )}
         {...rest}

@@ -98,7 +98,8 @@ const useStyles = themedStyles((colors) => ({
   message: {
     flex: 1,
     paddingHorizontal: space.lg,
-    paddingVertical: space.md,
+    // In a browser a line that was cut off would show through padding.
+    marginVertical: space.md,
     pointerEvents: 'none',
   },
   action: {

@@ -77,7 +77,7 @@ function BookmarkRow({ bookmark }: { bookmark: Bookmark }): ReactElement {
             {formatClock(positionSec)}
           </Text>
         </View>
-        <Text variant="detail" tone={note ? 'text' : 'muted'} style={styles.note}>
+        <Text variant="detail" numberOfLines={8} tone={note ? 'text' : 'muted'} style={styles.note}>
           {note || 'No note'}
         </Text>
       </Touchable>

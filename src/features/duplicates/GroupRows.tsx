@@ -18,6 +18,9 @@ import { dismissGroup, removeDuplicates } from './actions';
 import type { Copy } from './check';
 import { hasSeveralVideos, keep, type Group } from './groups';
 
+/** Enough for the 100 characters that YouTube allows. An imported title can be any length. */
+const MOST_LINES = 6;
+
 export function GroupHeader({
   group,
   namesList,
@@ -75,6 +78,7 @@ export function OptionRow({ group, index }: { group: Group; index: number }): Re
     <Row
       aria-label={`Play ${title}, ${detail}`}
       title={title}
+      lines={MOST_LINES}
       detail={detail}
       tone={isPlaying ? 'accentText' : undefined}
       onPress={() => playback.playNow(video)}
