@@ -83,3 +83,10 @@ test('a name from a file is made to fit', async () => {
     ['🎵'.repeat(80), 'Untitled playlist', 'Two lines'].map((name) => ({ name })),
   );
 });
+
+test('a playlist for a folder that has just been deleted is made loose', async () => {
+  const store = await openStore();
+  await store.write(createPlaylist, { name: 'Night', folderId: 'deleted' });
+  const rows = await store.read(({ db }) => db.selectFrom('playlists').selectAll().execute());
+  expect(rows).toMatchObject([{ name: 'Night', folder_id: null }]);
+});

@@ -35,7 +35,8 @@ export async function createPlaylist(
     .values({
       id,
       user_id: userId,
-      folder_id: folderId,
+      // The folder can be deleted while the name is being typed.
+      folder_id: db.selectFrom('folders').select('id').where('id', '=', folderId),
       name: fitName('playlist', name),
       created_at: now,
       updated_at: now,

@@ -1,17 +1,25 @@
 import PictureInPicture from 'lucide-react-native/icons/picture-in-picture-2';
 import type { Feature } from '@/core/feature';
+import { Failure } from '@/domain/failure';
 import { canFloatPicture, floatPicture } from '@/playback/engines/device-player';
 import { OFFICIAL_ONLY } from '@/services/catalogue/route';
 import { mirrorPlayback } from './mirror';
 import { PlaybackSection } from './PlaybackSection';
 import { connectControls } from './platform-controls';
 
+/** The system can refuse, and the picture can be gone by the time of the tap. */
+function float(): Promise<void> {
+  return floatPicture().catch((cause: unknown) => {
+    throw new Failure('invalid', { message: 'Picture in picture is not available now', cause });
+  });
+}
+
 export const systemControls: Feature = {
   settingsSections: OFFICIAL_ONLY ? [] : [{ order: 30, component: PlaybackSection }],
   videoActions(video, { playback }) {
     const { video: current, view } = playback.state.get();
     if (current?.videoId !== video.videoId || view !== 'video' || !canFloatPicture()) return [];
-    return [{ order: 5, label: 'Picture in picture', icon: PictureInPicture, run: floatPicture }];
+    return [{ order: 5, label: 'Picture in picture', icon: PictureInPicture, run: float }];
   },
   start: ({ playback, clock, http }) =>
     mirrorPlayback(playback, connectControls(playback, http), clock),

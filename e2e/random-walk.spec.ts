@@ -1,0 +1,77 @@
+import fc from 'fast-check';
+import { ALL_VIDEOS, CREATORS, PLAYLISTS, VIDEOS } from './stand-ins/catalogue';
+import { API_KEY } from './stand-ins/data-api';
+import { AWKWARD, AWKWARD_VIDEOS } from './support/awkward-text';
+import { exportify, newPipeDatabase, ownExport, watchUrl } from './support/import-files';
+import { LibrarySteps } from './support/library';
+import { expect, test } from './support/test';
+import { nextTarget } from './support/walker';
+
+const TAPS = 2000;
+const SEED = Number(process.env.WALK_SEED ?? 1);
+
+const TYPED = [
+  ...['', 'night', 'sine waves', 'episode', 'music', '30', API_KEY],
+  watchUrl(VIDEOS.sponsored.id),
+  `https://www.youtube.com/playlist?list=${PLAYLISTS.talks.id}`,
+  ...Object.values(AWKWARD),
+];
+
+const FILES = [
+  ownExport('Odd ones', AWKWARD_VIDEOS),
+  exportify([{ title: 'Night Drive', artist: CREATORS.sine.name, seconds: 180 }]),
+  newPipeDatabase({
+    playlists: [{ name: 'Everything', videos: ALL_VIDEOS }],
+    creators: Object.values(CREATORS),
+  }),
+  'Not a playlist',
+];
+
+/** The browser's own note of a reply such as SponsorBlock's 404 for "no segments". */
+const isNetworkNote = (text: string, url: string) =>
+  text.startsWith('Failed to load resource') && url.includes('/relay/');
+
+test(`${TAPS} random taps raise no error and break no screen`, async ({ app, page, standIns }) => {
+  test.setTimeout(900_000);
+  const shares = fc.sample(fc.noBias(fc.nat(2 ** 30 - 1)), { seed: SEED, numRuns: TAPS * 3 });
+  const random = () => (shares.pop() ?? 0) / 2 ** 30;
+  const oneOf = <Item>(items: Item[]) => items[Math.floor(random() * items.length)];
+
+  const problems: string[] = [];
+  page.on('pageerror', (error) => problems.push(error.stack ?? error.message));
+  page.on('console', (message) => {
+    if (message.type() === 'error' && !isNetworkNote(message.text(), message.location().url))
+      problems.push(message.text());
+  });
+  page.on('popup', (popup) => void popup.close());
+
+  const songs = [...Object.values(VIDEOS), VIDEOS.song];
+  await new LibrarySteps(app).startWith({ Night: songs });
+  page.on('filechooser', (chooser) => {
+    const buffer = Buffer.from(oneOf(FILES));
+    // The page may have stopped waiting for the file.
+    chooser.setFiles({ name: 'file', mimeType: 'text/plain', buffer }).catch(() => undefined);
+  });
+  await page.addStyleTag({ content: '* { scroll-behavior: auto !important }' });
+
+  const trail: string[] = [];
+  const screens = new Set<string>();
+  while (trail.length < TAPS) {
+    const { label, isField, x, y } = await nextTarget(page, random());
+    const screen = (await page.title()).split(' · ')[0];
+    screens.add(screen);
+    trail.push(`${screen}: ${label}`);
+
+    await page.mouse.click(x, y);
+    if (isField) {
+      await page.keyboard.press('ControlOrMeta+A');
+      await page.keyboard.insertText(oneOf(TYPED));
+      await page.keyboard.press('Enter');
+    }
+    standIns.offline = trail.length % 400 > 360;
+    // React logs whatever an error boundary catches, so a fallen screen is among these.
+    if (problems.length > 0) break;
+  }
+  expect(problems, `after ${trail.length} taps:\n${trail.slice(-20).join('\n')}`).toEqual([]);
+  expect(screens.size).toBeGreaterThan(15);
+});
