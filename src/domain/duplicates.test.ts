@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { findDuplicates, findDuplicatesAtOnce } from './duplicates';
-import * as rules from './fingerprint';
+import * as rules from './likeness';
 
 type Row = [title: string, creatorName: string, durationSec?: number];
 
@@ -15,6 +15,7 @@ const list = (rows: Row[]) =>
 
 const SAME = [[[0, 1]]];
 const PROBABLE = [[[0], [1]]];
+const WORDY = 'Glass Falls On The Quiet River Ada Vale Bo Lind Harbour Film Songs';
 
 test.each<[Row, Row]>([
   [
@@ -36,6 +37,18 @@ test.each<[Row, Row]>([
   [
     ['Glass (Live)', 'Ada', 200],
     ['Glass [Live Version]', 'Ada', 200],
+  ],
+  [
+    ['Ada - Glass (2011 Remaster) [4K]', 'Ada', 200],
+    ['Ada - Glass (prod. Bo)', 'Ada', 209],
+  ],
+  [
+    ['Salt & Glass (Pt. 2)', 'Ada', 200],
+    ['Salt and Glass (Part 2)', 'Ada', 200],
+  ],
+  [
+    ['Glass (with. Bo)', 'Ada'],
+    ['Glass ft. Bo', 'Ada'],
   ],
 ])('the same song: %j and %j', (a, b) => {
   expect(findDuplicatesAtOnce(list([a, b]))).toEqual(SAME);
@@ -69,6 +82,26 @@ test.each<[Row, Row]>([
   [
     ['Glass', 'Release - Topic', 200],
     ['Glass', 'Release - Topic', 201],
+  ],
+  [
+    ['Glass', 'Ada', 200],
+    ['Glass', 'Ada', 208],
+  ],
+  [
+    ['Evening Show', 'Ada', 3600],
+    ['Evening Show', 'Ada', 3600],
+  ],
+  [
+    ['Glass', 'Ada - Topic', 200],
+    ['青鳥 (Ada)「Glass」(第2期主題歌)', 'Label', 230],
+  ],
+  [
+    ['Стекло', 'Ada - Topic', 200],
+    ['Ada - Steklo / Ада - Стекло', 'Label', 206],
+  ],
+  [
+    [WORDY, 'Words', 200],
+    [`#Video | ${WORDY} | Cy Moor`, 'Verses', 201],
   ],
 ])('for the user to decide: %j and %j', (a, b) => {
   expect(findDuplicatesAtOnce(list([a, b]))).toEqual(PROBABLE);
@@ -127,8 +160,68 @@ test.each<[Row, Row]>([
     ['???', 'Ada'],
     ['!!!', 'Ada'],
   ],
+  [
+    ['Evening Show', 'Ada', 3600],
+    ['Evening Show', 'Ada', 3620],
+  ],
+  [
+    ['Quiz | Ada | Round Eight', 'Ada', 200],
+    ['Quiz | Ada | Round 17', 'Ada', 200],
+  ],
+  [
+    ['Ада - Стекло - Ada', 'Words', 200],
+    ['Ада - Камень - Ada', 'Verses', 205],
+  ],
+  [
+    ['Ada - Glass', 'Ada', 200],
+    ['青鳥 Aotori - Glass', 'Label', 200],
+  ],
+  [
+    [`${WORDY} Rain`, 'Words', 200],
+    [`${WORDY} Snow`, 'Words', 200],
+  ],
+  [
+    [WORDY, 'Words', 200],
+    [`${WORDY} 2`, 'Words', 200],
+  ],
+  [
+    [WORDY, 'Words', 200],
+    [`${WORDY} Piano Cy`, 'Verses', 200],
+  ],
+  [
+    [WORDY, 'Words', 200],
+    [`${WORDY} Cy Moor`, 'Verses', 210],
+  ],
 ])('different: %j and %j', (a, b) => {
   expect(findDuplicatesAtOnce(list([a, b]))).toEqual([]);
+});
+
+test.each([
+  ['Prelude in C Major', 'Prelude in C# Major'],
+  ['Prelude in B Major', 'Prelude in B♭ Major'],
+  ['Learn C', 'Learn C++'],
+  ['Tales 1.10', 'Tales 11.0'],
+  ['Party Hits - New Songs 2024', 'Party Hits - New Songs 2025'],
+  ['Our Year (Official Video 2023)', 'Our Year (Official Video 2024)'],
+  ['Glass (Mono)', 'Glass (Stereo)'],
+  ['Glass (Single Version)', 'Glass (Album Version)'],
+  ['Glass (Clean)', 'Glass (Explicit)'],
+  ['Glass', 'Glass (The Musical)'],
+  ['Free Beat (prod. Bo)', 'Free Beat (prod. Cy)'],
+  ['Glass prod. Bo', 'Glass prod. Bo Live'],
+  ['Ada - New Song', 'Ada - The Song'],
+  ['Track 1', 'Track 1'],
+])('keeping the first never removes one of "%s" and "%s"', (a, b) => {
+  for (const [first, second] of [[200, 201], []]) {
+    expect(
+      findDuplicatesAtOnce(
+        list([
+          [a, 'Ada', first],
+          [b, 'Ada', second],
+        ]),
+      ),
+    ).not.toEqual(SAME);
+  }
 });
 
 test('an equal id is the same song whatever its title', () => {

@@ -1,4 +1,5 @@
-import { Fingerprint, isProbablySame, isSameSong, type Facts } from './fingerprint';
+import { Fingerprint, type Facts } from './fingerprint';
+import { isProbablySame, isReworded, isSameSong } from './likeness';
 
 /** Places in a list that hold the same song, in order. */
 type Copies = number[];
@@ -67,6 +68,9 @@ class Census {
     for (const name of song.print.names) {
       if (!this.suspect(song, name)) this.firstByName.set(name, song);
     }
+    const openings = song.print.openingKeys();
+    for (const opening of openings) this.suspect(song, opening);
+    if (openings[0]) this.firstByName.set(openings[0], song);
   }
 
   /** `others` are repeated by id alone. */
@@ -107,12 +111,15 @@ class Families {
     }
     this.songs.add(exact, song);
     const { filed, sought } = print.looseKeys();
-    let family = this.relatives.find(sought, (members) =>
-      members.slice(0, MOST_RIVALS).every((other) => isProbablySame(other.print, print)),
-    );
+    const openings = print.openingKeys();
+    const allFit = (rule: typeof isProbablySame) => (members: Song[]) =>
+      members.slice(0, MOST_RIVALS).every((other) => rule(other.print, print));
+    let family =
+      this.relatives.find(sought, allFit(isProbablySame)) ??
+      this.relatives.find(openings, allFit(isReworded));
     if (family) family.push(song);
     else this.all.push((family = [song]));
-    for (const key of filed) this.relatives.add(key, family);
+    for (const key of filed.concat(openings.slice(0, 1))) this.relatives.add(key, family);
   }
 }
 

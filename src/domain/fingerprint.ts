@@ -1,26 +1,23 @@
 import { parseTitle, type ParsedTitle } from './title';
-import { channelKey, keyOf, nameKeys } from './title-names';
+import { keyOf, nameKeys } from './title-names';
 import { artistKeys, songKeys, versionKey } from './track';
-import { LONGFORM_AFTER_SEC, type Video } from './video';
+import type { Video } from './video';
 
-/** How far apart two lengths may be, in seconds, for each strength of other evidence. */
-const GAP = {
-  /** Nothing but the length says that these are one recording. */
-  exact: 2,
-  /** Audio tracks and named versions have no opening scene. */
-  track: 4,
-  upload: 15,
-  /** A music video against its track. */
-  video: 50,
-};
-const LARGEST_SHARE = 0.25;
 /** Two artists seldom share both a length and a name as long as this. */
 const RARE_NAME_LETTERS = 12;
 /** Names that an artist gives to many different tracks. */
-const STOCK_NAME =
-  /^(?:intro|outro|interlude|skit|prelude|untitled|freestyle|overture|finale|(?:main)?(?:theme|title)|allegro|andante|adagio|largo|presto)$/;
+export const STOCK_NAME =
+  /^(?:intro|outro|interlude|skit|prelude|untitled|track\d*|livestream|freestyle|overture|finale|(?:main)?(?:theme|title)|allegro|andante|adagio|largo|presto)$/;
 /** What exports and playlists put in place of a title that they cannot give. */
 const NO_TITLE = /^\[?(?:(?:private|deleted|unavailable) video|video unavailable|unknown)\]?$/i;
+/** What tells two tracks apart though the parser passes over it: "1.5", "C#", "Video 2024", "Mono". */
+const MARKS = /\d+|\b[a-g][#♯♭]|\+\+|\b(?:mono|single|the musical)\b/gi;
+const NOT_MARKS =
+  /\b(?:[48]k|1080p|720p)\b|\d{4}(?= (?:digital )?remaster)|remaster\S* (?:version |in )?\d{4}/gi;
+/** A title this long is a list of names and search words, which the parser seldom sorts out. */
+const WORDY_LETTERS = 60;
+const OPENING_LETTERS = 10;
+const LEADING_LABELS = /^(?:(?:official|full|video|audio|4k)\b|[#|\s-])+/i;
 
 export type Facts = Pick<Video, 'videoId' | 'title' | 'creatorIds' | 'creatorName' | 'durationSec'>;
 
@@ -32,6 +29,8 @@ export class Fingerprint {
   readonly names: string[];
   /** The key for its name if the title is really "Song - Artist". */
   readonly reversedName: string;
+  /** How a wordy title starts. Empty for other titles, and where the length is unknown. */
+  readonly opening: string;
   private madeDetails?: { version: string; notes: string; guests: string };
 
   constructor(video: Facts) {
@@ -39,6 +38,10 @@ export class Fingerprint {
     this.title = parseTitle(video);
     this.names = this.title.song && !NO_TITLE.test(video.title) ? songKeys(this.title) : [];
     this.reversedName = this.title.isOrderSure ? '' : keyOf(this.title.artist);
+    const isWordy = video.durationSec && video.title.length >= WORDY_LETTERS;
+    this.opening = isWordy
+      ? video.title.replace(LEADING_LABELS, '').slice(0, OPENING_LETTERS).toLowerCase()
+      : '';
   }
 
   get details(): { version: string; notes: string; guests: string } {
@@ -56,7 +59,16 @@ export class Fingerprint {
     const { version, notes, guests } = this.details;
     const { artist, aliases } = this.title;
     const credit = keyOf(artist + aliases.join(''));
-    return `${this.video.creatorName}|${credit}|${this.names[0]}|${version}|${notes}|${guests}`;
+    const marks =
+      this.video.title.replace(NOT_MARKS, '').match(MARKS)?.sort().join().toLowerCase() ?? '';
+    return `${this.video.creatorName}|${credit}|${this.names[0]}|${version}|${notes}|${guests}|${marks}`;
+  }
+
+  /** Keys for a wordy title's opening at its own length, then a second either side. */
+  openingKeys(): string[] {
+    const length = this.video.durationSec;
+    if (!this.opening || !length) return [];
+    return [length, length - 1, length + 1].map((seconds) => `${this.opening}@${seconds}`);
   }
 
   /** Its probable matches are filed under a key that it seeks. */
@@ -73,7 +85,8 @@ export class Fingerprint {
     const length = this.video.durationSec;
     const name = names[0] ?? '';
     if (length && !STOCK_NAME.test(name)) {
-      const isComparable = name.length < RARE_NAME_LETTERS && /^[ -\u024f]+$/.test(title.artist);
+      const isComparable =
+        name.length < RARE_NAME_LETTERS && /^[ -\u024f]+$|[a-z]{3}/i.test(title.artist);
       const at = (seconds: number, kind: string): string => `${name}|${version}#${seconds}${kind}`;
       if (title.isOrderSure) filed.push(at(length, isComparable ? 'latin' : 'other'));
       for (const seconds of [length, length - 1, length + 1]) {
@@ -83,70 +96,4 @@ export class Fingerprint {
     }
     return { filed, sought };
   }
-}
-
-function gapBetween(a: Fingerprint, b: Fingerprint): number | null {
-  const [first, second] = [a.video.durationSec, b.video.durationSec];
-  return first && second ? Math.abs(first - second) : null;
-}
-
-/** Those that may count episodes, which years do not. */
-function numbersIn(notes: string): string {
-  return notes.replace(/(?:19|20)\d\d|\D/g, '');
-}
-
-/** An import may know a creator by name alone. */
-function isSameCreator({ video: a }: Fingerprint, { video: b }: Fingerprint): boolean {
-  if (a.creatorIds.length > 0 && b.creatorIds.length > 0)
-    return a.creatorIds[0] === b.creatorIds[0];
-  return a.creatorName !== '' && a.creatorName === b.creatorName;
-}
-
-/** For two videos with an equal `exact` key. */
-export function isSameSong(a: Fingerprint, b: Fingerprint): boolean {
-  if (!isSameCreator(a, b)) return false;
-  const gap = gapBetween(a, b);
-  const isVague = !a.title.artist || STOCK_NAME.test(a.names[0] ?? '');
-  if (gap === null) return !isVague;
-  if (isVague) return gap === 0;
-  // Episodes of one show often share a title, and nearly a length.
-  const isLongform = (a.video.durationSec ?? 0) > LONGFORM_AFTER_SEC;
-  return (
-    gap <= (a.title.channel.isTopic || a.details.version || isLongform ? GAP.track : GAP.upload)
-  );
-}
-
-/** For two videos that share a key. The more their titles differ, the closer their lengths must be. */
-export function isProbablySame(a: Fingerprint, b: Fingerprint): boolean {
-  const gap = gapBetween(a, b);
-  const areTracks = a.title.channel.isTopic && b.title.channel.isTopic;
-  const differ = (x: string, y: string): boolean => x !== y && x !== '' && y !== '';
-  const isSameOwner = channelKey(a.title.channel) === channelKey(b.title.channel);
-  // "(Live)" or "(Cover)" on two channels is two performances, more often than not.
-  const isUnnamedVersion =
-    a.details.version !== '' &&
-    (!a.details.version.includes(' ') || /cover/.test(a.details.version));
-  if (differ(numbersIn(a.details.notes), numbersIn(b.details.notes))) return false;
-  if (
-    differ(a.details.notes, b.details.notes) ||
-    differ(a.details.guests, b.details.guests) ||
-    (isUnnamedVersion && !isSameOwner)
-  ) {
-    return gap !== null && gap <= GAP.exact;
-  }
-  if (gap === null) return true;
-  if (areTracks) return gap <= GAP.track;
-  if (
-    a.details.version ||
-    a.details.notes !== b.details.notes ||
-    a.details.guests !== b.details.guests
-  )
-    return gap <= GAP.upload;
-  return (
-    gap <=
-    Math.min(
-      GAP.video,
-      LARGEST_SHARE * Math.max(a.video.durationSec ?? 0, b.video.durationSec ?? 0),
-    )
-  );
 }

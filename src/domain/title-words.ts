@@ -50,7 +50,13 @@ const ORIGINAL =
   /\b(?:original|album|single|lp|full|video|audio|explicit|remastered|stereo|mono) (?:mix|version|ver)\b|\bversion (?:original|remasterizada)\b|\bm v\b|\baudio only\b|^(?:explicit|original|song|visual|stereo|mono|exclusive)$/g;
 const OTHER_VERSION =
   /\b(?:lo fi|first take|music only|only music|no vocals|re recorded|original by|(?:part|parte|partie|pt|vol|volume|ep|episode|episodio|episodul|chapter|act|no|take|disc)(?: ?\d+| (?:[ivx]+|one|two|three)))\b|(?:часть|الحلقة|الجزء) \d|第\d|^(?:\d{1,3}|[ivx]+)$|^(?:ii|iii|iv|vi|vii) /;
-const SOUNDTRACK = /\b(?:ost|soundtrack)\b/;
+/** Names the film or series that uses a song, whose parts and seasons are no versions of it. */
+export const SOUNDTRACK = /\b(?:ost|soundtrack)\b|テーマ|主[題题][歌曲]|挿入歌|片[頭头尾]曲/i;
+const SHORT_FORMS = new Map([
+  ['pt', 'part'],
+  ['vol', 'volume'],
+  ['rmx', 'remix'],
+]);
 const YEAR = /^(?:19|20)\d\d$/;
 
 export interface Remark {
@@ -64,7 +70,7 @@ export interface Remark {
 const TEXT: Remark = { kind: 'text', words: [], isStock: false };
 
 const isStock = (word: string): boolean => LABELS.has(word) || FILLERS.has(word);
-const isStockOrYear = (word: string): boolean =>
+export const isStockOrYear = (word: string): boolean =>
   isStock(word) || (word.length === 4 && YEAR.test(word));
 
 /** A few hundred remarks make up most of what titles hold. */
@@ -114,7 +120,7 @@ function classify(text: string): Remark {
   const telling = words.filter((word) => !isStock(word) && word !== 'version' && word !== 'ver');
   return {
     kind: 'version',
-    words: telling.length > 0 ? telling : words,
+    words: (telling.length > 0 ? telling : words).map((word) => SHORT_FORMS.get(word) ?? word),
     isStock: words.every((word) => VERSIONS.has(word) || isStockOrYear(word)),
   };
 }

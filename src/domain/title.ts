@@ -16,6 +16,7 @@ export interface ParsedTitle {
   artist: string;
   song: string;
   featured: string[];
+  producers: string[];
   /** Lower case, such as "live" or "tiesto remix". Empty for the usual recording. */
   version: string;
   /** The parts that are neither a label nor any of the above: a translation, a film, a year. */
@@ -30,6 +31,7 @@ export interface ParsedTitle {
 interface Findings {
   names: Name[];
   featured: string[];
+  producers: string[];
   version: string[];
   notes: string[];
 }
@@ -51,7 +53,7 @@ export function parseTitle(video: { title: string; creatorName: string }): Parse
   const found = sortPieces(video.title.slice(0, LONGEST), channel);
   if (video.title.length > LONGEST) found.notes.push(video.title.slice(LONGEST));
   const { artist, song, isOrderSure } = chooseNames(found.names, channel);
-  const { featured, notes } = found;
+  const { featured, producers, notes } = found;
   for (const name of found.names) {
     if (name !== artist && name !== song) notes.push(name.text);
     if (name !== artist) for (const aside of name.asides) notes.push(aside.text);
@@ -60,6 +62,7 @@ export function parseTitle(video: { title: string; creatorName: string }): Parse
     artist: artist?.text ?? channel.artist,
     song: song?.text ?? video.title.trim().slice(0, LONGEST),
     featured,
+    producers,
     version:
       found.version.length > 1 ? [...new Set(found.version)].join(' ') : found.version.join(),
     notes,
@@ -70,7 +73,7 @@ export function parseTitle(video: { title: string; creatorName: string }): Parse
 }
 
 function sortPieces(title: string, channel: Channel): Findings {
-  const found: Findings = { names: [], featured: [], version: [], notes: [] };
+  const found: Findings = { names: [], featured: [], producers: [], version: [], notes: [] };
   const { names } = found;
   const hashtags = title.includes(' #') ? HASHTAGS.exec(title) : null;
   if (hashtags) found.notes.push(hashtags[0].trim());
@@ -111,7 +114,7 @@ function readAside({ text, kind }: Piece, found: Findings): string {
     found.version.push(...remark.words);
     return '';
   }
-  return withoutCredits(kind === 'round' ? text.replace(/^with /i, 'feat. ') : text, found);
+  return withoutCredits(kind === 'round' ? text.replace(/^with\.? /i, 'feat. ') : text, found);
 }
 
 function addName(piece: Piece, found: Findings, channel: Channel): void {
@@ -147,9 +150,8 @@ function isRemark(text: string, previous: Name | undefined, channel: Channel): b
 function withoutCredits(text: string, found: Findings): string {
   const credit = CREDIT.exec(text);
   if (!credit) return text;
-  if (credit[1]) {
-    const guests = withoutCredits(text.slice(credit.index + credit[0].length), found);
-    found.featured.push(...splitNames(withoutTrailingLabel(guests)));
-  }
+  const names = withoutCredits(text.slice(credit.index + credit[0].length), found);
+  if (credit[1]) found.featured.push(...splitNames(withoutTrailingLabel(names)));
+  else found.producers.push(names);
   return text.slice(0, credit.index).trim();
 }

@@ -40,10 +40,11 @@ const isOther = (key: string): boolean => /^[^a-z\d]{2,}$/.test(key);
 
 /** Keys for a song's name, and for its translation where the title gives one. */
 export function songKeys({ song, notes }: ParsedTitle): string[] {
-  const key = keyOf(song);
+  const key = keyOf(song.replace(' & ', ' and '));
   const keys = withEachScript(key);
-  if (notes.length !== 1) return keys;
-  const note = keyOf(notes[0] ?? '');
+  // Two notes may be the artist and the song again, in a second script.
+  if (notes.length === 0 || notes.length > 2) return keys;
+  const note = keyOf(notes[notes.length - 1] ?? '');
   if ((isLatin(key) && isOther(note)) || (isOther(key) && isLatin(note))) keys.push(note);
   return keys;
 }
