@@ -36,7 +36,6 @@ test('Android asks only for the permissions that the app uses, modules included'
     'FOREGROUND_SERVICE',
     'FOREGROUND_SERVICE_MEDIA_PLAYBACK',
     'INTERNET',
-    'VIBRATE',
     'WAKE_LOCK',
   ]);
 });

@@ -37,6 +37,12 @@
         outline: 2px solid CanvasText;
         outline-offset: -2px;
       }
+      #root {
+        scrollbar-color: rgb(128 128 128 / 45%) transparent;
+      }
+      div {
+        scrollbar-width: thin;
+      }
       [data-ornament]::before {
         content: attr(data-ornament);
       }

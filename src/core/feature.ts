@@ -35,13 +35,27 @@ export interface RowMarks {
   isPlayed?: boolean;
 }
 
+/** The headings of Settings, from top to bottom. */
+export const SETTINGS_GROUPS = [
+  'Appearance',
+  'Playback',
+  'Skip segments',
+  'Your library',
+  'History',
+  'YouTube',
+  'Account',
+  'Help',
+] as const;
+export type SettingsGroup = (typeof SETTINGS_GROUPS)[number];
+
 /** What a feature adds to screens that others own. */
 export interface Feature {
   screens?: { [Name in RouteName]?: ScreenEntry<Name> };
   /** Keys on Home. */
   destinations?: (Ordered & { label: string; icon: Glyph; open(): void })[];
   homeShelves?: Slot[];
-  settingsSections?: Slot[];
+  /** Rows, which Settings puts under the heading of their group. */
+  settingsSections?: (Slot & { group: SettingsGroup })[];
   /** Keys in the Player's tool row. */
   playerTools?: Slot<{ video: Video }>[];
   /** Entries in the one action sheet that every video has. */

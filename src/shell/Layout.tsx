@@ -8,18 +8,25 @@ import { Boundary } from '@/ui/Boundary';
 import { OverlayHost } from '@/ui/Overlay';
 import { COLUMN_WIDTH, themedStyles } from '@/ui/theme';
 import { ToastHost } from '@/ui/Toast';
+import { useIsTyping } from '@/ui/use-keyboard';
 import { Navigator } from './Navigator';
 import { WindowBoundary } from './ScreenBoundary';
 
 /** The screens, with what stays in place while they change. */
 export function Layout({ isInside }: { isInside: boolean }): ReactElement {
   const styles = useStyles();
-  const { bottom } = useSafeAreaInsets();
+  const { bottom, left, right } = useSafeAreaInsets();
   const [isOnPlayer, setOnPlayer] = useState(false);
   const hasVideo = useRedux((state) => state.playback.video !== null);
-  const showsMiniPlayer = isInside && hasVideo && !isOnPlayer;
+  const isTyping = useIsTyping();
+  const showsMiniPlayer = isInside && hasVideo && !isOnPlayer && !isTyping;
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.window}>
+    // The keyboard covers the home bar, so the room kept for that goes under it.
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-bottom}
+      style={[styles.window, { paddingLeft: left, paddingRight: right }]}
+    >
       <View style={styles.column}>
         <EmbedDock>
           <WindowBoundary>
@@ -48,7 +55,14 @@ export function Layout({ isInside }: { isInside: boolean }): ReactElement {
 
 const useStyles = themedStyles((colors) => ({
   window: { flex: 1, backgroundColor: colors.ground },
-  column: { flex: 1, width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' },
+  column: {
+    flex: 1,
+    width: '100%',
+    maxWidth: COLUMN_WIDTH,
+    alignSelf: 'center',
+    // Its edges show only in a wide window.
+    boxShadow: `0 0 0 1px ${colors.line}`,
+  },
   fill: { flex: 1 },
   dock: { backgroundColor: colors.panel },
 }));

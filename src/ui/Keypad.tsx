@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { useWindowDimensions, View, type ViewProps } from 'react-native';
 import { useFontScale } from './font-scale';
 import { Icon, type Glyph } from './Icon';
 import { Text } from './Text';
@@ -10,11 +10,12 @@ interface Props extends Pick<ViewProps, 'role'> {
   keys: readonly { label: string; icon: Glyph; isLit?: boolean; onPress(): void }[];
 }
 
-/** One panel of keys: three to a row, and fewer as the text grows. */
+/** One panel of keys: three to a row, six in a wide window, and fewer as the text grows. */
 export function Keypad({ keys, role }: Props): ReactElement {
   const styles = useStyles();
   const fontScale = useFontScale();
-  const flexBasis = fontScale > 1.15 ? '48%' : '32%';
+  const room = useWindowDimensions().width / fontScale;
+  const flexBasis = room > 700 ? '16%' : room < 310 ? '48%' : '32%';
   return (
     <View role={role} style={styles.panel}>
       {keys.map(({ label, icon, isLit, onPress }) => (

@@ -16,6 +16,8 @@ interface Props {
   backIcon?: Glyph;
   /** For content that is not a list. */
   scrolls?: boolean;
+  /** With nothing in it to press, the text itself takes focus, so that a keyboard can scroll it. */
+  isTextOnly?: boolean;
   children: ReactNode;
 }
 
@@ -24,6 +26,7 @@ export function Screen({
   actions,
   backIcon = ArrowLeft,
   scrolls,
+  isTextOnly,
   children,
 }: Props): ReactElement {
   const styles = useStyles();
@@ -47,7 +50,11 @@ export function Screen({
         </View>
       )}
       {scrolls ? (
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.scrolled}>
+        <ScrollView
+          tabIndex={isTextOnly ? 0 : undefined}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.scrolled}
+        >
           {children}
         </ScrollView>
       ) : (

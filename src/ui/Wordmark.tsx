@@ -8,7 +8,7 @@ export function Wordmark(): ReactElement {
   return (
     <View style={styles.mark}>
       <View style={styles.lamp} />
-      <Text role="heading" variant="legend" style={styles.name}>
+      <Text role="heading" variant="legend" maxFontSizeMultiplier={1.3} style={styles.name}>
         Ad Free Youtube Music
       </Text>
     </View>
@@ -16,7 +16,7 @@ export function Wordmark(): ReactElement {
 }
 
 const useStyles = themedStyles((colors) => ({
-  mark: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  mark: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: space.md },
   lamp: {
     width: 10,
     height: 10,

@@ -6,7 +6,7 @@ import { RECIPIENTS } from './recipients';
 
 export function PrivacyScreen(): ReactElement {
   return (
-    <Screen title="Privacy" scrolls>
+    <Screen title="Privacy" scrolls isTextOnly>
       <Inset>
         <Text variant="heading">No analytics, and no server of ours</Text>
         <Text tone="muted">

@@ -15,5 +15,5 @@ export const about: Feature = {
     About: { component: AboutScreen, path: 'about', title: 'About' },
     Privacy: { component: PrivacyScreen, path: 'privacy', title: 'Privacy', when: 'always' },
   },
-  settingsSections: [{ order: 90, component: AboutSection }],
+  settingsSections: [{ group: 'Help', order: 90, component: AboutSection }],
 };

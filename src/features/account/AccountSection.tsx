@@ -8,8 +8,7 @@ import { useQuery } from '@/core/hooks';
 import { goTo } from '@/core/navigation';
 import { useSession } from '@/core/session';
 import { readUser } from '@/db/users';
-import { Row } from '@/ui/Row';
-import { Section } from '@/ui/Section';
+import { Row, ScreenRow } from '@/ui/Row';
 import { attempt } from '@/ui/Toast';
 import { LapsedSignIn } from './LapsedSignIn';
 import { deleteAccount, signOut } from './leave';
@@ -27,7 +26,7 @@ export function AccountSection(): ReactElement | null {
   };
 
   return (
-    <Section title="Account">
+    <>
       <Row
         icon={CircleUserRound}
         title={email ?? 'Guest'}
@@ -37,8 +36,8 @@ export function AccountSection(): ReactElement | null {
         <LapsedSignIn user={user} email={email} />
       ) : (
         <>
-          <Row icon={UserRoundPlus} title="Register" onPress={() => goTo('Register')} />
-          <Row icon={LogIn} title="Sign in" onPress={() => goTo('SignIn')} />
+          <ScreenRow icon={UserRoundPlus} title="Register" onPress={() => goTo('Register')} />
+          <ScreenRow icon={LogIn} title="Sign in" onPress={() => goTo('SignIn')} />
         </>
       )}
       <Row
@@ -54,6 +53,6 @@ export function AccountSection(): ReactElement | null {
         disabled={isDeleting}
         onPress={remove}
       />
-    </Section>
+    </>
   );
 }

@@ -21,7 +21,7 @@ export const account: Feature = {
     SignIn: { component: CredentialsScreen, path: 'sign-in', title: 'Sign in', when: 'always' },
     Register: { component: CredentialsScreen, path: 'register', title: 'Register', when: 'always' },
   },
-  settingsSections: [{ order: 10, component: AccountSection }],
+  settingsSections: [{ group: 'Account', order: 10, component: AccountSection }],
   start(session) {
     attempt(() => finishRetirements(session, session));
     // Kept read, so that Settings opens with its first section in place.

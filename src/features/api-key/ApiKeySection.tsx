@@ -10,7 +10,6 @@ import {
 } from '@/services/youtube-api/api-key';
 import { ask } from '@/ui/dialogs';
 import { Row } from '@/ui/Row';
-import { Section } from '@/ui/Section';
 import { attempt } from '@/ui/Toast';
 import { askForApiKey } from './ApiKeyForm';
 
@@ -41,7 +40,7 @@ export function ApiKeySection(): ReactElement {
     ? 'Optional. Your own key has its own daily searches'
     : 'Only the official route needs one';
   return (
-    <Section title="YouTube API key">
+    <>
       <Row
         title={ending ? 'Replace API key' : 'Enter API key'}
         aria-label={ending ? 'Replace API key' : 'Enter API key'}
@@ -57,6 +56,6 @@ export function ApiKeySection(): ReactElement {
           onPress={() => attempt(() => remove(userId))}
         />
       ) : null}
-    </Section>
+    </>
   );
 }

@@ -3,6 +3,6 @@ import { ApiKeySection } from './ApiKeySection';
 import { keepStoredDataFresh } from './refresh';
 
 export const apiKey: Feature = {
-  settingsSections: [{ order: 65, component: ApiKeySection }],
+  settingsSections: [{ group: 'YouTube', order: 65, component: ApiKeySection }],
   start: keepStoredDataFresh,
 };

@@ -7,7 +7,7 @@ import { useObservable } from '@/core/hooks';
 import { goTo } from '@/core/navigation';
 import { useSession } from '@/core/session';
 import { Button } from '@/ui/Button';
-import { Row, SwitchRow } from '@/ui/Row';
+import { Row, ScreenRow, SwitchRow } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
 import { Inset, Section } from '@/ui/Section';
 import { FailureBanner } from '@/ui/states';
@@ -32,15 +32,12 @@ export function BackupSection(): ReactElement {
   const [last] = useSnapshots();
   const detail = last ? `Last snapshot ${describeTime(last.takenAt)}` : 'No snapshot yet';
   return (
-    <Section title="Backup">
-      <Row
-        aria-label="Backup and restore"
-        title="Backup and restore"
-        detail={detail}
-        icon={Archive}
-        onPress={() => goTo('Backup')}
-      />
-    </Section>
+    <ScreenRow
+      title="Backup and restore"
+      detail={detail}
+      icon={Archive}
+      onPress={() => goTo('Backup')}
+    />
   );
 }
 

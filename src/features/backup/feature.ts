@@ -10,6 +10,6 @@ declare module '@/core/navigation' {
 
 export const backup: Feature = {
   screens: { Backup: { component: BackupScreen, path: 'backup', title: 'Backup and restore' } },
-  settingsSections: [{ order: 75, component: BackupSection }],
+  settingsSections: [{ group: 'Your library', order: 75, component: BackupSection }],
   start: keepSnapshots,
 };

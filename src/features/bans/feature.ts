@@ -19,7 +19,7 @@ const UNMARKED = {};
 
 export const bans: Feature = {
   screens: { Banned: { component: BannedScreen, path: 'banned', title: 'Banned creators' } },
-  settingsSections: [{ order: 58, component: BansSection }],
+  settingsSections: [{ group: 'Your library', order: 78, component: BansSection }],
 
   async videoActions(video, session) {
     const bannedIds = await session.store.read(bannedCreatorIds);

@@ -68,6 +68,7 @@ function BookmarkRow({ bookmark }: { bookmark: Bookmark }): ReactElement {
       />
       <Touchable
         aria-label={[`Resume at ${formatClock(positionSec)}`, note].filter(Boolean).join(', ')}
+        more={!note && 'No note'}
         onPress={resume}
         style={styles.mark}
       >

@@ -11,24 +11,21 @@ import { useSession } from '@/core/session';
 import { createDirectRoute } from '@/services/youtube-direct';
 import { Button } from '@/ui/Button';
 import { Icon } from '@/ui/Icon';
-import { Row } from '@/ui/Row';
+import { Row, ScreenRow } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
-import { Inset, Section } from '@/ui/Section';
+import { Inset } from '@/ui/Section';
 import { Text } from '@/ui/Text';
 import { attempt, showToast } from '@/ui/Toast';
 import { describeResult, runChecks, type CheckResult } from './checks';
 
 export function DoctorSection(): ReactElement {
   return (
-    <Section title="Help">
-      <Row
-        aria-label="Check services"
-        title="Check services"
-        detail="Find out why something does not load"
-        icon={Stethoscope}
-        onPress={() => goTo('Doctor')}
-      />
-    </Section>
+    <ScreenRow
+      title="Check services"
+      detail="Find out why something does not load"
+      icon={Stethoscope}
+      onPress={() => goTo('Doctor')}
+    />
   );
 }
 

@@ -9,5 +9,5 @@ declare module '@/core/navigation' {
 
 export const doctor: Feature = {
   screens: { Doctor: { component: DoctorScreen, path: 'check', title: 'Check services' } },
-  settingsSections: [{ order: 80, component: DoctorSection }],
+  settingsSections: [{ group: 'Help', order: 80, component: DoctorSection }],
 };

@@ -1,4 +1,3 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import FileDown from 'lucide-react-native/icons/file-down';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import type { ReactElement } from 'react';
@@ -8,8 +7,7 @@ import { useSession } from '@/core/session';
 import { countFollows } from '@/db/follows';
 import type { Scope } from '@/db/user-store';
 import { startImport } from '@/features/import';
-import { Icon } from '@/ui/Icon';
-import { Row } from '@/ui/Row';
+import { ScreenRow } from '@/ui/Row';
 import { Section } from '@/ui/Section';
 import { attempt } from '@/ui/Toast';
 
@@ -27,21 +25,18 @@ async function isLibraryEmpty(scope: Scope): Promise<boolean> {
 export function GetStarted(): ReactElement | null {
   const session = useSession();
   if (!useQuery(isLibraryEmpty).data) return null;
-  const chevron = <Icon glyph={ChevronRight} tone="muted" />;
   return (
     <Section title="Get started">
-      <Row
+      <ScreenRow
         title="Bring your library"
         detail="From NewPipe, LibreTube or YouTube"
         icon={FileDown}
-        accessory={chevron}
         onPress={() => attempt(() => startImport(session))}
       />
-      <Row
+      <ScreenRow
         title="Make a playlist"
         detail="Kept on this device, with no account needed"
         icon={ListPlus}
-        accessory={chevron}
         onPress={() => goTo('Library')}
       />
     </Section>

@@ -1,24 +1,21 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSlot } from '@/core/feature';
 import { useObservable } from '@/core/hooks';
 import { useSession } from '@/core/session';
 import { Boundary } from '@/ui/Boundary';
 import { Icon } from '@/ui/Icon';
+import { Keypad } from '@/ui/Keypad';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
-import { radius, space, themedStyles } from '@/ui/theme';
-import { Touchable } from '@/ui/Touchable';
+import { space } from '@/ui/theme';
 import { Wordmark } from '@/ui/Wordmark';
 
 export function HomeScreen(): ReactElement {
-  const styles = useStyles();
   const destinations = useSlot('destinations');
   const shelves = useSlot('homeShelves');
   const isOffline = useObservable(useSession().connection) === 'none';
-  // Three keys to a row, or two where large text would not fit.
-  const flexBasis = useWindowDimensions().fontScale > 1.2 ? '48%' : '32%';
   return (
     <Screen scrolls>
       <View style={styles.header}>
@@ -32,21 +29,14 @@ export function HomeScreen(): ReactElement {
           </View>
         )}
       </View>
-      <View role="navigation" style={styles.keys}>
-        {destinations.map(({ label, icon, open }, index) => (
-          <Touchable
-            key={label}
-            aria-label={label}
-            onPress={open}
-            style={[styles.key, { flexBasis }, index === 0 && styles.lit]}
-          >
-            <Icon glyph={icon} tone={index === 0 ? 'onAccent' : 'text'} />
-            <Text variant="legend" tone={index === 0 ? 'onAccent' : 'text'}>
-              {label}
-            </Text>
-          </Touchable>
-        ))}
-      </View>
+      <Keypad
+        role="navigation"
+        keys={destinations.map(({ open, ...key }, index) => ({
+          ...key,
+          isLit: index === 0,
+          onPress: open,
+        }))}
+      />
       {shelves.map(({ order, component: Shelf }) => (
         <Boundary key={order}>
           <Shelf />
@@ -56,7 +46,7 @@ export function HomeScreen(): ReactElement {
   );
 }
 
-const useStyles = themedStyles((colors) => ({
+const styles = StyleSheet.create({
   header: {
     minHeight: 64,
     flexDirection: 'row',
@@ -67,26 +57,4 @@ const useStyles = themedStyles((colors) => ({
     paddingHorizontal: space.lg,
   },
   offline: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  // The gaps show the line colour, as between the keys of one panel.
-  keys: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    gap: 1,
-    marginHorizontal: space.lg,
-    overflow: 'hidden',
-    borderRadius: radius.key,
-    borderWidth: 1,
-    borderColor: colors.line,
-    backgroundColor: colors.line,
-  },
-  key: {
-    flexGrow: 1,
-    minHeight: 72,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: 6,
-    padding: space.xs,
-    backgroundColor: colors.panel,
-  },
-  lit: { backgroundColor: colors.accent },
-}));
+});

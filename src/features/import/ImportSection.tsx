@@ -5,8 +5,7 @@ import { useObservable, useQuery } from '@/core/hooks';
 import { goTo } from '@/core/navigation';
 import { useSession } from '@/core/session';
 import { countOf } from '@/domain/text';
-import { Row } from '@/ui/Row';
-import { Section } from '@/ui/Section';
+import { Row, ScreenRow } from '@/ui/Row';
 import { attempt } from '@/ui/Toast';
 import { listLinks } from './links';
 import { startImport } from './start-import';
@@ -24,22 +23,22 @@ export function ImportSection(): ReactElement {
     links > 0 && `${countOf(links, 'link')} to fetch`,
   ].filter(Boolean);
   return (
-    <Section title="Import">
+    <>
       <Row
         icon={FileInput}
         title="Import a file"
-        detail="Playlists and subscriptions from Google Takeout, NewPipe, LibreTube, Spotify and others"
+        detail="From Google Takeout, NewPipe, LibreTube, Spotify and others"
         aria-label="Import a file"
         onPress={() => attempt(() => startImport(session))}
       />
       {unfinished.length > 0 && (
-        <Row
+        <ScreenRow
           icon={ListChecks}
           title="Finish importing"
           detail={unfinished.join(' · ')}
           onPress={() => goTo('Import')}
         />
       )}
-    </Section>
+    </>
   );
 }

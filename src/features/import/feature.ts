@@ -21,7 +21,7 @@ export const importing: Feature = {
     Import: { component: ImportScreen, path: 'import', title: 'Import' },
     FindVideo: { component: FindVideoScreen, path: 'find-video', title: 'Find a video' },
   },
-  settingsSections: [{ order: 70, component: ImportSection }],
+  settingsSections: [{ group: 'Your library', order: 70, component: ImportSection }],
   useRowMarks: useDetailsFirst,
 
   async videoActions({ videoId, title, creatorName }, { store }) {

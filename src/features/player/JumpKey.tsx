@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useSession } from '@/core/session';
 import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
-import { radius, space, TOUCH_TARGET } from '@/ui/theme';
+import { radius, TOUCH_TARGET } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
 
 /** Moves back or forward within the item. */
@@ -29,7 +29,6 @@ export function JumpKey({ seconds }: { seconds: number }): ReactElement {
 const styles = StyleSheet.create({
   key: {
     borderRadius: radius.key,
-    marginHorizontal: space.xs,
     width: TOUCH_TARGET,
     height: TOUCH_TARGET,
     alignItems: 'center',

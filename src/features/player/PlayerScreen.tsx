@@ -95,7 +95,7 @@ export function PlayerScreen(): ReactElement {
             </Text>
             <ChapterKey />
           </View>
-          <View>
+          <View style={!isShort && styles.controls}>
             {video.isLive ? (
               <Text variant="legend" tone="danger" style={styles.live}>
                 Live
@@ -130,7 +130,8 @@ const useStyles = themedStyles((colors) => ({
     paddingHorizontal: space.lg,
     paddingBottom: space.sm,
   },
-  roomy: { gap: space.md, paddingBottom: space.xl },
+  roomy: { gap: space.lg, paddingBottom: space.xl },
+  controls: { gap: space.sm },
   fullWidth: { marginHorizontal: -space.lg },
   live: { textAlign: 'center', paddingVertical: space.xl },
   title: { fontSize: 26, lineHeight: 31 },

@@ -80,29 +80,31 @@ function Summary({ queue: { items, index } }: { queue: Queue }): ReactElement {
         <Text variant="detail" tone="muted" style={styles.totals}>
           {`${index + 1} of ${countOf(items.length, 'song')} · ${formatClock(totalSec)}`}
         </Text>
-        <Button
-          label="Save"
-          aria-label="Save as playlist"
-          kind="plain"
-          style={styles.key}
-          onPress={() =>
-            attempt(() =>
-              saveAsPlaylist(
-                session,
-                items.map(({ video }) => video),
-              ),
-            )
-          }
-        />
-        <Button
-          label="Clear"
-          kind="plain"
-          disabled={items.length < 2}
-          style={styles.key}
-          onPress={() =>
-            showToast('Queue cleared', { label: 'Undo', run: session.playback.clear() })
-          }
-        />
+        <View style={styles.keys}>
+          <Button
+            label="Save"
+            aria-label="Save as playlist"
+            kind="plain"
+            style={styles.key}
+            onPress={() =>
+              attempt(() =>
+                saveAsPlaylist(
+                  session,
+                  items.map(({ video }) => video),
+                ),
+              )
+            }
+          />
+          <Button
+            label="Clear"
+            kind="plain"
+            disabled={items.length < 2}
+            style={styles.key}
+            onPress={() =>
+              showToast('Queue cleared', { label: 'Undo', run: session.playback.clear() })
+            }
+          />
+        </View>
       </View>
       {bringBack && (
         <Button label="Bring back the earlier queue" style={styles.offer} onPress={bringBack} />
@@ -115,12 +117,12 @@ const useStyles = themedStyles((colors) => ({
   summary: { borderBottomWidth: 1, borderColor: colors.line },
   line: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
     paddingLeft: space.lg,
     paddingRight: space.xs,
   },
-  totals: { flexGrow: 1, flexShrink: 1 },
+  totals: { flex: 1 },
+  keys: { flexDirection: 'row' },
   key: { paddingHorizontal: space.md },
   offer: { marginHorizontal: space.lg, marginBottom: space.md },
 }));

@@ -16,6 +16,6 @@ export const radio: Feature = {
           },
         ]
       : [],
-  settingsSections: [{ order: 35, component: AutoplaySection }],
+  settingsSections: [{ group: 'Playback', order: 35, component: AutoplaySection }],
   start: (session) => stationOf(session).connect(),
 };

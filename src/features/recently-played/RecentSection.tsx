@@ -1,8 +1,9 @@
+import Eraser from 'lucide-react-native/icons/eraser';
+import History from 'lucide-react-native/icons/history';
 import type { ReactElement } from 'react';
 import { useSetting } from '@/core/hooks';
 import { useSession } from '@/core/session';
 import { Row, SwitchRow } from '@/ui/Row';
-import { Section } from '@/ui/Section';
 import { attempt } from '@/ui/Toast';
 import { clearPlays, savePlaysSetting } from './history';
 
@@ -10,8 +11,9 @@ export function RecentSection(): ReactElement {
   const session = useSession();
   const [isOn, setOn] = useSetting(savePlaysSetting);
   return (
-    <Section title="Recently played">
+    <>
       <SwitchRow
+        icon={History}
         title="Save recently played"
         detail="Shows it on Home, and marks played videos in the feed"
         value={isOn}
@@ -19,10 +21,11 @@ export function RecentSection(): ReactElement {
       />
       <Row
         aria-label="Clear recently played"
+        icon={Eraser}
         title="Clear recently played"
         detail="Also removes the played marks"
         onPress={() => attempt(() => clearPlays(session))}
       />
-    </Section>
+    </>
   );
 }

@@ -17,7 +17,7 @@ export const recentlyPlayed: Feature = {
     RecentlyPlayed: { component: RecentScreen, path: 'recent', title: 'Recently played' },
   },
   homeShelves: [{ order: 20, component: RecentShelf }],
-  settingsSections: [{ order: 55, component: RecentSection }],
+  settingsSections: [{ group: 'History', order: 55, component: RecentSection }],
   start: ({ playback, settings, store }) =>
     playback.started.subscribe((video) => {
       if (settings.get(savePlaysSetting)) attempt(() => store.write(recordPlay, video));

@@ -1,3 +1,6 @@
+import FileText from 'lucide-react-native/icons/file-text';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import type { ReactElement } from 'react';
 import { useSetting } from '@/core/hooks';
 import { useSession } from '@/core/session';
@@ -5,7 +8,7 @@ import { fallbackSetting } from '@/playback/engines/routing-engine';
 import { OFFICIAL_ONLY, routeSetting } from '@/services/catalogue/route';
 import { Button } from '@/ui/Button';
 import { Row, SwitchRow } from '@/ui/Row';
-import { Inset, Section } from '@/ui/Section';
+import { Inset } from '@/ui/Section';
 import { Segments } from '@/ui/Segments';
 import { showPolicy } from './consent';
 import { PolicyLinks } from './PolicyLinks';
@@ -21,7 +24,7 @@ export function RouteSection(): ReactElement {
   const [chosen, choose] = useSetting(routeSetting);
   const route = OFFICIAL_ONLY ? 'official' : chosen;
   return (
-    <Section title="Route to YouTube">
+    <>
       <Inset>
         {!OFFICIAL_ONLY && (
           <Segments label="Route" options={ROUTES} value={route} onChange={choose} />
@@ -32,11 +35,11 @@ export function RouteSection(): ReactElement {
         <FallbackRows />
       ) : (
         <>
-          <Row title="Terms and privacy" onPress={showPolicy} />
+          <Row icon={FileText} title="Terms and privacy" onPress={showPolicy} />
           <PolicyLinks />
         </>
       )}
-    </Section>
+    </>
   );
 }
 
@@ -47,6 +50,7 @@ function FallbackRows(): ReactElement {
   return (
     <>
       <SwitchRow
+        icon={LifeBuoy}
         title="Fall back to YouTube’s player"
         detail="When YouTube refuses a stream, carry on in its own player, which may show ads"
         value={mayFallBack}
@@ -54,6 +58,7 @@ function FallbackRows(): ReactElement {
       />
       {fallback === 'resting' && (
         <Row
+          icon={Hourglass}
           title="The direct route is resting"
           detail="YouTube refused three videos, so it waits half an hour"
           trailing={

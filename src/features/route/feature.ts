@@ -1,4 +1,6 @@
 import type { Feature } from '@/core/feature';
 import { RouteSection } from './RouteSection';
 
-export const route: Feature = { settingsSections: [{ order: 60, component: RouteSection }] };
+export const route: Feature = {
+  settingsSections: [{ group: 'YouTube', order: 60, component: RouteSection }],
+};

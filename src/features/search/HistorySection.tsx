@@ -1,10 +1,10 @@
+import Search from 'lucide-react-native/icons/search';
 import type { ReactElement } from 'react';
 import { useSetting } from '@/core/hooks';
 import { useSession, type Session } from '@/core/session';
 import { countOf } from '@/domain/text';
 import { ask } from '@/ui/dialogs';
 import { SwitchRow } from '@/ui/Row';
-import { Section } from '@/ui/Section';
 import { attempt } from '@/ui/Toast';
 import { deleteEntries, listHistory, saveHistorySetting } from './history';
 
@@ -25,13 +25,12 @@ export function HistorySection(): ReactElement {
   const session = useSession();
   const [isSaving, setSaving] = useSetting(saveHistorySetting);
   return (
-    <Section title="Search history">
-      <SwitchRow
-        title="Save search history"
-        detail="Kept on this device only"
-        value={isSaving}
-        onChange={(isOn) => (isOn ? setSaving(true) : attempt(() => stopSaving(session)))}
-      />
-    </Section>
+    <SwitchRow
+      icon={Search}
+      title="Save search history"
+      detail="Kept on this device only"
+      value={isSaving}
+      onChange={(isOn) => (isOn ? setSaving(true) : attempt(() => stopSaving(session)))}
+    />
   );
 }

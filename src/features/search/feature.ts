@@ -13,5 +13,5 @@ declare module '@/core/navigation' {
 export const search: Feature = {
   screens: { Search: { component: SearchScreen, path: 'search', title: 'Search' } },
   destinations: [{ order: 10, label: 'Search', icon: Search, open: () => goTo('Search') }],
-  settingsSections: [{ order: 50, component: HistorySection }],
+  settingsSections: [{ group: 'History', order: 50, component: HistorySection }],
 };

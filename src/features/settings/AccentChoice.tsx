@@ -1,3 +1,5 @@
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
+import Pipette from 'lucide-react-native/icons/pipette';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -24,7 +26,7 @@ export function AccentChoice(): ReactElement {
   const [accent, setAccent] = useSetting(accentSetting);
   return (
     <>
-      <Row title="Accent color" />
+      <Row icon={Lightbulb} title="Accent color" />
       <View role="radiogroup" aria-label="Accent color" style={styles.presets}>
         {Object.entries(PRESETS).map(([name, color]) => (
           <Touchable
@@ -40,8 +42,10 @@ export function AccentChoice(): ReactElement {
         ))}
       </View>
       <Row
+        icon={Pipette}
         title="Custom color"
         aria-label="Custom color"
+        more={accent.toUpperCase()}
         onPress={openColorPicker}
         accessory={
           <>
@@ -57,13 +61,18 @@ export function AccentChoice(): ReactElement {
 }
 
 const useStyles = themedStyles((colors) => ({
-  presets: { flexDirection: 'row', gap: space.xs, paddingHorizontal: space.lg },
+  // One strip, since six keys with gaps would be too narrow on a small phone.
+  presets: {
+    flexDirection: 'row',
+    marginHorizontal: space.lg,
+    overflow: 'hidden',
+    borderRadius: radius.key,
+  },
   preset: {
     flex: 1,
     height: TOUCH_TARGET,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: radius.key,
   },
   sample: {
     width: 46,

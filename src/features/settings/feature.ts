@@ -16,7 +16,7 @@ export const settings: Feature = {
   destinations: [
     { order: 60, label: 'Settings', icon: SlidersHorizontal, open: () => goTo('Settings') },
   ],
-  settingsSections: [{ order: 20, component: AppearanceSection }],
+  settingsSections: [{ group: 'Appearance', order: 20, component: AppearanceSection }],
   start({ settings, redux }) {
     const publish = (): unknown =>
       redux.dispatch(themeSlice.actions.changed({ isPureBlack: settings.get(pureBlackSetting) }));

@@ -1,5 +1,7 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import Info from 'lucide-react-native/icons/info';
 import ExternalLink from 'lucide-react-native/icons/external-link';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Linking, View } from 'react-native';
 import { useSetting } from '@/core/hooks';
 import { SEGMENT_CATEGORIES, type SegmentCategory } from '@/domain/segments';
@@ -7,7 +9,6 @@ import { SEGMENT_COLORS } from '@/features/player';
 import { skipCategoriesSetting } from '@/playback/rules/skipper';
 import { Icon } from '@/ui/Icon';
 import { Row, SwitchRow } from '@/ui/Row';
-import { Section } from '@/ui/Section';
 import { radius, themedStyles } from '@/ui/theme';
 import { attempt } from '@/ui/Toast';
 
@@ -23,12 +24,16 @@ const WORDS: Record<SegmentCategory, { title: string; detail: string }> = {
   filler: { title: 'Tangents', detail: 'Jokes and asides' },
 };
 
+const COMMON: readonly SegmentCategory[] = ['sponsor', 'music_offtopic', 'selfpromo'];
+
 export function SponsorSection(): ReactElement {
   const styles = useStyles();
   const [chosen, choose] = useSetting(skipCategoriesSetting);
+  // The rarer kinds are folded away until one is wanted.
+  const [showsAll, setShowsAll] = useState(() => chosen.some((kind) => !COMMON.includes(kind)));
   return (
-    <Section title="Skip segments">
-      {SEGMENT_CATEGORIES.map((category) => (
+    <>
+      {(showsAll ? SEGMENT_CATEGORIES : COMMON).map((category) => (
         <SwitchRow
           key={category}
           {...WORDS[category]}
@@ -39,14 +44,24 @@ export function SponsorSection(): ReactElement {
           }
         />
       ))}
+      {!showsAll && (
+        <Row
+          aria-label="More kinds"
+          title="More kinds"
+          detail="Intros, outros, reminders and others"
+          icon={ChevronDown}
+          onPress={() => setShowsAll(true)}
+        />
+      )}
       <Row
+        icon={Info}
         role="link"
         title="Segments from SponsorBlock"
         detail="sponsor.ajay.app, licensed CC BY-NC-SA 4.0"
         accessory={<Icon glyph={ExternalLink} size={19} tone="muted" />}
         onPress={() => attempt(() => Linking.openURL('https://sponsor.ajay.app/'))}
       />
-    </Section>
+    </>
   );
 }
 

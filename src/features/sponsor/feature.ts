@@ -4,7 +4,7 @@ import { showToast } from '@/ui/Toast';
 import { SponsorSection } from './SponsorSection';
 
 export const sponsor: Feature = {
-  settingsSections: [{ order: 40, component: SponsorSection }],
+  settingsSections: [{ group: 'Skip segments', order: 40, component: SponsorSection }],
   start: ({ playback }) =>
     playback.notices.subscribe((notice) => {
       if (notice.type !== 'skipped') return;

@@ -1,3 +1,6 @@
+import AudioWaveform from 'lucide-react-native/icons/audio-waveform';
+import Keyboard from 'lucide-react-native/icons/keyboard';
+import Volume2 from 'lucide-react-native/icons/volume-2';
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { useSetting } from '@/core/hooks';
@@ -9,15 +12,15 @@ import {
 } from '@/playback/engines/preferences';
 import { openOverlay } from '@/ui/Overlay';
 import { Row, SwitchRow } from '@/ui/Row';
-import { Section } from '@/ui/Section';
 import { Text } from '@/ui/Text';
 import { SHORTCUTS } from './shortcuts';
 
 export function PlaybackSection(): ReactElement {
   const [isLevelled, setLevelled] = useSetting(levelLoudnessSetting);
   return (
-    <Section title="Playback">
+    <>
       <SwitchRow
+        icon={Volume2}
         title="Level loudness"
         detail="Turns loud songs down to match the rest"
         value={isLevelled}
@@ -28,11 +31,11 @@ export function PlaybackSection(): ReactElement {
         setting={qualitySetting}
       />
       {Platform.OS === 'web' ? (
-        <Row title="Keyboard shortcuts" onPress={showShortcuts} />
+        <Row icon={Keyboard} title="Keyboard shortcuts" onPress={showShortcuts} />
       ) : (
         <QualityRow title="High quality on mobile data" setting={mobileQualitySetting} />
       )}
-    </Section>
+    </>
   );
 }
 
@@ -47,6 +50,7 @@ function QualityRow({
   const isHigh = quality === 'high';
   return (
     <SwitchRow
+      icon={AudioWaveform}
       title={title}
       detail={`Sound takes about ${isHigh ? 60 : 22} MB an hour`}
       value={isHigh}

@@ -15,7 +15,9 @@ function float(): Promise<void> {
 }
 
 export const systemControls: Feature = {
-  settingsSections: OFFICIAL_ONLY ? [] : [{ order: 30, component: PlaybackSection }],
+  settingsSections: OFFICIAL_ONLY
+    ? []
+    : [{ group: 'Playback', order: 30, component: PlaybackSection }],
   videoActions(video, { playback }) {
     const { video: current, view } = playback.state.get();
     if (current?.videoId !== video.videoId || view !== 'video' || !canFloatPicture()) return [];

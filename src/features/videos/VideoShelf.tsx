@@ -1,6 +1,6 @@
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSession } from '@/core/session';
 import { displayTitle, type Video } from '@/domain/video';
 import { IconButton } from '@/ui/Button';
@@ -19,7 +19,8 @@ export function VideoShelf({ children }: { children: ReactNode }): ReactElement 
   return (
     <ScrollView
       horizontal
-      showsHorizontalScrollIndicator={false}
+      // A mouse has no other way to move it.
+      showsHorizontalScrollIndicator={Platform.OS === 'web'}
       contentContainerStyle={styles.shelf}
     >
       {children}

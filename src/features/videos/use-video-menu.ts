@@ -5,6 +5,9 @@ import { displayTitle, type Video } from '@/domain/video';
 import { showActions, type SheetAction } from '@/ui/dialogs';
 import { attempt } from '@/ui/Toast';
 
+/** Play next, Add to queue and Add to playlist are keys at the head of the sheet. */
+const LAST_KEY = 30;
+
 interface MenuOptions {
   /** Without it the sheet has no Play. */
   play?(): void;
@@ -21,15 +24,17 @@ export function useVideoMenu(): (video: Video, options?: MenuOptions) => void {
       const offered = await Promise.all(
         features.map((feature) => feature.videoActions?.(video, session) ?? []),
       );
+      const ordered = inOrder(offered.flat()).filter(
+        ({ label }) => !extra.some((own) => own.label === label),
+      );
       showActions({
         title: displayTitle(video),
         subtitle: video.creatorName,
+        keys: ordered.filter(({ order }) => order <= LAST_KEY),
         actions: [
           ...(play ? [{ label: 'Play', icon: Play, run: play }] : []),
           ...extra,
-          ...inOrder(offered.flat()).filter(
-            ({ label }) => !extra.some((own) => own.label === label),
-          ),
+          ...ordered.filter(({ order }) => order > LAST_KEY),
         ],
       });
     });

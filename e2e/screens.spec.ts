@@ -1,0 +1,271 @@
+import { CREATORS, PLAYLISTS, VIDEOS } from './stand-ins/catalogue';
+import type { App } from './support/app';
+import { audit, checkLayout, PHONE, screenshot, SMALL_PHONE } from './support/audit';
+import { BANNED, fullLibrary } from './support/full-library';
+import { exportify, ownExport } from './support/import-files';
+import { expect, test } from './support/test';
+
+type Name = string | RegExp;
+/** A key to press, or something else to do. */
+type Step = Name | ((app: App) => Promise<unknown>);
+/** The keys that lead to a screen from the first one, its address, and what it shows. */
+type Screen = [name: string, keys: Name[], path: string, shows: Name];
+/** A state that has no address of its own: where to begin, the steps, and what it shows. */
+type State = [name: string, from: string, steps: Step[], shows: Name];
+
+const PLAYER = /^Open player/;
+const DRIVE = '/library/playlist/drive';
+const CREATOR = `/creator/${CREATORS.sine.id}`;
+const REMOTE = `/youtube-playlist/${PLAYLISTS.long.id}`;
+const { song } = VIDEOS;
+
+const search = (query: string) => (app: App) => app.search(query);
+const choose = (name: string) => (app: App) => app.page.getByRole('radio', { name }).click();
+const pick = (key: string, name: string, text: string) => async (app: App) => {
+  const chooser = app.page.waitForEvent('filechooser');
+  await app.button(key).click();
+  await (await chooser).setFiles({ name, mimeType: 'text/plain', buffer: Buffer.from(text) });
+};
+
+const OUTSIDE: Screen[] = [
+  ['welcome', [], '/welcome', 'Continue as guest'],
+  ['sign-in', ['Sign in'], '/sign-in', 'Password'],
+  ['register', ['Register'], '/register', 'Password'],
+];
+
+const EMPTY: Screen[] = [
+  ['home', [], '/', 'Get started'],
+  ['search', ['Search'], '/search', 'Find something to play'],
+  ['library', ['Library'], '/library', 'No playlists yet'],
+  ['favorites', ['Favorites'], '/favorites', 'No favorites yet'],
+  ['following', ['Following'], '/following', 'Follow creators from search'],
+  ['bookmarks', ['Bookmarks'], '/bookmarks', 'No bookmarks yet'],
+  ['about', ['Settings', 'About'], '/about', /^Version/],
+  ['privacy', ['Settings', 'Privacy'], '/privacy', 'Privacy'],
+  ['check', ['Settings', 'Check services'], '/check', 'Run the check'],
+];
+
+const EMPTY_STATES: State[] = [
+  ['player', '/player', [], 'Nothing is playing'],
+  ['queue', '/queue', [], 'The queue is empty'],
+  ['lyrics', '/lyrics', [], 'Nothing is playing'],
+  ['recent', '/recent', [], 'Nothing played yet'],
+  ['banned', '/banned', [], 'No banned creators'],
+  ['duplicates', '/duplicates', [], 'No duplicates'],
+  ['import', '/import', [], /^Choose a file/],
+];
+
+const FULL: Screen[] = [
+  ['home', [], '/', 'Continue listening'],
+  ['player', [PLAYER], '/player', /^Up next/],
+  ['queue', [PLAYER, 'Queue'], '/queue', /^3 of 18 songs/],
+  ['lyrics', [PLAYER, 'Lyrics'], '/lyrics', 'Needle leaning into snow'],
+  ['library', ['Library'], '/library', 'Deep focus'],
+  ['folder', ['Library', /^Sport, /], '/library/folder/sport', 'Long run'],
+  ['playlist', ['Open Night drive'], DRIVE, VIDEOS.collaboration.title],
+  ['favorites', ['Favorites'], '/favorites', /^7 songs/],
+  ['bookmarks', ['Bookmarks'], '/bookmarks', /The part about saturation/],
+  ['following', ['Following'], '/following', VIDEOS.thirdSong.title],
+  ['settings', ['Settings'], '/settings', 'Pure black'],
+];
+
+const FULL_FURTHER: Screen[] = [
+  ['creator', [PLAYER, 'More actions', /^Go to/], CREATOR, VIDEOS.thirdSong.title],
+  ['preset', ['Jazz preset'], '/preset/jazz', 'Shuffle'],
+  ['recent', ['See all: Recently played'], '/recent', song.title],
+  ['recommended', [/^See all: Recommended/], '/recommendations', /Sine Waves/],
+  ['banned', ['Settings', 'Banned creators'], '/banned', BANNED.name],
+  ['backup', ['Settings', 'Backup and restore'], '/backup', 'Save a backup file'],
+  [
+    'duplicates',
+    ['Library', 'Actions for Library', 'Check duplicates'],
+    '/duplicates',
+    /Deep focus/,
+  ],
+];
+
+const TRACKS = exportify([{ title: 'Night Drive', artist: 'The Sine Waves', seconds: 180 }]);
+
+const FULL_STATES: State[] = [
+  ['history', '/search', [], 'slow beats'],
+  ['results', '/', [search('sine waves')], VIDEOS.thirdSong.title],
+  ['youtube-playlist', REMOTE, [], 'Save to Library'],
+  ['find-video', '/find-video?query=sine', [], VIDEOS.thirdSong.title],
+  ['creators', '/following', [choose('Creators')], CREATORS.talk.name],
+  ['empty-playlist', '/library/playlist/later', [], 'For later'],
+  ['selection', DRIVE, ['Select', 'Select all'], '18 selected'],
+  ['actions', DRIVE, [`Actions for ${song.title}`], 'Play next'],
+  ['add-to-playlist', '/player', ['More actions', 'Add to playlist'], 'Deep focus'],
+  ['new-playlist', '/library', ['New playlist', 'Create'], 'Name'],
+  ['speed', '/player', [/^Speed/], '2×'],
+  ['timer', '/player', ['Sleep timer'], 'Custom length'],
+  ['color', '/settings', ['Custom color'], 'Hex code'],
+  ['import', '/library', [pick('Import', 'liked.csv', TRACKS)], 'Cancel'],
+];
+
+const FAILING: State[] = [
+  ['results', '/', [search('sine waves')], 'Retry'],
+  ['player', '/player', ['Play'], 'Retry'],
+  ['lyrics', '/lyrics', [], 'Retry'],
+  ['preset', '/preset/jazz', [], 'Retry'],
+  ['creator', CREATOR, [], 'Retry'],
+  ['youtube-playlist', REMOTE, [], 'Retry'],
+  ['find-video', '/find-video?query=sine', [], 'Retry'],
+  ['following', '/following', ['Refresh'], 'Retry'],
+  ['check', '/check', ['Run the check'], 'Copy report'],
+  ['playlist', '/library/playlist/deleted', [], /no longer/],
+  ['import', '/library', [pick('Import', 'cut.json', ownExport('Cut', []).slice(0, 9))], /Nothing/],
+  ['sign-in', '/sign-in', ['Sign in'], /^Enter/],
+];
+
+async function take(app: App, steps: Step[]) {
+  for (const step of steps)
+    await (typeof step === 'function' ? step(app) : app.button(step).click());
+}
+
+const sees = (app: App, shows: Name) => expect(app.text(shows).last()).toBeVisible();
+
+/** Ends on Home, with a playlist in the queue and its third song paused. */
+async function fillLibrary(app: App) {
+  await app.enterAsGuest();
+  await app.page.goto('/backup');
+  await take(app, [pick('Restore from a file', 'backup.json', fullLibrary()), 'Merge']);
+  await sees(app, 'Backup restored');
+  await take(app, ['Back', 'Open Night drive', 'Play all']);
+  await app.openPlayer();
+  for (const key of ['Next', 'Next']) {
+    await app.expectSound();
+    await app.button(key).click();
+  }
+  await sees(app, song.title);
+  await app.expectSound();
+  await app.seekTo(0.35);
+  await take(app, ['Pause', 'Back', 'Back']);
+  await app.page.reload();
+}
+
+async function visitScreens(app: App, kind: string, screens: Screen[]) {
+  const { page } = app;
+  const first = page.url();
+  for (const [name, keys, path, shows] of screens) {
+    await test.step(name, async () => {
+      await take(app, keys);
+      await sees(app, shows);
+      await expect(page).toHaveURL(path);
+      await audit(page, `${kind}-${name}`);
+      await page.reload();
+      await sees(app, shows);
+      await expect(page).toHaveURL(path);
+      while (page.url() !== first) {
+        const title = await page.title();
+        await page.goBack();
+        await expect(page).not.toHaveTitle(title);
+      }
+    });
+  }
+}
+
+async function visitStates(app: App, kind: string, states: State[], check = audit) {
+  for (const [name, from, steps, shows] of states) {
+    await test.step(name, async () => {
+      await app.page.goto(from);
+      await take(app, steps);
+      await sees(app, shows);
+      await check(app.page, `${kind}-${name}`);
+    });
+  }
+}
+
+test.use({ viewport: PHONE, contextOptions: { reducedMotion: 'reduce' } });
+test.describe.configure({ timeout: process.env.SCREENSHOTS ? 600_000 : 240_000 });
+
+test('every screen of a new user', async ({ app, page }) => {
+  await page.goto('/welcome');
+  await visitScreens(app, 'outside', OUTSIDE);
+  await app.enterAsGuest();
+  await visitScreens(app, 'empty', EMPTY);
+  await visitStates(app, 'empty', EMPTY_STATES);
+});
+
+test('the main screens, full', async ({ app }) => {
+  await fillLibrary(app);
+  await visitScreens(app, 'full', FULL);
+});
+
+test('the screens further in, full', async ({ app }) => {
+  await fillLibrary(app);
+  await visitScreens(app, 'full', FULL_FURTHER);
+});
+
+test('sheets, dialogs and results', async ({ app }) => {
+  await fillLibrary(app);
+  await visitStates(app, 'full', FULL_STATES);
+});
+
+test('every screen that can fail', async ({ app, standIns }) => {
+  await fillLibrary(app);
+  standIns.offline = true;
+  await visitStates(app, 'failing', FAILING);
+});
+
+test('the Player fits the smallest phone without scrolling', async ({ app, page }) => {
+  await page.setViewportSize(SMALL_PHONE);
+  await fillLibrary(app);
+  await app.openPlayer();
+  await sees(app, /^Up next/);
+  for (const key of await page.getByRole('button').all())
+    await expect(key).toBeInViewport({ ratio: 0.99 });
+  await expect(app.text(/^Up next/)).toBeInViewport({ ratio: 0.99 });
+});
+
+test('keys answer the mouse and the keyboard, and a sheet moves only if it may', async ({
+  app,
+  page,
+}) => {
+  await app.enterAsGuest();
+  await page.keyboard.press('Tab');
+  await expect(app.button('Search')).toHaveCSS('outline', /solid 2px/);
+  await app.button('Settings').hover();
+  await expect(app.button('Settings')).toHaveCSS('background-image', /gradient/);
+
+  await take(app, ['Settings', 'Jump to Help']);
+  await expect(app.button('About')).toBeInViewport();
+  for (const [reducedMotion, duration] of [
+    ['reduce', '0s'],
+    ['no-preference', '0.16s'],
+  ] as const) {
+    await page.emulateMedia({ reducedMotion });
+    await app.button('Custom color').click();
+    await expect(page.getByRole('dialog').locator('..')).toHaveCSS('animation-duration', duration);
+    await page.keyboard.press('Escape');
+    await expect(app.button('Custom color')).toBeFocused();
+  }
+});
+
+test("the browser's Back ends selecting, and the address stays true", async ({ app, page }) => {
+  await fillLibrary(app);
+  await take(app, ['Open Night drive', 'Select']);
+  await page.goBack();
+  await expect(app.button('Select')).toBeVisible();
+  await expect(page).toHaveURL(DRIVE);
+  await page.goBack();
+  await sees(app, 'Continue listening');
+});
+
+test('text at 200% breaks no screen', async ({ app, page, context }) => {
+  await fillLibrary(app);
+  // As the font size in the browser's settings does.
+  const browser = await context.newCDPSession(page);
+  await browser.send('Page.setFontSizes', { fontSizes: { standard: 32 } });
+  const screens = [...FULL, ...FULL_FURTHER].map(([name, , path, shows]): State => [
+    name,
+    path,
+    [],
+    shows,
+  ]);
+  await visitStates(app, 'large', [...screens, ...FULL_STATES], async (_page, name) => {
+    await checkLayout(page, name);
+    await screenshot(page, `large-text/${name}`);
+  });
+  await expect(app.text('Cancel')).toHaveCSS('font-size', '34px');
+});

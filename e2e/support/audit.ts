@@ -1,0 +1,83 @@
+import AxeBuilder from '@axe-core/playwright';
+import { expect, type Page } from '@playwright/test';
+
+export const PHONE = { width: 390, height: 844 };
+export const SMALL_PHONE = { width: 320, height: 568 };
+const DESKTOP = { width: 1280, height: 800 };
+const THEMES = ['light', 'dark'] as const;
+
+/** Runs in the page. Names what is too small to tap, cut off at a side, or out of reach. */
+function layoutFaults() {
+  const CONTROLS =
+    'button, a, input, textarea, [role=radio], [role=switch], [role=checkbox], [role=slider], [role=link]';
+  const scrolls = (element: Element | null, axis: 'overflowX' | 'overflowY'): boolean =>
+    element !== null &&
+    (/auto|scroll/.test(getComputedStyle(element)[axis]) || scrolls(element.parentElement, axis));
+  const faults: string[] = [];
+  for (const element of document.querySelectorAll(`${CONTROLS}, [dir=auto]`)) {
+    if (!element.checkVisibility() || element.closest('[inert]')) continue;
+    const box = element.getBoundingClientRect();
+    const frame = (element.closest('[role=main]') ?? document.body).getBoundingClientRect();
+    const name = element.ariaLabel ?? element.textContent;
+    const cell = element.closest('[data-testid=video-row]');
+    const key = element.parentElement?.closest('button')?.getBoundingClientRect() ?? box;
+    const found = {
+      'is under 48 px': element.matches(CONTROLS) && Math.min(box.width, box.height) < 47.5,
+      'runs off the side':
+        (box.left < -0.5 || box.right > innerWidth + 0.5) && !scrolls(element, 'overflowX'),
+      'spills out of its key': box.left < key.left - 1 || box.right > key.right + 1,
+      'cannot be scrolled to': box.bottom > frame.bottom + 0.5 && !scrolls(element, 'overflowY'),
+      'is taller than its place in the list':
+        cell !== null && cell.clientHeight > (cell.parentElement?.clientHeight ?? 0) + 1,
+    };
+    for (const [fault, is] of Object.entries(found)) if (is) faults.push(`"${name}" ${fault}`);
+  }
+  return faults;
+}
+
+function nextFrames(page: Page) {
+  return page.evaluate(
+    () => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))),
+  );
+}
+
+export async function screenshot(page: Page, name: string) {
+  if (!process.env.SCREENSHOTS) return;
+  await page.mouse.move(0, 0);
+  // Time for the artwork that has just come into view.
+  await page.waitForTimeout(150);
+  await page.screenshot({ path: `${process.env.SCREENSHOTS}/${name}.png` });
+}
+
+export async function checkLayout(page: Page, name: string) {
+  await nextFrames(page);
+  await expect
+    .configure({ soft: true })
+    .poll(() => page.evaluate(layoutFaults), { message: name, timeout: 3000 })
+    .toEqual([]);
+}
+
+/** Checks what is showing with axe in both themes, and its layout on the smallest phone. */
+export async function audit(page: Page, name: string) {
+  for (const colorScheme of THEMES) {
+    await page.emulateMedia({ colorScheme });
+    await expect(page.locator('html')).toHaveCSS('color-scheme', colorScheme);
+    const { violations } = await new AxeBuilder({ page })
+      .options({ resultTypes: ['violations'] })
+      .setLegacyMode()
+      .analyze();
+    const findings = violations
+      .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+      .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 120)}`));
+    expect.soft(findings, `${name}, ${colorScheme}`).toEqual([]);
+
+    for (const size of process.env.SCREENSHOTS ? [SMALL_PHONE, DESKTOP, PHONE] : []) {
+      await page.setViewportSize(size);
+      await nextFrames(page);
+      await screenshot(page, `${size.width}-${colorScheme}/${name}`);
+    }
+  }
+  await page.setViewportSize(SMALL_PHONE);
+  await checkLayout(page, name);
+  await page.setViewportSize(PHONE);
+}
