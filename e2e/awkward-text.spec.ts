@@ -131,7 +131,7 @@ for (const [kind, text] of Object.entries(AWKWARD)) {
     await page.goto('/library');
     await app.button('New folder').click();
     await library.enterName(shortName);
-    await expect(app.button(/, folder, /)).toBeVisible();
+    await expect(app.button(/, folder$/)).toBeVisible();
     await check('library');
     for (const path of ['/', '/search', '/favorites', '/bookmarks', '/recent', '/duplicates'])
       await visit(path);

@@ -5,7 +5,7 @@ export const AWKWARD = {
   markup: '<img src=x onerror="window.ran=1"><b id=injected>&amp;</b>',
   quotes: `"); DROP TABLE x;-- 'a' \`b\` \\ %s $& {0} %_`,
   emoji: '👨‍👩‍👧‍👦🏳️‍🌈🎶'.repeat(4),
-  'right-to-left': 'أغنية الليل ‮שיר לילה (2024) abc',
+  'right-to-left': 'أغنية الليل \u202eשיר לילה (2024) abc',
   '1,000 letters': 'W'.repeat(1000),
   '1,000 characters of words': 'Long night '.repeat(91).trim(),
 };
