@@ -52,6 +52,7 @@ test('a Takeout zip is imported, its details are filled in, and a dead video is 
   await app.screenshot('import-replacement');
   await app.button(`Use ${secondSong.title}`).click();
   await expect(app.text('Replaced in your playlists')).toBeVisible();
+  await expect(page).toHaveURL(/library\/playlist/);
   await page.reload();
   await expect(app.rows()).toContainText([thirdSong.title, secondSong.title, song.title]);
 });

@@ -13,7 +13,7 @@ function shownHistory(page: Page) {
   return history(page).evaluateAll((rows) =>
     rows
       .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
-      .map((row) => row.textContent),
+      .map((row) => row.textContent.trim()),
   );
 }
 

@@ -63,7 +63,8 @@ function TrackRow({ track }: { track: DeezerTrack }): ReactElement {
   const { title, artist, durationSec } = track;
   return (
     <Row
-      aria-label={`Play ${title}`}
+      aria-label={`Play ${title}, ${artist}`}
+      more={durationSec ? formatClock(durationSec) : null}
       title={title}
       detail={durationSec ? `${artist} · ${formatClock(durationSec)}` : artist}
       lines={2}
