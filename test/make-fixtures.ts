@@ -1,0 +1,89 @@
+// Writes the current formats to test/fixtures. Run it when a release changes either of them:
+//   npm run test:unit -- --selectProjects Android --testMatch '**/make-fixtures.ts'
+import { rmSync, writeFileSync } from 'node:fs';
+import { CREATORS, PLAYLISTS, VIDEOS, type StandInCreator } from '@e2e/stand-ins/catalogue';
+import { waitFor } from '@testing-library/react-native';
+import { sql } from 'kysely';
+import type { Session } from '@/core/session';
+import { themeSetting } from '@/core/theme-slice';
+import { banCreator } from '@/db/bans';
+import { addFavorites } from '@/db/favorites';
+import { MIGRATIONS } from '@/db/migrations';
+import { retireUser } from '@/db/retirements';
+import { createGuest } from '@/db/users';
+import { exportBackup } from '@/features/backup/format';
+import { saveBookmark } from '@/features/bookmarks/queries';
+import { markDistinct } from '@/features/duplicates/queries';
+import { feedRefresher } from '@/features/following/feed-refresher';
+import { storeImport } from '@/features/import/store-import';
+import { createFolder } from '@/features/library/data/organise';
+import { loadLyrics } from '@/features/lyrics/load-lyrics';
+import { matchTrack } from '@/features/recommendations';
+import { listHistory, recordSearch, setPinned } from '@/features/search/history';
+import { saveCreatorSpeed } from '@/playback/memory/creator-speeds';
+import { nativePlayer, startHeadless } from './app';
+import { addPlaylist } from './library';
+import { readTables } from './stored-data';
+
+const asCreator = ({ id, name }: StandInCreator) => ({ creatorId: id, name, avatarUrl: null });
+
+async function fillLibrary(session: Session) {
+  const { store, catalogue, playback, settings } = session;
+  const find = async ({ title }: { title: string }) =>
+    (await catalogue.searchVideos(title, 'all')).items[0];
+  const [song, second, duet, podcast, sponsored] = await Promise.all(
+    [VIDEOS.song, VIDEOS.secondSong, VIDEOS.collaboration, VIDEOS.podcast, VIDEOS.sponsored].map(
+      find,
+    ),
+  );
+
+  await settings.set(themeSetting, 'dark');
+  const folderId = await store.write(createFolder, 'Evenings');
+  await addPlaylist(store, 'Night 🌙 夜', [second, song, duet, second], folderId);
+  await store.write(addFavorites, [duet]);
+  await store.write(saveBookmark, { video: podcast, positionSec: 1843, note: 'On “hiss”' });
+  await store.write(markDistinct, [song.videoId, second.videoId]);
+  await store.write(banCreator, asCreator(CREATORS.books));
+  await store.write(saveCreatorSpeed, asCreator(CREATORS.talk), 1.5);
+  await recordSearch(session, 'jazz');
+  await store.write(setPinned, (await store.read(listHistory))[0].id, true);
+  await recordSearch(session, 'rock');
+  await loadLyrics(session, song);
+  await matchTrack(session, { title: 'Phase Shift', artist: CREATORS.sine.name, durationSec: 240 });
+
+  const tracks = [{ title: 'Day Drive', artist: 'Nobody', durationSec: 200 }];
+  await store.write(storeImport, {
+    playlists: [{ name: 'Brought along', fileName: 'list.csv', videos: [song], tracks }],
+    creators: [asCreator(CREATORS.sine)],
+    links: [{ playlistId: PLAYLISTS.long.id, name: PLAYLISTS.long.title }],
+  });
+  await feedRefresher(session).refreshAll();
+
+  playback.playAll([podcast, sponsored, song]);
+  await waitFor(() => expect(nativePlayer().playing).toBe(true));
+  nativePlayer().advance(400);
+  playback.pause();
+}
+
+test('the fixtures are written with rows in every table', async () => {
+  const { app, session } = await startHeadless();
+  const { database, clock } = app.device;
+  await fillLibrary(session);
+  await database.write(async (db) => {
+    const { userId } = session.store;
+    const guestId = await createGuest(db, clock());
+    await retireUser(db, guestId, { mergesInto: userId });
+  });
+
+  const file = `test/fixtures/library-${MIGRATIONS.length}.db`;
+  await waitFor(
+    async () => {
+      rmSync(file, { force: true });
+      await database.read((db) => sql`vacuum into ${file}`.execute(db));
+      expect(readTables(file).filter(({ rows }) => rows.length === 0)).toEqual([]);
+    },
+    { timeout: 20_000 },
+  );
+  const backup = await session.store.read(exportBackup);
+  writeFileSync(`test/fixtures/backup-${JSON.parse(backup).version}.json`, backup);
+});
