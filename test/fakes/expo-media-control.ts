@@ -23,7 +23,7 @@ const OFF = {
 
 export const lockScreen = {
   ...OFF,
-  fetchArtwork: async (_uri: string): Promise<unknown> => undefined,
+  fetchArtwork: (async () => undefined) as (uri: string) => Promise<unknown>,
   press(command: string, data?: object) {
     if (!lockScreen.capabilities.includes(command))
       throw new Error(`There is no ${command} button`);
