@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { VIDEOS } from './stand-ins/catalogue';
 import { App } from './support/app';
+import { audit } from './support/audit';
 import { expect, test } from './support/test';
 
 async function favoriteASong(app: App) {
@@ -70,7 +71,7 @@ test('a damaged database is replaced by the last snapshot', async ({ app, page }
   await expect.poll(() => damageDatabase(page).catch(() => false)).toBe(true);
   await page.goto('/');
   await expect(app.text('Your library could not be opened')).toBeVisible();
-  await app.screenshot('recovery');
+  await audit(page, 'failing-recovery');
   await app.button('Restore the snapshot').click();
   await expect(app.button('Settings')).toBeVisible();
   await expectTheFavorite(app);

@@ -1,5 +1,6 @@
 import { VIDEOS } from './stand-ins/catalogue';
 import { EMBED_LOADS } from './stand-ins/embed';
+import { audit } from './support/audit';
 import {
   embedFrame,
   embedMedia,
@@ -31,7 +32,7 @@ test('a stream refused at 40 s carries on from there in the embed', async ({
   expect((await app.media()).paused).toBe(true);
   await expectEmbedUncovered(page);
   await expect(page.getByRole('radio', { name: 'Audio' })).toHaveCount(0);
-  await app.screenshot('fallback-player');
+  await audit(page, 'full-fallback');
 
   standIns.reset();
   await app.button('Try again now').click();

@@ -114,7 +114,7 @@ export function PlayerScreen(): ReactElement {
             <Tool key={order} video={video} />
           ))}
         </View>
-        <UpNext />
+        <UpNext isShort={isShort} />
       </ScrollView>
     </Screen>
   );

@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { useRedux } from '@/core/redux';
 import { displayTitle } from '@/domain/video';
 import { Text } from '@/ui/Text';
-import { space } from '@/ui/theme';
+import { space, TOUCH_TARGET } from '@/ui/theme';
 
-/** The Player's last line. Toasts land here, where they cover no key. */
-export function UpNext(): ReactElement {
+/** The Player's last line. Where there is room, it is tall enough that a toast on it covers no key. */
+export function UpNext({ isShort }: { isShort: boolean }): ReactElement {
   const { upNext, repeat } = useRedux((state) => state.playback);
   const line =
     repeat === 'one'
@@ -15,7 +15,7 @@ export function UpNext(): ReactElement {
         ? `Up next: ${displayTitle(upNext)}`
         : 'Nothing follows in the queue';
   return (
-    <View style={styles.line}>
+    <View style={[styles.line, !isShort && styles.tall]}>
       <Text variant="detail" tone="muted" numberOfLines={1} style={styles.text}>
         {line}
       </Text>
@@ -25,10 +25,10 @@ export function UpNext(): ReactElement {
 
 const styles = StyleSheet.create({
   line: {
-    minHeight: '6.5%',
     justifyContent: 'center',
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,
   },
+  tall: { minHeight: TOUCH_TARGET + space.md },
   text: { textAlign: 'center' },
 });
