@@ -9,4 +9,4 @@ export const Path = 'path';
 export const Polygon = 'polygon';
 export const Polyline = 'polyline';
 export const Rect = 'rect';
-export default Svg;
+export default 'svg';
