@@ -3,7 +3,8 @@ import {
   ageInDays,
   avatarOf,
   handleOf,
-  type Creators, type StandInCreator,
+  type Creators,
+  type StandInCreator,
   type StandInPlaylist,
   type StandInVideo,
 } from './catalogue';

@@ -13,7 +13,6 @@ export const LIBRARIES: Record<string, readonly string[]> = {
     'fast-xml-parser',
     'fflate',
     'hono',
-    'html-entities',
     'kysely',
     'kysely-expo',
     'p-limit',
