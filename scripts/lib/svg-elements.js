@@ -9,4 +9,3 @@ export const Path = 'path';
 export const Polygon = 'polygon';
 export const Polyline = 'polyline';
 export const Rect = 'rect';
-export default 'svg';

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import Svg, { Circle, Line } from 'react-native-svg';
+import { Circle, Line, Svg } from 'react-native-svg';
 import { usePalette } from '@/ui/theme';
 
 const MARKS = Array.from({ length: 41 }, (_, index) => -135 + index * 6.75);

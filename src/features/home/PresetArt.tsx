@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import Svg, { Polyline } from 'react-native-svg';
+import { Polyline, Svg } from 'react-native-svg';
 import type { Preset } from './presets';
 
 const POINTS = 160;
