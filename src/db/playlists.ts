@@ -111,7 +111,7 @@ export async function restoreItems(
   await sql`
     insert into playlist_items (id, user_id, playlist_id, video_id, position, added_at)
     select value ->> 0, ${userId}, value ->> 1, value ->> 2, value ->> 3, value ->> 4
-    from json_each(${JSON.stringify(rows)})
+    from jsonb_each(${JSON.stringify(rows)})
     where value ->> 1 in (select id from playlists where user_id = ${userId})
     on conflict do nothing
   `.execute(db);

@@ -65,7 +65,7 @@ export async function saveVideos(
       thumbnail_url, kind, is_live, search_text, fetched_at)
     select ${userId}, value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4,
       value ->> 5, value ->> 6, value ->> 7, value ->> 8, ${fetched ? now : null}
-    from json_each(${JSON.stringify(rows)}) where true
+    from jsonb_each(${JSON.stringify(rows)}) where true
     on conflict do update set
       title = iif(${first}.title = '', ${second}.title, ${first}.title),
       search_text = iif(${first}.title = '', ${second}.search_text, ${first}.search_text),

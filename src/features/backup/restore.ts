@@ -140,7 +140,7 @@ async function insertRows(
   await sql`
     insert into ${sql.raw(name)} (user_id, ${sql.raw(columns.join(', '))})
     select ${userId}, ${sql.raw(columns.map((_, index) => `value ->> ${index}`).join(', '))}
-    from json_each(${JSON.stringify(rows)}) where true
+    from jsonb_each(${JSON.stringify(rows)}) where true
     on conflict do ${sql.raw(condition ? `update set ${takeFromFile.join(', ')} where ${condition}` : 'nothing')}
   `.execute(db);
 }

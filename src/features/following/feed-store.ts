@@ -128,7 +128,7 @@ export async function saveReplies(scope: Scope, replies: readonly FeedReply[]): 
     insert or ignore into feed_items
       (user_id, creator_id, video_id, published_at, is_dated, video, fetched_at)
     select ${userId}, value ->> 0, value ->> 1, value ->> 2, value ->> 3, value -> 4, ${now}
-    from json_each(${JSON.stringify(rows)})
+    from jsonb_each(${JSON.stringify(rows)})
   `.execute(db);
   await saveCreators(
     scope,

@@ -94,7 +94,7 @@ async function storePlaylist(
     await sql`
       insert into import_tracks (user_id, playlist_id, title, artist, duration_sec, state)
       select ${userId}, ${id}, value ->> 0, value ->> 1, value ->> 2, 'waiting'
-      from json_each(${JSON.stringify(rows)})
+      from jsonb_each(${JSON.stringify(rows)})
     `.execute(db);
     onStored(tracks.length);
   }

@@ -139,7 +139,7 @@ async function writeItems(
     insert or replace into queue_items
       (user_id, position, video_id, origin, unshuffled_position, source_playlist_id)
     select ${userId}, value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4
-    from json_each(${JSON.stringify(rows)})
+    from jsonb_each(${JSON.stringify(rows)})
   `.execute(db);
 }
 
