@@ -1,12 +1,18 @@
-import { sql, type Selectable } from 'kysely';
+import { sql, type RawBuilder, type Selectable } from 'kysely';
 import type { UnplayableReason } from '@/domain/failure';
 import { fold } from '@/domain/text';
 import type { Video } from '@/domain/video';
-import type { Schema } from './schema';
+import type { Schema, TableName } from './schema';
 import type { Scope } from './user-store';
 
 export interface StoredVideo extends Video {
   unplayable: UnplayableReason | null;
+}
+
+/** The condition for joining `videos`. Each user has their own rows, so the id is not enough. */
+export function isVideoOf(table: TableName): RawBuilder<boolean> {
+  const other = sql.table(table);
+  return sql<boolean>`videos.user_id = ${other}.user_id and videos.video_id = ${other}.video_id`;
 }
 
 /** Select these from a join with `videos`, and pass each row to `toVideo`. */

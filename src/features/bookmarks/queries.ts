@@ -1,6 +1,6 @@
 import { newId } from '@/db/ids';
 import type { Scope } from '@/db/user-store';
-import { saveVideos, toVideo, VIDEO_COLUMNS, type StoredVideo } from '@/db/videos';
+import { isVideoOf, saveVideos, toVideo, VIDEO_COLUMNS, type StoredVideo } from '@/db/videos';
 import type { Video } from '@/domain/video';
 
 export interface Bookmark {
@@ -22,11 +22,7 @@ export function checkNote(note: string): string | null {
 export async function readBookmarks({ db, userId }: Scope, videoId?: string): Promise<Bookmark[]> {
   const rows = await db
     .selectFrom('bookmarks')
-    .innerJoin('videos', (join) =>
-      join
-        .onRef('videos.user_id', '=', 'bookmarks.user_id')
-        .onRef('videos.video_id', '=', 'bookmarks.video_id'),
-    )
+    .innerJoin('videos', (join) => join.on(isVideoOf('bookmarks')))
     .select(VIDEO_COLUMNS)
     .select(['position_sec', 'note', 'updated_at'])
     .where('bookmarks.user_id', '=', userId)
@@ -72,11 +68,7 @@ export async function readUnfinished({
 }: Scope): Promise<{ video: StoredVideo; positionSec: number }[]> {
   const rows = await db
     .selectFrom('resume_positions')
-    .innerJoin('videos', (join) =>
-      join
-        .onRef('videos.user_id', '=', 'resume_positions.user_id')
-        .onRef('videos.video_id', '=', 'resume_positions.video_id'),
-    )
+    .innerJoin('videos', (join) => join.on(isVideoOf('resume_positions')))
     .select(VIDEO_COLUMNS)
     .select('position_sec')
     .where('resume_positions.user_id', '=', userId)

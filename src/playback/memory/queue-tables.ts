@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import type { Flag } from '@/db/schema';
 import type { Scope } from '@/db/user-store';
-import { toVideo, VIDEO_COLUMNS } from '@/db/videos';
+import { isVideoOf, toVideo, VIDEO_COLUMNS } from '@/db/videos';
 import { createVideo } from '@/domain/video';
 import {
   createItem,
@@ -49,11 +49,7 @@ export async function readItems(
 ): Promise<QueueItem[]> {
   const rows = await db
     .selectFrom('queue_items')
-    .leftJoin('videos', (join) =>
-      join
-        .onRef('videos.user_id', '=', 'queue_items.user_id')
-        .onRef('videos.video_id', '=', 'queue_items.video_id'),
-    )
+    .leftJoin('videos', (join) => join.on(isVideoOf('queue_items')))
     .select(VIDEO_COLUMNS)
     .select(['queue_items.video_id as queued_id', 'position', 'origin'])
     .select(['unshuffled_position', 'source_playlist_id'])
