@@ -8,7 +8,7 @@ import { EmptyState } from '@/ui/states';
 import { FAVORITES_SOURCE } from './data/sources';
 import { summariseFavorites } from './data/summaries';
 import { ListScreen } from './ListScreen';
-import { exportAction } from './playlist-actions';
+import { exportAction } from './export-action';
 
 export function FavoritesScreen(): ReactElement {
   const session = useSession();

@@ -1,5 +1,4 @@
 import CopyX from 'lucide-react-native/icons/copy-x';
-import FileMusic from 'lucide-react-native/icons/file-music';
 import FolderIcon from 'lucide-react-native/icons/folder';
 import FolderInput from 'lucide-react-native/icons/folder-input';
 import FolderOutput from 'lucide-react-native/icons/folder-output';
@@ -8,7 +7,6 @@ import Import from 'lucide-react-native/icons/import';
 import ListEnd from 'lucide-react-native/icons/list-end';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Play from 'lucide-react-native/icons/play';
-import Share from 'lucide-react-native/icons/share';
 import Shuffle from 'lucide-react-native/icons/shuffle';
 import Trash from 'lucide-react-native/icons/trash';
 import { goTo } from '@/core/navigation';
@@ -20,15 +18,14 @@ import { countOf } from '@/domain/text';
 import type { Video } from '@/domain/video';
 import { startImport } from '@/features/import';
 import { playList, queueList } from '@/features/queue';
-import { shareFile } from '@/services/files/share-file';
 import { ask, showActions, type SheetAction } from '@/ui/dialogs';
 import type { Playable } from '@/ui/PlayKeys';
 import { showToast } from '@/ui/Toast';
 import { readEntries, videosOf } from './data/entries';
 import * as organise from './data/organise';
-import { playlistSource, type ListSource } from './data/sources';
+import { playlistSource } from './data/sources';
 import { listFolders, type Folder, type PlaylistSummary } from './data/summaries';
-import { EXPORT_FORMATS } from './export-formats';
+import { exportAction } from './export-action';
 import { askForName } from './prompts';
 import { offerUndo } from './undo';
 import { byName } from './wording';
@@ -87,21 +84,6 @@ function renameAction({ store }: Session, kind: NamedKind, { id, name }: Folder)
 export function duplicatesAction(playlistId?: string): SheetAction {
   const run = (): void => goTo('Duplicates', playlistId ? { playlistId } : {});
   return { label: 'Check duplicates', icon: CopyX, run };
-}
-
-/** It exports the whole list in its own order, however it is shown. */
-export function exportAction(session: Session, source: ListSource, name: string): SheetAction {
-  const actions = Object.entries(EXPORT_FORMATS).map(([extension, { label, mimeType, write }]) => ({
-    label,
-    icon: FileMusic,
-    async run(): Promise<void> {
-      const videos = videosOf(await session.store.read(readEntries, source));
-      const text = write({ name, videos, now: session.clock() });
-      await shareFile({ name: `${name}.${extension}`, mimeType, text });
-    },
-  }));
-  const run = (): void => showActions({ title: 'Export as', subtitle: name, actions });
-  return { label: 'Export', icon: Share, run };
 }
 
 async function chooseFolder(session: Session, playlist: PlaylistSummary): Promise<void> {

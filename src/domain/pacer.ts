@@ -1,0 +1,21 @@
+const SLICE_MS = 40;
+
+/**
+ * Cuts long work into slices, so that the screen can draw and answer in between:
+ * `if (pacer.isDue) await pacer.pause()`.
+ *
+ * A pause waits on a timer, which Android stops while the app is off the screen. A transaction
+ * must therefore work in pages of SQL, each of which is a pause of its own.
+ */
+export class Pacer {
+  private sliceStart = performance.now();
+
+  get isDue(): boolean {
+    return performance.now() - this.sliceStart >= SLICE_MS;
+  }
+
+  async pause(): Promise<void> {
+    await new Promise((resolve) => setTimeout(resolve));
+    this.sliceStart = performance.now();
+  }
+}
