@@ -1,5 +1,6 @@
 import { http, HttpResponse } from 'msw';
 import { VIDEOS } from './stand-ins/catalogue';
+import { outage } from './stand-ins/faults';
 import { ANY_STREAM, PICTURE_BYTES } from './stand-ins/media';
 import { expect, test } from './support/test';
 
@@ -80,6 +81,43 @@ test('a refused address is resolved once more', async ({ app, standIns }) => {
   await app.enterAsGuest();
   await app.searchAndPlay(VIDEOS.song.title);
   expect(lookUps()).toBe(2);
+});
+
+test('a short loss of the connection is not heard', async ({ app, standIns }) => {
+  const lost = outage(/gosq\/3\//, 'offline');
+  standIns.use(lost.handler);
+  await app.enterAsGuest();
+  await app.searchAndPlay(VIDEOS.song.title);
+  await expect.poll(() => lost.hits).toBeGreaterThan(0);
+  lost.mend();
+  await expect.poll(() => standIns.requestsTo(/gosq\/4\//)).toHaveLength(1);
+  await app.expectSound();
+  expect(standIns.requestsTo(/\/player/)).toHaveLength(1);
+});
+
+test('a seek that overtakes another is no failure', async ({ app, standIns }) => {
+  const slow = outage(/gosq\/2\d\//, 'hang');
+  standIns.use(slow.handler);
+  await app.enterAsGuest();
+  await app.searchAndPlay(VIDEOS.song.title);
+  await app.openPlayer();
+  await app.seekTo(0.7);
+  await expect.poll(() => slow.hits).toBeGreaterThan(0);
+  await app.seekTo(0.3);
+  await app.expectSound();
+  expect(standIns.requestsTo(/\/player/)).toHaveLength(1);
+});
+
+test('sound needs four requests, and none is made before the tap', async ({ app, standIns }) => {
+  standIns.use(outage(/gosq\/[1-9]/, 'hang').handler);
+  const needed = () => standIns.requestsTo(/\/player|index\.m3u8|gosq\/0\//);
+  await app.enterAsGuest();
+  await app.search(VIDEOS.song.title);
+  await expect(app.row(VIDEOS.song.title)).toBeVisible();
+  expect(needed()).toEqual([]);
+  await app.tapRow(VIDEOS.song.title);
+  await app.expectSound();
+  expect(needed()).toHaveLength(4);
 });
 
 test('a private video says so', async ({ app, standIns }) => {

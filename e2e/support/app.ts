@@ -86,7 +86,7 @@ export class App {
       .locator('video')
       .first()
       .evaluate((element: HTMLVideoElement) => ({
-        src: element.currentSrc,
+        src: element.dataset.stream,
         time: element.currentTime,
         paused: element.paused,
         muted: element.muted,

@@ -163,6 +163,11 @@ export class PlaybackController extends Sequencer {
     this.lookAhead();
   }
 
+  /** For a screen from which something is likely to be played soon. */
+  warmUp(): void {
+    this.io.engine.warmUp?.();
+  }
+
   /** For when the app leaves the screen, after which it can be killed without warning. */
   savePosition(): void {
     this.deck.savePosition();

@@ -41,6 +41,8 @@ export type EngineEvent =
 export interface Engine {
   readonly capabilities: EngineCapabilities;
   subscribe(listener: (event: EngineEvent) => void): Unsubscribe;
+  /** Does ahead of time whatever would delay the first `load` of any video. */
+  warmUp?(): void;
   load(request: LoadRequest): void;
   /** Does ahead of time whatever would delay a later `load` of this video. */
   prepare(video: Video): void;

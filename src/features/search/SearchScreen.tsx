@@ -24,7 +24,10 @@ export function SearchScreen(): ReactElement {
   const opener = useLinkOpener();
   const link = parseLink(text);
 
-  useEffect(() => session.catalogue.warmUp(), [session]);
+  useEffect(() => {
+    session.catalogue.warmUp();
+    session.playback.warmUp();
+  }, [session]);
 
   function type(next: string): void {
     setText(next);

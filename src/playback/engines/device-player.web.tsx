@@ -1,12 +1,39 @@
 import { createVideoPlayer, type VideoPlayer } from 'expo-video';
 import type Hls from 'hls.js';
 import { useLayoutEffect, useRef, useSyncExternalStore, type ReactElement } from 'react';
-import { PlayerPair, type PlayerSlot } from './player-pair';
+import { PlayerPair, type MediaSource, type PlayerSlot } from './player-pair';
 
 type WebPlayer = VideoPlayer & { mountVideoView(element: HTMLVideoElement): void };
 type WebSlot = PlayerSlot & { element: HTMLVideoElement };
 
+const SILENCE =
+  'data:audio/wav;base64,UklGRigAAABXQVZFZm10IBAAAAABAAEAQB8AAIA+AAACABAAZGF0YQQAAAAAAAAA';
+
 const parking = document.createElement('div');
+let library: typeof Hls | undefined;
+
+async function loadLibrary(): Promise<typeof Hls> {
+  return (library = (await import('hls.js')).default);
+}
+
+/**
+ * Firefox has no HLS of its own. Chromium's fetches the first segment twice, waits for the second,
+ * and fails to seek when picture and sound are separate.
+ */
+function playHls(Library: typeof Hls, source: MediaSource, element: HTMLVideoElement): Hls {
+  const hls = new Library({ startPosition: source.startSec || -1, backBufferLength: 60 });
+  hls.on(Library.Events.ERROR, (_name, { fatal, response }) => {
+    // The library retries for half a minute, which helps only while there is something to play.
+    const isHopeless =
+      response && (response.code === 403 || element.readyState < element.HAVE_FUTURE_DATA);
+    if (!fatal && !isHopeless) return;
+    hls.stopLoad();
+    element.dispatchEvent(new Event('error'));
+  });
+  hls.loadSource(source.uri);
+  hls.attachMedia(element);
+  return hls;
+}
 
 /**
  * On the web expo-video plays only through mounted elements, and its view reloads the source when
@@ -31,23 +58,27 @@ function createSlot(): WebSlot {
     const turn = ++latest;
     hls?.destroy();
     hls = undefined;
-    // Firefox has no HLS, and Chromium's fails to seek when picture and sound are separate.
-    const needsLibrary =
-      source?.contentType === 'hls' &&
-      (source.hasPicture || !element.canPlayType('application/vnd.apple.mpegurl'));
-    if (!needsLibrary) return player.replaceAsync(source?.uri ?? null);
+    // The element's own address for an HLS stream is a blob's, which says nothing.
+    element.dataset.stream = source?.uri ?? '';
+    if (source?.contentType !== 'hls') return player.replaceAsync(source?.uri ?? null);
 
-    await player.replaceAsync(null);
-    const { default: Library } = await import('hls.js');
-    if (turn !== latest) return;
-    hls = new Library({ startPosition: source.startSec || -1, backBufferLength: 60 });
-    hls.on(Library.Events.ERROR, (_name, { fatal }) => {
-      if (fatal) element.dispatchEvent(new Event('error'));
-    });
-    hls.loadSource(source.uri);
-    hls.attachMedia(element);
+    // Nothing is awaited if it can be helped, or React would draw before the request is sent.
+    void player.replaceAsync(null);
+    const Library = library ?? (await loadLibrary());
+    if (turn === latest) hls = playHls(Library, source, element);
   };
   return { player, element, replace };
+}
+
+let hasWarmedUp = false;
+
+function warmUp(): void {
+  if (hasWarmedUp) return;
+  hasWarmedUp = true;
+  // A failure shows when a stream is loaded.
+  loadLibrary().catch(() => undefined);
+  // It is never played. Chromium starts its audio process at the first sound that it loads.
+  new Audio(SILENCE).load();
 }
 
 let players: PlayerPair<WebSlot> | undefined;
@@ -56,7 +87,7 @@ export function devicePlayer(): PlayerPair<WebSlot> {
   if (players) return players;
   parking.hidden = true;
   document.body.append(parking);
-  players = new PlayerPair(createSlot);
+  players = new PlayerPair(createSlot, warmUp);
   // Extensions and assistive tools take the page's first media element for the one that plays.
   players.active.subscribe(({ element }) => parking.prepend(element));
   return players;

@@ -85,7 +85,12 @@ export class DirectEngine implements Engine {
     this.streams = new StreamCache(resolver, clock);
   }
 
+  warmUp(): void {
+    this.players.warmUp?.();
+  }
+
   load({ video, startSec, speed, view, play }: LoadRequest): void {
+    this.warmUp();
     this.status = null;
     if (this.upcoming?.videoId === video.videoId) this.upcoming = null;
     this.current = {

@@ -18,8 +18,11 @@ export interface PlayerSlot {
 export class PlayerPair<One extends PlayerSlot = PlayerSlot> {
   readonly active: Observable<One>;
   spare: One;
+  /** Loads what this platform's players need for their first stream. */
+  readonly warmUp?: () => void;
 
-  constructor(create: () => One) {
+  constructor(create: () => One, warmUp?: () => void) {
+    this.warmUp = warmUp;
     this.active = new Observable(create());
     this.spare = create();
   }

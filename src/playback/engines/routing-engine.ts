@@ -68,6 +68,10 @@ export class RoutingEngine implements Engine {
     return this.active.capabilities;
   }
 
+  warmUp(): void {
+    this.preferred().warmUp?.();
+  }
+
   load(request: LoadRequest): void {
     this.current = { ...request };
     this.hasDetails = false;
