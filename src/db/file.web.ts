@@ -37,7 +37,8 @@ function withRealErrors(sqlite: SQLiteDatabase): SQLiteDatabase {
   sqlite.prepareAsync = async (source) => {
     const statement = await prepare(source);
     const finalize = statement.finalizeAsync.bind(statement);
-    statement.finalizeAsync = () => finalize().catch(() => undefined);
+    // The worker takes messages in order, so nothing need wait for this one.
+    statement.finalizeAsync = async () => void finalize().catch(() => undefined);
     return statement;
   };
   return sqlite;

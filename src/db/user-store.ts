@@ -74,6 +74,15 @@ export class UserStore {
     return live as LiveQuery<Result>;
   }
 
+  /** The result of a live query that something else is watching. It starts none. */
+  peek<Args extends unknown[], Result>(
+    query: Operation<Args, Result>,
+    ...args: Args
+  ): QueryState<Result> {
+    const live = this.liveQueries.get(query)?.get(JSON.stringify(args));
+    return (live?.get() ?? {}) as QueryState<Result>;
+  }
+
   private scope(db: Db): Scope {
     return { db, userId: this.userId, now: this.clock() };
   }

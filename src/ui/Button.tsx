@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
+import { Dots } from './Dots';
 import { Icon, type Glyph } from './Icon';
 import { Text, type Tone } from './Text';
 import { radius, space, themedStyles, TOUCH_TARGET, usePalette } from './theme';
@@ -77,6 +78,15 @@ export function IconButton({
   return (
     <Touchable aria-label={label} style={[styles.iconButton, style]} {...rest}>
       <Icon glyph={icon} tone={tone} size={size} filled={filled} />
+    </Touchable>
+  );
+}
+
+/** Opens the menu of the row or card that it is on. */
+export function MenuKey({ title, ...rest }: TouchableProps & { title: string }): ReactElement {
+  return (
+    <Touchable aria-label={`Actions for ${title}`} style={useStyles().iconButton} {...rest}>
+      <Dots shape="menu" />
     </Touchable>
   );
 }

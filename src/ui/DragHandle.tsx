@@ -1,7 +1,6 @@
-import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import { createContext, useContext, type ReactElement } from 'react';
 import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
-import { Icon } from './Icon';
+import { Dots } from './Dots';
 import { TOUCH_TARGET } from './theme';
 import type { DragControls } from './use-row-drag';
 
@@ -12,7 +11,7 @@ export const DragRowContext = createContext<{
 } | null>(null);
 
 const KEY_STEPS: Record<string, number> = { ArrowUp: -1, ArrowDown: 1 };
-const GRIP = <Icon glyph={GripVertical} size={19} tone="muted" />;
+const GRIP = <Dots shape="grip" />;
 
 /** Moves the `ReorderList` row that it is in: by drag, by arrow key or by screen reader. */
 export function DragHandle({ label }: { label: string }): ReactElement | null {

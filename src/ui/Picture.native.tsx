@@ -16,3 +16,7 @@ export function Picture({ uri }: { uri: string }): ReactElement {
     />
   );
 }
+
+export async function forgetPictures(): Promise<void> {
+  await Image.clearMemoryCache();
+}

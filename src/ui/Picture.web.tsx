@@ -23,3 +23,6 @@ export function Picture({ uri }: { uri: string }): ReactElement {
     />
   );
 }
+
+/** The relay forbids a browser to keep any. */
+export async function forgetPictures(): Promise<void> {}

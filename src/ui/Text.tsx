@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Platform, Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 import { scaleText } from './font-scale';
 import { fonts } from './fonts';
-import { usePalette } from './theme';
+import { themedStyles } from './theme';
 
 export type Tone = 'text' | 'muted' | 'accentText' | 'onAccent' | 'danger' | 'ground';
 
@@ -19,11 +19,8 @@ const LARGEST_SCALE: Partial<Record<keyof typeof variants, number>> = {
 /** Takes no room. Without it a page's text runs one line's last word into the next one's first. */
 const WORD_BREAK = Platform.OS === 'web' ? ' ' : null;
 
-/** In a browser's row, text would otherwise be at least as wide as its longest word. */
-const SHRINKS = { minWidth: 0 };
-
 export function Text({ variant = 'body', tone = 'text', style, ...rest }: Props): ReactElement {
-  const color = usePalette()[tone];
+  const tones = useTones();
   // Headings are large already. Doubled, a word would not fit a line.
   const limit = rest.maxFontSizeMultiplier ?? LARGEST_SCALE[variant];
   return (
@@ -31,7 +28,7 @@ export function Text({ variant = 'body', tone = 'text', style, ...rest }: Props)
       <NativeText
         maxFontSizeMultiplier={limit}
         style={scaleText(
-          [variants[variant], SHRINKS, { color }, style],
+          [variants[variant], styles.shrinks, tones[tone], style],
           rest.allowFontScaling === false ? 1 : limit,
         )}
         {...rest}
@@ -40,6 +37,18 @@ export function Text({ variant = 'body', tone = 'text', style, ...rest }: Props)
     </>
   );
 }
+
+// In a browser's row, text would otherwise be at least as wide as its longest word.
+const styles = StyleSheet.create({ shrinks: { minWidth: 0 } });
+
+const useTones = themedStyles((colors) => ({
+  text: { color: colors.text },
+  muted: { color: colors.muted },
+  accentText: { color: colors.accentText },
+  onAccent: { color: colors.onAccent },
+  danger: { color: colors.danger },
+  ground: { color: colors.ground },
+}));
 
 const variants = StyleSheet.create({
   display: { fontFamily: fonts.panel, fontSize: 30, lineHeight: 35 },

@@ -1,4 +1,3 @@
-import { Image } from 'expo-image';
 import pLimit from 'p-limit';
 import type { Device, Session } from '@/core/session';
 import { deleteOldDatabases } from '@/db/open';
@@ -11,6 +10,7 @@ import {
 } from '@/db/retirements';
 import { eraseApiKey } from '@/features/api-key';
 import { eraseSnapshots, mergeLibrary } from '@/features/backup';
+import { forgetPictures } from '@/ui/Picture';
 import { showToast } from '@/ui/Toast';
 
 const inTurn = pLimit(1);
@@ -20,7 +20,7 @@ async function erase({ database }: Device, userId: string): Promise<void> {
   await eraseSnapshots(userId);
   await database.write((db) => deleteUserRows(db, userId));
   // Only now can work left over from the closed session save nothing more.
-  await Promise.all([eraseSnapshots(userId), eraseApiKey(userId), Image.clearMemoryCache()]);
+  await Promise.all([eraseSnapshots(userId), eraseApiKey(userId), forgetPictures()]);
   await database.read(scrubFile);
   await database.write((db) => endRetirement(db, userId));
 }

@@ -1,5 +1,4 @@
 import { FlashList } from '@shopify/flash-list';
-import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import FolderIcon from 'lucide-react-native/icons/folder';
 import ListMusic from 'lucide-react-native/icons/list-music';
 import { memo, type ReactElement } from 'react';
@@ -8,7 +7,7 @@ import { goTo } from '@/core/navigation';
 import { useSession } from '@/core/session';
 import { countOf } from '@/domain/text';
 import { VideoRow } from '@/features/videos';
-import { IconButton } from '@/ui/Button';
+import { MenuKey } from '@/ui/Button';
 import { showActions, type SheetAction } from '@/ui/dialogs';
 import { Row, type RowProps } from '@/ui/Row';
 import { Section } from '@/ui/Section';
@@ -16,21 +15,14 @@ import { space } from '@/ui/theme';
 import type { PlaylistSummary } from './data/summaries';
 import { sumTotals, type LibraryItem } from './library-items';
 import { Mosaic } from './Mosaic';
+import { openPlaylist } from './open-playlist';
 import { folderActions, playActions, showPlaylistMenu } from './playlist-actions';
 import { PlaylistRow } from './PlaylistRow';
 
 function menuProps(title: string, open: () => void): Partial<RowProps> {
   return {
     onLongPress: open,
-    trailing: (
-      <IconButton
-        label={`Actions for ${title}`}
-        icon={EllipsisVertical}
-        size={19}
-        tone="muted"
-        onPress={open}
-      />
-    ),
+    trailing: <MenuKey title={title} onPress={open} />,
   };
 }
 
@@ -44,7 +36,7 @@ const ItemRow = memo(
         return (
           <PlaylistRow
             playlist={item.playlist}
-            onPress={() => goTo('Playlist', { id: item.key })}
+            onPress={() => openPlaylist(session, item.key)}
             {...menuProps(item.playlist.name, () => showPlaylistMenu(session, item.playlist))}
           />
         );
@@ -76,7 +68,7 @@ const ItemRow = memo(
         const open = ({ id, name }: PlaylistSummary): SheetAction => ({
           label: `Open ${name}`,
           icon: ListMusic,
-          run: () => goTo('Playlist', { id }),
+          run: () => openPlaylist(session, id),
         });
         const { video, isFavorite } = item.found;
         const places = [isFavorite && 'Favorites', ...item.playlists.map(({ name }) => name)];

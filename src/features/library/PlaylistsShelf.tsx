@@ -11,6 +11,7 @@ import { Touchable } from '@/ui/Touchable';
 import { listPlaylists } from './data/summaries';
 import { useQueryInFocus } from './hooks';
 import { Mosaic } from './Mosaic';
+import { openPlaylist } from './open-playlist';
 import { showPlaylistMenu } from './playlist-actions';
 
 const CARD_WIDTH = 112;
@@ -28,7 +29,7 @@ export function PlaylistsShelf(): ReactElement | null {
             key={playlist.id}
             aria-label={`Open ${playlist.name}`}
             more={countOf(playlist.count, 'song')}
-            onPress={() => goTo('Playlist', { id: playlist.id })}
+            onPress={() => openPlaylist(session, playlist.id)}
             onLongPress={() => showPlaylistMenu(session, playlist)}
             style={styles.card}
           >

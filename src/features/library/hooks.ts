@@ -25,7 +25,7 @@ export function useQueryInFocus<Args extends unknown[], Result>(
   ...args: Args
 ): QueryState<Result> {
   const { store } = useSession();
-  const [state, setState] = useState<QueryState<Result>>({});
+  const [state, setState] = useState(() => store.peek(query, ...args));
   const key = JSON.stringify(args);
   useFocusEffect(
     useCallback(() => {

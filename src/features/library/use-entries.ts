@@ -1,9 +1,10 @@
 import { useCallback, useMemo, useState } from 'react';
 import { useObservable } from '@/core/hooks';
 import { useSession } from '@/core/session';
+import type { LiveQuery, UserStore } from '@/db/user-store';
 import type { Failure } from '@/domain/failure';
 import type { Rows } from '@/ui/ReorderList';
-import { stretchReader, type Arrangement, type Entry } from './data/entries';
+import { AS_STORED, stretchReader, type Arrangement, type Entry } from './data/entries';
 import type { ListSource } from './data/sources';
 import { useQueryInFocus } from './hooks';
 import { leavingKeys } from './leaving';
@@ -18,6 +19,13 @@ function pagesAround(first: number, end: number): { first: number; end: number }
   };
 }
 
+const FIRST_PAGES = pagesAround(0, 0);
+
+/** What `useEntries` reads first for a playlist. */
+export function firstEntries(store: UserStore, playlistId: string): LiveQuery<unknown> {
+  return store.live(stretchReader(AS_STORED), playlistId, FIRST_PAGES.first, FIRST_PAGES.end);
+}
+
 interface Entries {
   rows: Rows<Entry> | undefined;
   failure: Failure | undefined;
@@ -26,9 +34,14 @@ interface Entries {
 
 /** A live list of any length, of which only the rows near the screen are in memory. */
 export function useEntries(source: ListSource, arrangement: Arrangement): Entries {
-  const [range, setRange] = useState(() => pagesAround(0, 0));
-  const read = useMemo(() => stretchReader(source, arrangement), [source, arrangement]);
-  const { data, failure } = useQueryInFocus(read, range.first, range.end);
+  const [range, setRange] = useState(FIRST_PAGES);
+  const read = useMemo(() => stretchReader(arrangement), [arrangement]);
+  const { data, failure } = useQueryInFocus(
+    read,
+    source.playlistId ?? null,
+    range.first,
+    range.end,
+  );
 
   const leaving = useObservable(leavingKeys(useSession()));
   const rows = useMemo(() => {

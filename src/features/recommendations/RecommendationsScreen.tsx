@@ -1,5 +1,4 @@
 import { FlashList } from '@shopify/flash-list';
-import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
@@ -7,7 +6,7 @@ import { goTo } from '@/core/navigation';
 import { formatClock } from '@/domain/time';
 import { trackKey } from '@/domain/track';
 import type { DeezerTrack } from '@/services/deezer/deezer';
-import { Button, IconButton } from '@/ui/Button';
+import { Button, IconButton, MenuKey } from '@/ui/Button';
 import { Row } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
 import { Inset } from '@/ui/Section';
@@ -80,13 +79,7 @@ function TrackRow({ track }: { track: DeezerTrack }): ReactElement {
             tone="muted"
             onPress={add}
           />
-          <IconButton
-            label={`Actions for ${title}`}
-            icon={EllipsisVertical}
-            size={19}
-            tone="muted"
-            onPress={showMenu}
-          />
+          <MenuKey title={title} onPress={showMenu} />
         </>
       }
     />

@@ -1,10 +1,9 @@
 import AudioLines from 'lucide-react-native/icons/audio-lines';
-import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSession } from '@/core/session';
 import { displayTitle, type Video } from '@/domain/video';
-import { IconButton } from '@/ui/Button';
+import { MenuKey } from '@/ui/Button';
 import type { SheetAction } from '@/ui/dialogs';
 import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
@@ -97,13 +96,7 @@ export const VideoRow = memo(function VideoRow({
           isPlayed={showsPlayed}
         />
       </Touchable>
-      <IconButton
-        label={`Actions for ${title}`}
-        icon={EllipsisVertical}
-        size={19}
-        tone="muted"
-        onPress={showMenu}
-      />
+      <MenuKey title={title} onPress={showMenu} />
       {trailing}
     </View>
   );

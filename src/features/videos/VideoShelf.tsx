@@ -1,9 +1,8 @@
-import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import type { ReactElement, ReactNode } from 'react';
 import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSession } from '@/core/session';
 import { displayTitle, type Video } from '@/domain/video';
-import { IconButton } from '@/ui/Button';
+import { MenuKey } from '@/ui/Button';
 import type { SheetAction } from '@/ui/dialogs';
 import { Text } from '@/ui/Text';
 import { space, TOUCH_TARGET } from '@/ui/theme';
@@ -68,14 +67,7 @@ export function VideoCard({ video, detail, actions }: CardProps): ReactElement {
           isDimmed={Boolean(dimmedBecause)}
         />
       </Touchable>
-      <IconButton
-        label={`Actions for ${title}`}
-        icon={EllipsisVertical}
-        size={17}
-        tone="muted"
-        onPress={showMenu}
-        style={styles.menu}
-      />
+      <MenuKey title={title} onPress={showMenu} style={styles.menu} />
     </View>
   );
 }

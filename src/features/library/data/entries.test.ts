@@ -8,7 +8,7 @@ import type { UserStore } from '@/db/user-store';
 import { saveVideos } from '@/db/videos';
 import { AS_STORED, readEntries, stretchReader, type Arrangement, type Entry } from './entries';
 import { searchSongs } from './search';
-import { FAVORITES_SOURCE, playlistSource } from './sources';
+import { playlistSource } from './sources';
 import { listPlaylists, summariseFavorites } from './summaries';
 
 const titles = (entries: Entry[]) => entries.map(({ video }) => video.title);
@@ -32,12 +32,12 @@ async function scansIn(store: UserStore, run: string[]) {
 test('the Library is one statement and a stretch two, and none passes over the items', async () => {
   const store = await openStore();
   const id = await addPlaylist(store, 'Night', songs(2000));
-  const read = stretchReader(playlistSource(id), AS_STORED);
+  const read = stretchReader(AS_STORED);
   const run = await statementsOf(async () => {
     const [summary] = await store.read(listPlaylists);
     expect(summary).toMatchObject({ count: 2000, durationSec: 360_000 });
     expect(summary.covers.map(({ videoId }) => videoId)).toEqual(songs(4).map((v) => v.videoId));
-    const { length, entries } = await store.read(read, 1998, 2050);
+    const { length, entries } = await store.read(read, id, 1998, 2050);
     expect([length, titles(entries)]).toEqual([2000, ['Song 1998', 'Song 1999']]);
   });
   expect(run).toHaveLength(3);
@@ -51,16 +51,16 @@ test('a removal from a sorted list does not sort it again, and an undo does', as
     'Night',
     [...'FEDCBA'].map((title) => song(title)),
   );
-  const read = stretchReader(playlistSource(id), { sort: 'title', filter: '' });
-  const { entries } = await store.read(read, 0, 3);
+  const read = stretchReader({ sort: 'title', filter: '' });
+  const { entries } = await store.read(read, id, 0, 3);
   const removed = await store.write(removeItems, [entries[1].key as number]);
   const run = await statementsOf(async () => {
-    const after = await store.read(read, 0, 3);
+    const after = await store.read(read, id, 0, 3);
     expect([after.length, titles(after.entries)]).toEqual([5, ['A', 'C', 'D']]);
   });
   expect(run.filter((statement) => statement.includes('order by'))).toEqual([]);
   await store.write(restoreItems, removed);
-  expect(titles((await store.read(read, 0, 3)).entries)).toEqual(['A', 'B', 'C']);
+  expect(titles((await store.read(read, id, 0, 3)).entries)).toEqual(['A', 'B', 'C']);
 });
 
 const MIXED = [
@@ -85,7 +85,7 @@ test.each<[Partial<Arrangement>, string[]]>([
   const store = await openStore();
   const source = playlistSource(await addPlaylist(store, 'Night', MIXED));
   const arrangement = { ...AS_STORED, ...change };
-  const { entries } = await store.read(stretchReader(source, arrangement), 0, 50);
+  const { entries } = await store.read(stretchReader(arrangement), source.playlistId, 0, 50);
   expect(titles(entries)).toEqual(expected);
   expect(await store.read(readEntries, source, arrangement)).toEqual(entries);
 });
@@ -94,7 +94,7 @@ test('favorites are newest first, hold a video once, and come back in place', as
   let now = 1000;
   const store = await openStore(() => (now += 100));
   const shown = async () =>
-    titles((await store.read(stretchReader(FAVORITES_SOURCE, AS_STORED), 0, 50)).entries);
+    titles((await store.read(stretchReader(AS_STORED), null, 0, 50)).entries);
   await store.write(addFavorites, [song('A'), song('B')]);
   await store.write(addFavorites, [song('C'), song('B')]);
   const removed = await store.write(removeFavorites, [song('A').videoId]);

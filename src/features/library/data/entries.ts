@@ -3,7 +3,7 @@ import { anyOf } from '@/db/playlists';
 import type { Operation, Scope } from '@/db/user-store';
 import { toVideo, VIDEO_COLUMNS, type StoredVideo } from '@/db/videos';
 import { videoMatches } from './search';
-import type { EntryKey, ListSource } from './sources';
+import { FAVORITES_SOURCE, playlistSource, type EntryKey, type ListSource } from './sources';
 
 export interface Entry {
   key: EntryKey;
@@ -94,49 +94,64 @@ interface Stretch {
   entries: Entry[];
 }
 
-export type StretchReader = Operation<[first: number, end: number], Stretch>;
+/** `playlistId` is null for Favorites. */
+export type StretchReader = Operation<
+  [playlistId: string | null, first: number, end: number],
+  Stretch
+>;
+
+function sourceOf(playlistId: string | null): ListSource {
+  return playlistId === null ? FAVORITES_SOURCE : playlistSource(playlistId);
+}
+
+async function countOf({ db, userId }: Scope, source: ListSource): Promise<number> {
+  const { rows } = await sql<{ count: number }>`${source.countOf(userId)}`.execute(db);
+  return rows[0]?.count ?? 0;
+}
+
+const readAsStored: StretchReader = async (scope, playlistId, first, end) => {
+  const source = sourceOf(playlistId);
+  // The inner query skips along the index alone, and only its rows are joined.
+  const keys = sql`(
+    select ${source.key} from ${source.table} where ${source.rowsOf(scope.userId)}
+    order by ${source.order} limit ${end - first} offset ${first}
+  )`;
+  const clauses = sql`where ${source.withKeys(scope.userId, keys)} order by ${source.order}`;
+  const entries = await selectEntries(scope, source, clauses);
+  return { length: await countOf(scope, source), first, entries };
+};
+
+async function readByKeys(scope: Scope, source: ListSource, keys: EntryKey[]): Promise<Entry[]> {
+  const clauses = sql`where ${source.withKeys(scope.userId, anyOf(keys))}`;
+  const found = await selectEntries(scope, source, clauses);
+  const byKey = new Map(found.map((entry) => [entry.key, entry]));
+  return keys.flatMap((key) => byKey.get(key) ?? []);
+}
 
 /**
- * Reads a list a stretch at a time. In its own order that takes no pass over it. A sorted or
+ * Reads one list a stretch at a time. In its own order that takes no pass over it. A sorted or
  * filtered list is arranged once, as keys, and again only after a change outside the stretch.
  */
-export function stretchReader(source: ListSource, arrangement: Arrangement): StretchReader {
+export function stretchReader(arrangement: Arrangement): StretchReader {
+  if (isAsStored(arrangement)) return readAsStored;
   let held: { total: number; keys: EntryKey[] } | undefined;
 
-  async function readByKeys(scope: Scope, keys: EntryKey[]): Promise<Entry[]> {
-    const clauses = sql`where ${source.withKeys(scope.userId, anyOf(keys))}`;
-    const found = await selectEntries(scope, source, clauses);
-    const byKey = new Map(found.map((entry) => [entry.key, entry]));
-    return keys.flatMap((key) => byKey.get(key) ?? []);
-  }
-
-  return async (scope, first, end) => {
-    const counted = await sql<{ count: number }>`${source.countOf(scope.userId)}`.execute(scope.db);
-    const total = counted.rows[0]?.count ?? 0;
-
-    if (isAsStored(arrangement)) {
-      // The inner query skips along the index alone, and only its rows are joined.
-      const keys = sql`(
-        select ${source.key} from ${source.table} where ${source.rowsOf(scope.userId)}
-        order by ${source.order} limit ${end - first} offset ${first}
-      )`;
-      const clauses = sql`where ${source.withKeys(scope.userId, keys)} order by ${source.order}`;
-      return { length: total, first, entries: await selectEntries(scope, source, clauses) };
-    }
-
+  return async (scope, playlistId, first, end) => {
+    const source = sourceOf(playlistId);
+    const total = await countOf(scope, source);
     if (held) {
       const wanted = held.keys.slice(first, end);
-      const entries = await readByKeys(scope, wanted);
+      const entries = await readByKeys(scope, source, wanted);
       if (held.total - (wanted.length - entries.length) === total) {
         held.keys.splice(first, wanted.length, ...entries.map(({ key }) => key));
         held.total = total;
         const refill = held.keys.slice(first + entries.length, end);
-        if (refill.length > 0) entries.push(...(await readByKeys(scope, refill)));
+        if (refill.length > 0) entries.push(...(await readByKeys(scope, source, refill)));
         return { length: held.keys.length, first, entries };
       }
     }
     held = { total, keys: await readKeys(scope, source, arrangement) };
-    const entries = await readByKeys(scope, held.keys.slice(first, end));
+    const entries = await readByKeys(scope, source, held.keys.slice(first, end));
     return { length: held.keys.length, first, entries };
   };
 }

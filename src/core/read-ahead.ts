@@ -1,0 +1,25 @@
+import type { LiveQuery } from '@/db/user-store';
+
+/** The longest that a tap waits for a busy database. */
+const PATIENCE_MS = 120;
+
+/**
+ * Opens a screen once its queries have results, so that it is drawn once and whole. Drawing a
+ * skeleton first takes longer than the reads do.
+ */
+export function readAhead(queries: readonly LiveQuery<unknown>[], open: () => void): void {
+  let isOpen = false;
+  function openOnce(): void {
+    if (!isOpen) open();
+    isOpen = true;
+  }
+  function openIfRead(): void {
+    if (queries.every((query) => 'data' in query.get())) openOnce();
+  }
+  const stops = queries.map((query) => query.subscribe(openIfRead));
+  setTimeout(() => {
+    openOnce();
+    for (const stop of stops) stop();
+  }, PATIENCE_MS);
+  openIfRead();
+}
