@@ -1,4 +1,5 @@
 import { registerRootComponent } from 'expo';
-import { App } from '@/shell/App';
+import { App, start } from '@/shell/App';
 
+void start();
 registerRootComponent(App);

@@ -11,6 +11,16 @@ import { isDirectRouteFile } from './lib/direct-route.cjs';
 
 const SCRIPT_NAMES = '_expo/static/js/web/[name]-[hash]';
 const NEW_WORKER = "new Worker(new URL('./worker', window.location.href))";
+/** Each gets a script of its own, because a browser compiles scripts side by side. */
+const PARTS = [
+  'react-dom/client',
+  '@react-navigation/native',
+  '@shopify/flash-list',
+  'src/db/open.ts',
+  'src/shell/create-playback.ts',
+];
+/** Unused here, but reached in a way that hides this from esbuild. */
+const NEVER_RUN = /Animated(FlatList|SectionList)\.js$|[\\/]expo[\\/]devtools\.js$/;
 const EMPTY_MODULE = { contents: 'module.exports = {};' };
 
 const [folder, ...flags] = process.argv.slice(2);
@@ -75,6 +85,7 @@ function setup({ onLoad, onResolve }) {
   // expo-font imports it for rendering on a server.
   onResolve({ filter: /^node:async_hooks$/ }, () => ({ path: 'nothing', namespace: 'empty' }));
   onLoad({ filter: /./, namespace: 'empty' }, () => EMPTY_MODULE);
+  onLoad({ filter: NEVER_RUN }, () => EMPTY_MODULE);
   onLoad({ filter: /expo-sqlite.web.SQLiteModule\.ts$/ }, (file) => {
     const source = readFileSync(file.path, 'utf8');
     assert(source.includes(NEW_WORKER), 'expo-sqlite starts its worker in a new way.');
@@ -102,6 +113,7 @@ function shareReact({ onLoad, onResolve }) {
 }
 
 const [script, ...chunks] = await bundle('index.ts', {
+  entryPoints: ['index.ts', ...PARTS],
   format: 'esm',
   splitting: true,
   // Chromium then compiles on another thread as the script arrives, not at each first call.

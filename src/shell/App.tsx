@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useObservable } from '@/core/hooks';
 import { Observable } from '@/domain/emitter';
 import { toFailure, type Failure } from '@/domain/failure';
@@ -9,7 +9,7 @@ import { startApp, type RunningApp } from './start';
 // Outside React, so that playback outlives the screens when Android destroys the activity.
 const outcome = new Observable<{ app?: RunningApp; failure?: Failure } | null>(null);
 
-async function start(): Promise<void> {
+export async function start(): Promise<void> {
   outcome.set({});
   try {
     const app = await startApp();
@@ -26,9 +26,6 @@ async function start(): Promise<void> {
 
 export function App(): ReactElement | null {
   const { app, failure } = useObservable(outcome) ?? {};
-  useEffect(() => {
-    if (!outcome.get()) void start();
-  }, []);
   if (failure) return <RecoveryScreen failure={failure} onRetry={() => void start()} />;
   return app ? <Root app={app} /> : null;
 }

@@ -1,5 +1,4 @@
 import { DefaultTheme, NavigationContainer, type LinkingOptions } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactElement } from 'react';
 import type { ScreenEntry } from '@/core/feature';
 import { navigationRef, type RouteName, type RouteParams } from '@/core/navigation';
@@ -7,8 +6,8 @@ import { useReducedMotion } from '@/ui/motion';
 import { usePalette } from '@/ui/theme';
 import { FEATURES } from './features';
 import { ScreenBoundary } from './ScreenBoundary';
+import { Stack } from './stack';
 
-const Stack = createNativeStackNavigator<RouteParams>();
 const STILL = { animation: 'none' } as const;
 
 interface Props {

@@ -1,12 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Failure } from '@/domain/failure';
 import { Boundary } from '@/ui/Boundary';
 import { closeOverlays } from '@/ui/Overlay';
 import { Screen } from '@/ui/Screen';
 import { FailureState } from '@/ui/states';
 
-const NOT_SHOWN = new Failure('unexpected', { message: 'This screen could not be shown' });
+const NOT_SHOWN = { kind: 'unexpected', message: 'This screen could not be shown' } as const;
 
 /** A screen that throws keeps its Back key, and the music goes on. */
 export function ScreenBoundary({ children }: { children: ReactNode }): ReactElement {

@@ -1,4 +1,4 @@
-import type { CSSProperties, ReactElement } from 'react';
+import { useDeferredValue, type CSSProperties, type ReactElement } from 'react';
 
 const COVER: CSSProperties = {
   position: 'absolute',
@@ -8,10 +8,12 @@ const COVER: CSSProperties = {
 };
 
 /** A plain element: expo-image measures and animates each picture, which slows a list. */
-export function Picture({ uri }: { uri: string }): ReactElement {
+export function Picture({ uri }: { uri: string }): ReactElement | null {
+  // No picture arrives in time for the first frame, so asking for it waits too. A recycled row
+  // loses its last picture meanwhile.
+  if (useDeferredValue(uri, '') !== uri) return null;
   return (
     <img
-      // A recycled row must not show its last picture while the next one loads.
       key={uri}
       src={uri}
       alt=""

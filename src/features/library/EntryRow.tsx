@@ -23,14 +23,6 @@ interface Props {
   onToggle(key: EntryKey): void;
 }
 
-/** Each read makes new objects, so entries are compared by content. */
-function looksTheSame({ entry: before, ...old }: Props, { entry: after, ...next }: Props): boolean {
-  return (
-    (Object.keys(old) as (keyof typeof old)[]).every((name) => old[name] === next[name]) &&
-    (before === after || JSON.stringify(before) === JSON.stringify(after))
-  );
-}
-
 export const EntryRow = memo(function EntryRow({
   entry,
   commands,
@@ -69,7 +61,7 @@ export const EntryRow = memo(function EntryRow({
       onPress={() => onToggle(key)}
     />
   );
-}, looksTheSame);
+});
 
 // The picture and the title stay where a video row has them.
 const styles = StyleSheet.create({

@@ -26,6 +26,20 @@ export function firstEntries(store: UserStore, playlistId: string): LiveQuery<un
   return store.live(stretchReader(AS_STORED), playlistId, FIRST_PAGES.first, FIRST_PAGES.end);
 }
 
+/** Each read makes new objects. This gives back the last read's for entries that are the same. */
+function entryKeeper(): (read: Entry[]) => Entry[] {
+  let known = new Map<string, Entry>();
+  return (read) => {
+    const before = known;
+    known = new Map();
+    for (const entry of read) {
+      const text = JSON.stringify(entry);
+      known.set(text, before.get(text) ?? entry);
+    }
+    return [...known.values()];
+  };
+}
+
 interface Entries {
   rows: Rows<Entry> | undefined;
   failure: Failure | undefined;
@@ -44,12 +58,13 @@ export function useEntries(source: ListSource, arrangement: Arrangement): Entrie
   );
 
   const leaving = useObservable(leavingKeys(useSession()));
+  const [keep] = useState(entryKeeper);
   const rows = useMemo(() => {
     if (!data) return undefined;
-    const entries = data.entries.filter(({ key }) => !leaving.includes(key));
+    const entries = keep(data.entries).filter(({ key }) => !leaving.includes(key));
     const length = data.length - (data.entries.length - entries.length);
     return { length, at: (index: number) => entries[index - data.first] };
-  }, [data, leaving]);
+  }, [data, leaving, keep]);
   const onRangeChange = useCallback((first: number, end: number) => {
     const next = pagesAround(first, end);
     setRange((old) => (old.first === next.first && old.end === next.end ? old : next));

@@ -62,6 +62,11 @@ export const VideoRow = memo(function VideoRow({
     .join(' · ');
   const play = onPress ?? ((): void => playback.playNow(video));
   const showMenu = (): void => openMenu(video, { play, extra: actions?.() });
+  const detailLine = (
+    <Text variant="detail" tone="muted" numberOfLines={1} style={styles.detail}>
+      {details}
+    </Text>
+  );
 
   return (
     <View testID="video-row" style={styles.row}>
@@ -81,12 +86,14 @@ export const VideoRow = memo(function VideoRow({
           >
             {title}
           </Text>
-          <View style={styles.details}>
-            {isLit && <Icon glyph={AudioLines} size={14} tone="accentText" />}
-            <Text variant="detail" tone="muted" numberOfLines={1} style={styles.detail}>
-              {details}
-            </Text>
-          </View>
+          {isLit ? (
+            <View style={styles.details}>
+              <Icon glyph={AudioLines} size={14} tone="accentText" />
+              {detailLine}
+            </View>
+          ) : (
+            detailLine
+          )}
         </View>
         <Thumbnail
           video={video}
