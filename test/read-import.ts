@@ -1,14 +1,37 @@
 import type { Scope } from '@/db/user-store';
+import type { OnProgress } from '@/domain/progress';
 import { readFile } from '@/features/import/readers/read-file';
+import {
+  startFile,
+  type ExportedVideo,
+  type ExportFormat,
+} from '@/features/library/export-formats';
 import { summarize } from '../scripts/lib/import-summary';
 import { openSqlite } from '../scripts/lib/open-sqlite';
 
+/** The app's export of a list, written a video at a time. */
+export function exportText(
+  format: ExportFormat,
+  list: { name: string; videos: ExportedVideo[]; now: number },
+) {
+  let text = '';
+  const file = startFile(format, list, (piece) => (text += piece));
+  for (const video of list.videos) file.add([video]);
+  file.end();
+  return text;
+}
+
 /** What the readers find in a file with this content. */
-export async function readImport(content: string | Uint8Array, name = 'file') {
+export async function readImport(
+  content: string | Uint8Array,
+  name = 'file',
+  onProgress?: OnProgress,
+) {
   const bytes = typeof content === 'string' ? new TextEncoder().encode(content) : content;
   const contents = await readFile(
     { name, size: bytes.length, bytes: async () => bytes },
     openSqlite,
+    onProgress,
   );
   if (!('found' in contents)) throw new Error('It is a backup');
   return contents.found;

@@ -5,7 +5,7 @@ import type { Video } from '@/domain/video';
 import { newId } from './ids';
 import type { Schema } from './schema';
 import type { Scope } from './user-store';
-import { saveVideos } from './videos';
+import { packVideos, savePackedVideos } from './videos';
 
 declare module './schema' {
   interface Schema {
@@ -65,17 +65,33 @@ export async function appendToPlaylist(
   if ((await touch(scope, [playlistId])) === 0) {
     throw new Failure('gone', { message: 'This playlist no longer exists' });
   }
-  await saveVideos(scope, videos);
-  const { last } = await scope.db
-    .selectFrom('playlist_items')
-    .select(({ fn }) => fn.max<number | null>('position').as('last'))
-    .where('playlist_id', '=', playlistId)
-    .executeTakeFirstOrThrow();
+  await addPackedItems(scope, playlistId, packItems(videos));
+}
+
+/** Videos made ready to be added to a playlist, which a large import does ahead of time. */
+export interface PackedItems {
+  videos: string;
+  videoIds: string;
+}
+
+export function packItems(videos: readonly Video[]): PackedItems {
+  const videoIds = JSON.stringify(videos.map(({ videoId }) => videoId));
+  return { videos: packVideos(videos), videoIds };
+}
+
+/** Appends to a playlist that this transaction has made or marked as changed. */
+export async function addPackedItems(
+  scope: Scope,
+  playlistId: string,
+  { videos, videoIds }: PackedItems,
+): Promise<void> {
+  await savePackedVideos(scope, videos);
   await sql`
     insert into playlist_items (user_id, playlist_id, video_id, position, added_at)
-    select ${scope.userId}, ${playlistId}, value, ${last ?? 0} + (key + 1) * ${POSITION_STEP},
-      ${scope.now}
-    from json_each(${JSON.stringify(videos.map(({ videoId }) => videoId))})
+    select ${scope.userId}, ${playlistId}, value, (
+      select coalesce(max(position), 0) from playlist_items where playlist_id = ${playlistId}
+    ) + (key + 1) * ${POSITION_STEP}, ${scope.now}
+    from json_each(${videoIds})
   `.execute(scope.db);
 }
 

@@ -44,15 +44,8 @@ export function toVideo(row: VideoRow): StoredVideo {
   };
 }
 
-/**
- * Stores videos, so that other rows can refer to them. For one already stored, `fetched` details
- * (fresh from a catalogue) replace the old ones, and any others only fill gaps.
- */
-export async function saveVideos(
-  { db, userId, now }: Scope,
-  videos: readonly Video[],
-  { fetched = false } = {},
-): Promise<void> {
+/** Videos as the one parameter that stores them. Making it takes as long as storing it. */
+export function packVideos(videos: readonly Video[]): string {
   const rows = videos.map((video) => [
     video.videoId,
     video.title,
@@ -64,6 +57,26 @@ export async function saveVideos(
     Number(video.isLive),
     fold(`${video.title} ${video.creatorName}`),
   ]);
+  return JSON.stringify(rows);
+}
+
+/**
+ * Stores videos, so that other rows can refer to them. For one already stored, `fetched` details
+ * (fresh from a catalogue) replace the old ones, and any others only fill gaps.
+ */
+export function saveVideos(
+  scope: Scope,
+  videos: readonly Video[],
+  options?: { fetched?: boolean },
+): Promise<void> {
+  return savePackedVideos(scope, packVideos(videos), options);
+}
+
+export async function savePackedVideos(
+  { db, userId, now }: Scope,
+  packed: string,
+  { fetched = false } = {},
+): Promise<void> {
   const [first, second] = fetched ? [sql`excluded`, sql`videos`] : [sql`videos`, sql`excluded`];
   // One JSON parameter is far quicker than binding each value, and has no limit on rows.
   await sql`
@@ -71,7 +84,7 @@ export async function saveVideos(
       thumbnail_url, kind, is_live, search_text, fetched_at)
     select ${userId}, value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4,
       value ->> 5, value ->> 6, value ->> 7, value ->> 8, ${fetched ? now : null}
-    from jsonb_each(${JSON.stringify(rows)}) where true
+    from jsonb_each(${packed}) where true
     on conflict do update set
       title = iif(${first}.title = '', ${second}.title, ${first}.title),
       search_text = iif(${first}.title = '', ${second}.search_text, ${first}.search_text),

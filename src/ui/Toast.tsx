@@ -2,6 +2,8 @@ import { useEffect, useSyncExternalStore, type ReactElement } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { Observable } from '@/domain/emitter';
 import { toFailure } from '@/domain/failure';
+import type { OnProgress } from '@/domain/progress';
+import { Meter } from './Meter';
 import { Entrance } from './motion';
 import { Text } from './Text';
 import { radius, space, themedStyles, TOUCH_TARGET } from './theme';
@@ -39,7 +41,33 @@ export function attempt(action: () => unknown): void {
   });
 }
 
-/** Shows the latest toast at the foot of its parent. */
+let lastJobId = 0;
+const jobs = new Observable<{ id: number; label: string; share: number }[]>([]);
+
+/** Shows a meter where toasts appear, from the job's first report until it ends. */
+export async function withMeter<Result>(
+  label: string,
+  job: (onProgress: OnProgress) => Promise<Result>,
+): Promise<Result> {
+  const id = ++lastJobId;
+  const others = (): ReturnType<typeof jobs.get> => jobs.get().filter((each) => each.id !== id);
+  try {
+    return await job((share) => jobs.set([...others(), { id, label, share }]));
+  } finally {
+    jobs.set(others());
+  }
+}
+
+function Jobs(): ReactElement[] {
+  const styles = useStyles();
+  return useSyncExternalStore(jobs.subscribe, jobs.get).map(({ id, label, share }) => (
+    <Entrance key={id} style={styles.job}>
+      <Meter label={label} share={share} />
+    </Entrance>
+  ));
+}
+
+/** Shows running jobs and the latest toast at the foot of its parent. */
 export function ToastHost(): ReactElement {
   const styles = useStyles();
   const toast = useSyncExternalStore(toasts.subscribe, toasts.get).at(-1);
@@ -53,28 +81,31 @@ export function ToastHost(): ReactElement {
 
   const action = toast?.action;
   return (
-    <View role="status" style={styles.host}>
-      {toast && (
-        <Entrance style={styles.toast}>
-          <Text variant="title" tone="ground" numberOfLines={3} style={styles.message}>
-            {toast.message}
-          </Text>
-          {action && (
-            <Touchable
-              aria-label={action.label}
-              style={styles.action}
-              onPress={() => {
-                hideToast();
-                attempt(action.run);
-              }}
-            >
-              <Text variant="legend" tone="ground" style={styles.actionLabel}>
-                {action.label}
-              </Text>
-            </Touchable>
-          )}
-        </Entrance>
-      )}
+    <View style={styles.host}>
+      <Jobs />
+      <View role="status" style={styles.status}>
+        {toast && (
+          <Entrance style={styles.toast}>
+            <Text variant="title" tone="ground" numberOfLines={3} style={styles.message}>
+              {toast.message}
+            </Text>
+            {action && (
+              <Touchable
+                aria-label={action.label}
+                style={styles.action}
+                onPress={() => {
+                  hideToast();
+                  attempt(action.run);
+                }}
+              >
+                <Text variant="legend" tone="ground" style={styles.actionLabel}>
+                  {action.label}
+                </Text>
+              </Touchable>
+            )}
+          </Entrance>
+        )}
+      </View>
     </View>
   );
 }
@@ -86,6 +117,16 @@ const useStyles = themedStyles((colors) => ({
     right: space.md,
     bottom: space.md,
     pointerEvents: 'box-none',
+  },
+  status: { pointerEvents: 'box-none' },
+  job: {
+    marginBottom: space.xs,
+    padding: space.lg,
+    borderWidth: 1,
+    borderRadius: radius.key,
+    borderColor: colors.line,
+    backgroundColor: colors.panel,
+    pointerEvents: 'none',
   },
   toast: {
     minHeight: TOUCH_TARGET,

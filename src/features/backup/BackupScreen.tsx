@@ -13,10 +13,10 @@ import { Inset, Section } from '@/ui/Section';
 import { FailureBanner } from '@/ui/states';
 import { Text } from '@/ui/Text';
 import { attempt } from '@/ui/Toast';
-import { offerRestore, restoreFromFile, saveBackupFile } from './actions';
+import { offerRestore, restoreFromFile, saveBackupFile, snapshotByHand } from './actions';
 import { describeTime } from './describe';
 import { canUseFolder, chooseFolder, chosenFolder, forgetFolder } from './folder';
-import { snapshotFailure, snapshotNow } from './schedule';
+import { snapshotFailure } from './schedule';
 import { listSnapshots, readSnapshot, snapshotChanges, type Snapshot } from './snapshots';
 
 function useSnapshots(): Snapshot[] {
@@ -45,7 +45,7 @@ export function BackupScreen(): ReactElement {
   const session = useSession();
   const snapshots = useSnapshots();
   const failure = useObservable(snapshotFailure(session));
-  const snapshot = (): void => attempt(() => snapshotNow(session));
+  const snapshot = (): void => attempt(() => snapshotByHand(session));
   return (
     <Screen title="Backup and restore" scrolls>
       <Inset>
@@ -81,7 +81,7 @@ export function BackupScreen(): ReactElement {
               each.reason === 'daily' ? 'Tap to restore' : 'From before a replace. Tap to restore'
             }
             icon={History}
-            onPress={() => attempt(async () => offerRestore(session, await readSnapshot(each)))}
+            onPress={() => attempt(() => offerRestore(session, readSnapshot(each)))}
           />
         ))}
       </Section>
@@ -96,7 +96,7 @@ function FolderRow(): ReactElement {
   async function change(isOn: boolean): Promise<void> {
     const isChosen = isOn ? await chooseFolder(userId) : await forgetFolder(userId);
     await mutate();
-    if (isChosen) await snapshotNow(session);
+    if (isChosen) await snapshotByHand(session);
   }
   return (
     <SwitchRow

@@ -1,12 +1,14 @@
 import type { Session } from '@/core/session';
 import { Failure } from '@/domain/failure';
+import { Progress } from '@/domain/progress';
 import { pickFile } from '@/services/files/pick-file';
 import { shareFile } from '@/services/files/share-file';
 import { ask } from '@/ui/dialogs';
-import { showToast } from '@/ui/Toast';
+import { showToast, withMeter } from '@/ui/Toast';
 import { describeContents, describeTime } from './describe';
-import { exportBackup, parseBackup } from './format';
+import { exportBackup, parseBackup, writeBackup, type Backup } from './format';
 import { restoreBackup } from './restore';
+import { snapshotNow } from './schedule';
 import { takeSnapshot } from './snapshots';
 
 const MAX_FILE_MB = 200;
@@ -16,8 +18,13 @@ export async function saveBackupFile({ store, clock }: Session): Promise<void> {
   await shareFile({
     name: `ad-free-music-backup-${day}.json`,
     mimeType: 'application/json',
-    text: await store.read(exportBackup),
+    write: (append) =>
+      withMeter('Saving the backup', (onProgress) => store.read(writeBackup, append, onProgress)),
   });
+}
+
+export function snapshotByHand(session: Session): Promise<void> {
+  return withMeter('Taking a snapshot', (onProgress) => snapshotNow(session, onProgress));
 }
 
 /** Copies another user's library into this one. */
@@ -28,9 +35,25 @@ export function mergeLibrary({ store }: Session, fromUserId: string): Promise<vo
   });
 }
 
+/** Parsing is one call, so the meter can only show that it has begun. */
+function readBackup(source: string | Promise<string>): Promise<Backup> {
+  return withMeter('Reading the backup', async (onProgress) => {
+    const progress = new Progress(onProgress);
+    onProgress(0);
+    const text = await progress.stage(0.4, () => source);
+    return progress.stage(1, () => parseBackup(text));
+  });
+}
+
+export async function offerRestore(
+  session: Session,
+  text: string | Promise<string>,
+): Promise<void> {
+  await askToRestore(session, await readBackup(text));
+}
+
 /** Says what the backup holds, and merges or replaces as the user chooses. */
-export async function offerRestore({ store, clock }: Session, text: string): Promise<void> {
-  const backup = parseBackup(text);
+export async function askToRestore({ store, clock }: Session, backup: Backup): Promise<void> {
   const mode = await ask({
     title: `Restore the backup of ${describeTime(backup.exportedAt)}?`,
     message: `It holds ${describeContents(backup)}. Merge adds what you lack. Replace makes your library and settings match it, after taking a snapshot.`,
@@ -40,9 +63,14 @@ export async function offerRestore({ store, clock }: Session, text: string): Pro
     ],
   });
   if (!mode) return;
-  showToast('Restoring…');
-  if (mode === 'replace') await takeSnapshot(store, 'before-replace', clock());
-  await store.write(restoreBackup, backup, mode);
+  if (mode === 'replace') {
+    await withMeter('Taking a snapshot', (onProgress) =>
+      takeSnapshot(store, 'before-replace', clock(), onProgress),
+    );
+  }
+  await withMeter('Restoring', (onProgress) =>
+    store.write(restoreBackup, backup, mode, onProgress),
+  );
   showToast('Backup restored');
 }
 
@@ -51,5 +79,8 @@ export async function restoreFromFile(session: Session): Promise<void> {
   if (!file) return;
   if (file.size > MAX_FILE_MB * 1e6)
     throw new Failure('invalid', { message: `Not a backup file: it is over ${MAX_FILE_MB} MB` });
-  await offerRestore(session, new TextDecoder().decode(await file.bytes()));
+  await offerRestore(
+    session,
+    file.bytes().then((bytes) => new TextDecoder().decode(bytes)),
+  );
 }

@@ -2,7 +2,9 @@ import { sql } from 'kysely';
 import * as v from 'valibot';
 import type { Scope } from '@/db/user-store';
 import { Failure } from '@/domain/failure';
-import { BACKUP_TABLES } from './tables';
+import type { OnProgress } from '@/domain/progress';
+import { wholeText, type Append } from '@/services/files/files';
+import { BACKUP_TABLES, type BackupTable } from './tables';
 
 const FORMAT = 'ad-free-music-backup';
 const VERSION = 1;
@@ -17,28 +19,84 @@ export interface Backup {
 
 export const DAMAGED = 'This backup is damaged. Nothing was changed';
 
-/** SQLite writes the JSON itself, so a large library never becomes objects. */
-export async function exportBackup({ db, userId, now }: Scope): Promise<string> {
-  const tables: string[] = [];
-  for (const { name, columns, orderBy, only = 'true' } of BACKUP_TABLES) {
-    const list = sql.raw(columns.join(', '));
-    const { rows } = await sql<{ json: string }>`
-      with me (id) as (values (${userId}))
-      select json_group_array(json_array(${list})) as json from (
-        select ${list} from ${sql.table(name)}
-        where user_id = ${userId} and (${sql.raw(only)}) order by ${sql.raw(orderBy)}
-      )`.execute(db);
-    tables.push(`"${name}":{"columns":${JSON.stringify(columns)},"rows":${rows[0]?.json}}`);
-  }
-  const exportedAt = new Date(now).toISOString();
-  return `{"format":"${FORMAT}","version":${VERSION},"exportedAt":"${exportedAt}","tables":{\n${tables.join(',\n')}\n}}\n`;
+/** Rows cross to and from SQLite so many at a time, and the screen draws in between. */
+export const PAGE_SIZE = 4000;
+
+/** Videos that no backup holds are counted too. */
+async function countRows({ db, userId }: Scope): Promise<number> {
+  const counts = BACKUP_TABLES.map(
+    ({ name }) => sql`(select count(*) from ${sql.table(name)} where user_id = ${userId})`,
+  );
+  const { rows } = await sql<{
+    total: number;
+  }>`select ${sql.join(counts, sql` + `)} as total`.execute(db);
+  return rows[0]?.total ?? 0;
 }
 
-const Header = v.pipe(
-  v.string(),
-  v.parseJson(),
-  v.looseObject({ format: v.literal(FORMAT), version: v.number() }),
-);
+interface Page {
+  /** The rows, with commas between them. */
+  text: string | null;
+  count: number;
+  /** The last row's place in the table's order, as a JSON array. */
+  last: string;
+}
+
+/** SQLite writes the JSON itself, so a large library never becomes objects. */
+async function readPage(
+  { db, userId }: Scope,
+  { name, columns, orderBy, isOrderedAcrossUsers, only = 'true' }: BackupTable,
+  before?: Page,
+): Promise<Page | undefined> {
+  const order = sql.raw(orderBy);
+  // The plus keeps SQLite away from the user's index, with which it would sort for every page.
+  const owner = sql.raw(isOrderedAcrossUsers ? '+user_id' : 'user_id');
+  const isNext = before
+    ? sql`(${order}) > (${sql.join(JSON.parse(before.last) as unknown[])})`
+    : sql`true`;
+  const { rows } = await sql<Page>`
+    select group_concat(json, ',') as text, count(*) as count,
+      json_group_array(json(place)) -> '$[#-1]' as last
+    from (
+      select json_array(${sql.raw(columns.join(', '))}) as json, json_array(${order}) as place
+      from ${sql.table(name)} where ${owner} = ${userId} and (${sql.raw(only)}) and ${isNext}
+      order by ${order} limit ${PAGE_SIZE}
+    )`.execute(db);
+  return rows[0];
+}
+
+/** Gives the file a page at a time. A small library reports no progress. */
+export async function writeBackup(
+  scope: Scope,
+  append: Append,
+  onProgress?: OnProgress,
+): Promise<void> {
+  const total = await countRows(scope);
+  let done = 0;
+  const exportedAt = new Date(scope.now).toISOString();
+  append(`{"format":"${FORMAT}","version":${VERSION},"exportedAt":"${exportedAt}","tables":{`);
+  for (const [index, table] of BACKUP_TABLES.entries()) {
+    const comma = index > 0 ? ',' : '';
+    append(`${comma}\n"${table.name}":{"columns":${JSON.stringify(table.columns)},"rows":[`);
+    let page = await readPage(scope, table);
+    while (page?.text) {
+      append(page.text);
+      done += page.count;
+      if (page.count < PAGE_SIZE) break;
+      onProgress?.(done / total);
+      page = await readPage(scope, table, page);
+      if (page?.text) append(',');
+    }
+    append(']}');
+  }
+  append('\n}}\n');
+}
+
+export function exportBackup(scope: Scope, onProgress?: OnProgress): Promise<string> {
+  return wholeText((append) => writeBackup(scope, append, onProgress));
+}
+
+const Header = v.looseObject({ format: v.literal(FORMAT), version: v.number() });
+const BackupText = v.pipe(v.string(), v.parseJson(), Header);
 const Body = v.object({
   exportedAt: v.pipe(v.string(), v.isoTimestamp()),
   // The database checks each value as it is stored.
@@ -49,11 +107,15 @@ const Body = v.object({
 });
 
 export function parseBackup(text: string): Backup {
-  const header = v.safeParse(Header, text);
-  if (!header.success)
-    throw new Failure('invalid', {
-      message: text.includes(FORMAT) ? DAMAGED : 'Not a backup file',
-    });
+  const parsed = v.safeParse(BackupText, text);
+  if (parsed.success) return toBackup(parsed.output);
+  throw new Failure('invalid', { message: text.includes(FORMAT) ? DAMAGED : 'Not a backup file' });
+}
+
+/** For a file that has been parsed already, and that says it is a backup. */
+export function toBackup(json: unknown): Backup {
+  const header = v.safeParse(Header, json);
+  if (!header.success) throw new Failure('invalid', { message: DAMAGED });
   if (header.output.version > VERSION) {
     throw new Failure('invalid', {
       message: 'A newer version of the app made this backup. Update the app to restore it',

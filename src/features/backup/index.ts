@@ -1,4 +1,5 @@
-export { mergeLibrary, offerRestore, saveBackupFile } from './actions';
+export { askToRestore, mergeLibrary, saveBackupFile } from './actions';
+export { toBackup } from './format';
 export { hasLostLibrary } from './recover';
 export { RecoveryScreen } from './RecoveryScreen';
 export { eraseSnapshots } from './snapshots';

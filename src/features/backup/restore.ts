@@ -1,7 +1,10 @@
 import { sql } from 'kysely';
+import { withCacheFor } from '@/db/cache';
 import type { Scope } from '@/db/user-store';
+import { batchesOf } from '@/domain/batches';
 import { Failure } from '@/domain/failure';
-import { DAMAGED, type Backup, type Row } from './format';
+import type { OnProgress } from '@/domain/progress';
+import { DAMAGED, PAGE_SIZE, type Backup, type Row } from './format';
 import { BACKUP_TABLES, type BackupTable } from './tables';
 
 export type RestoreMode = 'merge' | 'replace';
@@ -14,40 +17,63 @@ export async function restoreBackup(
   scope: Scope,
   backup: Backup,
   mode: RestoreMode,
+  onProgress?: OnProgress,
+): Promise<void> {
+  const total = Object.values(backup.rows).reduce((sum, rows) => sum + rows.length, 0);
+  let done = 0;
+  onProgress?.(0);
+  await withCacheFor(scope, backup.rows.playlist_items?.length ?? 0, async () => {
+    if (mode === 'replace') await deleteRows(scope);
+    await addRows(scope, backup, mode, (count) => onProgress?.((done += count) / total));
+  });
+  await keepLaterOfFollowAndBan(scope);
+}
+
+async function deleteRows({ db, userId }: Scope): Promise<void> {
+  for (const { name, isReferenceData, only = 'true' } of [...BACKUP_TABLES].reverse()) {
+    if (isReferenceData) continue;
+    await sql`delete from ${sql.raw(name)} where user_id = ${userId} and ${sql.raw(only)}`.execute(
+      db,
+    );
+  }
+}
+
+async function addRows(
+  scope: Scope,
+  backup: Backup,
+  mode: RestoreMode,
+  onAdded: (count: number) => void,
 ): Promise<void> {
   const { db, userId } = scope;
-  if (mode === 'replace') {
-    for (const { name, isReferenceData, only = 'true' } of [...BACKUP_TABLES].reverse()) {
-      if (isReferenceData) continue;
-      await sql`delete from ${sql.raw(name)} where user_id = ${userId} and ${sql.raw(only)}`.execute(
-        db,
-      );
-    }
-  }
   const newIds = new Map<string, Map<unknown, string>>();
-  const playlistsHere = await db
+  const here = await db
     .selectFrom('playlists')
     .select('id')
     .where('user_id', '=', userId)
     .execute();
+  const playlistsHere = new Set<unknown>(here.map(({ id }) => id));
+
+  async function selectionFor({ name }: BackupTable): Promise<(rows: Row[]) => Row[]> {
+    if (name === 'playlist_items' && mode === 'merge') return missingItems(scope);
+    // A playlist that is here already has its own tracks to match, or has matched them.
+    if (name === 'import_tracks') return (rows) => rows.filter(([id]) => !playlistsHere.has(id));
+    return (rows) => rows;
+  }
+
   try {
     for (const table of BACKUP_TABLES) {
-      let rows = backup.rows[table.name] ?? [];
       if (table.columns.includes('id'))
         newIds.set(table.name, await idsToChange(scope, table.name));
-      rows = withIds(table, rows, newIds);
-      if (table.name === 'playlist_items' && mode === 'merge')
-        rows = await missingItems(scope, rows);
-      // A playlist that is here already has its own tracks to match, or has matched them.
-      if (table.name === 'import_tracks')
-        rows = rows.filter(([playlistId]) => !playlistsHere.some(({ id }) => id === playlistId));
-      await insertRows(scope, table, rows, mode);
+      const select = await selectionFor(table);
+      for (const page of batchesOf(backup.rows[table.name] ?? [], PAGE_SIZE)) {
+        await insertRows(scope, table, select(withIds(table, page, newIds)), mode);
+        onAdded(page.length);
+      }
     }
   } catch (error) {
     const isBadRow = /constraint|cannot store|datatype mismatch/i.test(String(error));
     throw isBadRow ? new Failure('invalid', { message: DAMAGED, cause: error }) : error;
   }
-  await keepLaterOfFollowAndBan(scope);
 }
 
 /** Nobody is both followed and banned, so an old ban must not undo a follow made since. */
@@ -92,8 +118,8 @@ function withIds(
   return rows.map((row) => row.map((value, index) => changes[index]?.get(value) ?? value));
 }
 
-/** For a playlist that is here already, only the songs that it lacks, placed at its end. */
-async function missingItems({ db, userId }: Scope, rows: Row[]): Promise<Row[]> {
+/** Picks from each page, for a playlist that is here already, the songs that it lacks, at its end. */
+async function missingItems({ db, userId }: Scope): Promise<(rows: Row[]) => Row[]> {
   const here = await db
     .selectFrom('playlist_items')
     .select([
@@ -114,16 +140,17 @@ async function missingItems({ db, userId }: Scope, rows: Row[]): Promise<Row[]> 
       counts.set(videoId, (counts.get(videoId) ?? 0) + 1);
     playlists.set(id, { end, counts });
   }
-  return rows.flatMap((row) => {
-    const [playlistId, videoId, position, addedAt] = row;
-    const playlist = playlists.get(playlistId);
-    if (!playlist) return [row];
-    const count = playlist.counts.get(videoId) ?? 0;
-    playlist.counts.set(videoId, count - 1);
-    if (count > 0) return [];
-    playlist.shift ??= playlist.end - Number(position);
-    return [[playlistId, videoId, Number(position) + playlist.shift, addedAt]];
-  });
+  return (rows) =>
+    rows.flatMap((row) => {
+      const [playlistId, videoId, position, addedAt] = row;
+      const playlist = playlists.get(playlistId);
+      if (!playlist) return [row];
+      const count = playlist.counts.get(videoId) ?? 0;
+      playlist.counts.set(videoId, count - 1);
+      if (count > 0) return [];
+      playlist.shift ??= playlist.end - Number(position);
+      return [[playlistId, videoId, Number(position) + playlist.shift, addedAt]];
+    });
 }
 
 async function insertRows(

@@ -4,6 +4,7 @@ import { perSession, type Session } from '@/core/session';
 import type { Scope } from '@/db/user-store';
 import { Observable, type Unsubscribe } from '@/domain/emitter';
 import { toFailure, type Failure } from '@/domain/failure';
+import type { OnProgress } from '@/domain/progress';
 import { showToast } from '@/ui/Toast';
 import { listSnapshots, takeSnapshot, updateOwner } from './snapshots';
 import { BACKUP_TABLES } from './tables';
@@ -28,9 +29,9 @@ async function hasAnythingToKeep({ db, userId }: Scope): Promise<boolean> {
   return rows[0]?.found === 1;
 }
 
-export async function snapshotNow(session: Session): Promise<void> {
+export async function snapshotNow(session: Session, onProgress?: OnProgress): Promise<void> {
   try {
-    await takeSnapshot(session.store, 'daily', session.clock());
+    await takeSnapshot(session.store, 'daily', session.clock(), onProgress);
     snapshotFailure(session).set(null);
   } catch (error) {
     snapshotFailure(session).set(toFailure(error));

@@ -4,6 +4,7 @@ import type { Schema } from '@/db/schema';
 import type { Scope, UserStore } from '@/db/user-store';
 import { Observable } from '@/domain/emitter';
 import { Failure } from '@/domain/failure';
+import type { OnProgress } from '@/domain/progress';
 import { vault } from '@/services/vault/device-vault';
 import { copyToFolder, eraseFromFolder } from './folder';
 import { exportBackup } from './format';
@@ -70,9 +71,14 @@ export async function readOwner(userId: string): Promise<Owner | null> {
   return JSON.parse((await vault.read(`${userId}.owner.json`)) ?? 'null') as Owner | null;
 }
 
-export function takeSnapshot(store: UserStore, reason: SnapshotReason, now: number): Promise<void> {
+export function takeSnapshot(
+  store: UserStore,
+  reason: SnapshotReason,
+  now: number,
+  onProgress?: OnProgress,
+): Promise<void> {
   return inTurn(async () => {
-    const text = await store.read(exportBackup);
+    const text = await store.read(exportBackup, onProgress);
     if (!(await writeOwner(store))) return;
     await vault.write(`${store.userId}.${now}.${reason}.json`, text);
     const sameKind = (await listSnapshots(store.userId)).filter(

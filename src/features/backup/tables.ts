@@ -1,8 +1,10 @@
 export interface BackupTable {
   name: string;
   columns: readonly string[];
-  /** The order of rows in the file. */
+  /** The order of rows in the file. No two of a user's rows may have the same values here. */
   orderBy: string;
+  /** The index that gives that order does not begin with the user. */
+  isOrderedAcrossUsers?: boolean;
   /** Which of the user's rows belong in a backup, if not all. */
   only?: string;
   /** Details that other rows refer to, caches included. A restore adds to them and removes none. */
@@ -11,9 +13,12 @@ export interface BackupTable {
   newerBy?: string;
 }
 
-const usedBy = (key: string, users: string[]): string =>
+const usedBy = (table: string, key: string, users: string[]): string =>
   users
-    .map((user) => `${key} in (select ${key} from ${user} where user_id = (select id from me))`)
+    .map(
+      (user) =>
+        `exists (select 1 from ${user} where user_id = ${table}.user_id and ${key} = ${table}.${key})`,
+    )
     .join(' or ');
 
 /** What a backup holds, with each table after those that it refers to. */
@@ -35,14 +40,19 @@ export const BACKUP_TABLES: readonly BackupTable[] = [
       'fetched_at',
     ],
     orderBy: 'video_id',
-    only: usedBy('video_id', ['playlist_items', 'favorites', 'bookmarks', 'resume_positions']),
+    only: usedBy('videos', 'video_id', [
+      'playlist_items',
+      'favorites',
+      'bookmarks',
+      'resume_positions',
+    ]),
     isReferenceData: true,
   },
   {
     name: 'creators',
     columns: ['creator_id', 'name', 'avatar_url'],
     orderBy: 'creator_id',
-    only: usedBy('creator_id', ['follows', 'bans', 'creator_speeds']),
+    only: usedBy('creators', 'creator_id', ['follows', 'bans', 'creator_speeds']),
     isReferenceData: true,
   },
   { name: 'follows', columns: ['creator_id', 'followed_at'], orderBy: 'creator_id' },
@@ -57,7 +67,8 @@ export const BACKUP_TABLES: readonly BackupTable[] = [
   {
     name: 'playlist_items',
     columns: ['playlist_id', 'video_id', 'position', 'added_at'],
-    orderBy: 'playlist_id, position',
+    orderBy: 'playlist_id, position, id',
+    isOrderedAcrossUsers: true,
   },
   { name: 'favorites', columns: ['video_id', 'added_at'], orderBy: 'video_id' },
   {
@@ -78,6 +89,7 @@ export const BACKUP_TABLES: readonly BackupTable[] = [
     name: 'import_tracks',
     columns: ['playlist_id', 'title', 'artist', 'duration_sec', 'state'],
     orderBy: 'id',
+    isOrderedAcrossUsers: true,
   },
   { name: 'import_links', columns: ['remote_id', 'name'], orderBy: 'remote_id' },
   // Other searches would outlive their deletion in a snapshot.

@@ -6,14 +6,24 @@ import type { ScreenProps } from '@/core/navigation';
 import { useSession } from '@/core/session';
 import type { Failure } from '@/domain/failure';
 import { Button } from '@/ui/Button';
+import { Meter } from '@/ui/Meter';
 import { Screen } from '@/ui/Screen';
-import { EmptyState, SkeletonRows } from '@/ui/states';
+import { Inset } from '@/ui/Section';
+import { EmptyState } from '@/ui/states';
 import { attempt } from '@/ui/Toast';
-import { IDLE, importState, isStoring } from './import-state';
+import { IDLE, importState, isStoring, type ReadingState } from './import-state';
 import { Preview } from './Preview';
 import { Refusal } from './readers/found';
 import { startImport } from './start-import';
 import { Unfinished } from './Unfinished';
+
+function Reading({ fileName, share }: ReadingState): ReactElement {
+  return (
+    <Inset>
+      <Meter label={`Reading ${fileName}`} share={useObservable(share)} />
+    </Inset>
+  );
+}
 
 function Refused({ fileName, failure }: { fileName: string; failure: Failure }): ReactElement {
   const session = useSession();
@@ -50,7 +60,7 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>): ReactElemen
   return (
     <Screen title="Import">
       {state.step === 'idle' && <Unfinished />}
-      {state.step === 'reading' && <SkeletonRows count={3} />}
+      {state.step === 'reading' && <Reading {...state} />}
       {state.step === 'refused' && <Refused {...state} />}
       {state.step === 'preview' && <Preview {...state} onCancel={() => navigation.goBack()} />}
     </Screen>

@@ -4,10 +4,10 @@ import type { Failure } from '@/domain/failure';
 import { countOf } from '@/domain/text';
 import { Button } from '@/ui/Button';
 import { ask } from '@/ui/dialogs';
+import { Meter, songsDone } from '@/ui/Meter';
 import { Inset, Section } from '@/ui/Section';
 import { Text } from '@/ui/Text';
 import { attempt } from '@/ui/Toast';
-import { Meter } from './Meter';
 import { trackMatcher, type Matching } from './track-matcher';
 
 function pauseMessage({ kind, message }: Failure): string {
@@ -31,7 +31,7 @@ export function MatchingProgress({ done, total, playlistName, pausedBy }: Matchi
   return (
     <Section title="Finding songs" action={{ label: 'Cancel', onPress: () => attempt(cancel) }}>
       <Inset>
-        <Meter label={playlistName} done={done} total={total} />
+        <Meter label={playlistName} {...songsDone(done, total)} />
         <Text role={pausedBy && 'alert'} variant="detail" tone={pausedBy ? 'danger' : 'muted'}>
           {pausedBy ? pauseMessage(pausedBy) : 'You can leave this screen. Matching carries on.'}
         </Text>

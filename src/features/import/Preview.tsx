@@ -2,11 +2,12 @@ import CircleSlash from 'lucide-react-native/icons/circle-slash';
 import Link from 'lucide-react-native/icons/link';
 import ListMusic from 'lucide-react-native/icons/list-music';
 import UserRound from 'lucide-react-native/icons/user-round';
-import { memo, type ReactElement } from 'react';
+import { memo, useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSession } from '@/core/session';
 import { countOf } from '@/domain/text';
 import { Button } from '@/ui/Button';
+import { Meter, songsDone } from '@/ui/Meter';
 import { Row } from '@/ui/Row';
 import { Inset } from '@/ui/Section';
 import { FailureBanner } from '@/ui/states';
@@ -16,7 +17,7 @@ import { attempt } from '@/ui/Toast';
 import { confirmImport } from './confirm-import';
 import { GroupList, groupOf } from './GroupList';
 import type { PreviewState } from './import-state';
-import { Meter } from './Meter';
+import { packAhead } from './packing';
 import type { Found, FoundPlaylist } from './readers/found';
 import { nameOf, sizeOf, songsIn } from './store-import';
 
@@ -79,6 +80,8 @@ export function Preview({
 }: PreviewState & { onCancel(): void }): ReactElement {
   const styles = useStyles();
   const session = useSession();
+  const isStoring = progress !== undefined;
+  useEffect(() => (isStoring ? undefined : packAhead(found.playlists)), [found, isStoring]);
   return (
     <>
       <Contents fileName={fileName} found={found} />
@@ -86,7 +89,7 @@ export function Preview({
       <View style={styles.keys}>
         {progress ? (
           <View style={styles.key}>
-            <Meter label="Importing" {...progress} />
+            <Meter label="Importing" {...songsDone(progress.done, progress.total)} />
           </View>
         ) : (
           <>

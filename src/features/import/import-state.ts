@@ -3,6 +3,13 @@ import { Observable } from '@/domain/emitter';
 import type { Failure } from '@/domain/failure';
 import type { Found } from './readers/found';
 
+export interface ReadingState {
+  step: 'reading';
+  fileName: string;
+  /** From 0 to 1. */
+  share: Observable<number>;
+}
+
 export interface PreviewState {
   step: 'preview';
   fileName: string;
@@ -15,7 +22,7 @@ export interface PreviewState {
 
 export type ImportState =
   | { step: 'idle' }
-  | { step: 'reading' }
+  | ReadingState
   | { step: 'refused'; fileName: string; failure: Failure }
   | PreviewState;
 

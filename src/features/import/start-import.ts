@@ -1,14 +1,17 @@
 import { deserializeDatabaseAsync } from 'expo-sqlite';
 import { goTo } from '@/core/navigation';
 import type { Session } from '@/core/session';
+import { Observable } from '@/domain/emitter';
 import { toFailure } from '@/domain/failure';
-import { offerRestore } from '@/features/backup';
+import { askToRestore, toBackup } from '@/features/backup';
 import { pickFile } from '@/services/files/pick-file';
-import { IDLE, importState, isStoring, type ImportState } from './import-state';
+import { IDLE, importState, isStoring, type ReadingState } from './import-state';
 import { readFile } from './readers/read-file';
 
 /** A smaller file is read in less time than a loading screen takes to draw. */
 const SLOW_FROM_BYTES = 2 * 1024 * 1024;
+/** A small zip can hold much, and a phone can be slow. */
+const SLOW_AFTER_MS = 250;
 
 /** Asks for a file and shows what is in it. Call it straight from a tap, as browsers require. */
 export async function startImport(session: Session): Promise<void> {
@@ -16,19 +19,30 @@ export async function startImport(session: Session): Promise<void> {
   if (isStoring(state.get())) return goTo('Import');
   const file = await pickFile();
   if (!file) return;
-  const reading: ImportState = { step: 'reading' };
+  const { name: fileName, size } = file;
+  const reading: ReadingState = { step: 'reading', fileName, share: new Observable(0) };
   state.set(reading);
-  if (file.size >= SLOW_FROM_BYTES) goTo('Import');
-  const contents = await readFile(file, deserializeDatabaseAsync).catch((error: unknown) => ({
-    failure: toFailure(error),
-  }));
+  const began = performance.now();
+  let isShown = false;
+  function report(share: number): void {
+    reading.share.set(share);
+    const isSlow = size >= SLOW_FROM_BYTES || performance.now() - began > SLOW_AFTER_MS;
+    if (isShown || !isSlow || state.get() !== reading) return;
+    isShown = true;
+    goTo('Import');
+  }
+  report(0);
+  const contents = await readFile(file, deserializeDatabaseAsync, report).catch(
+    (error: unknown) => ({
+      failure: toFailure(error),
+    }),
+  );
   // The user may have left, or chosen another file, by now.
   if (state.get() !== reading) return;
-  if ('backupText' in contents) {
+  if ('backup' in contents) {
     state.set(IDLE);
-    return offerRestore(session, contents.backupText);
+    return askToRestore(session, toBackup(contents.backup));
   }
-  const fileName = file.name;
   state.set(
     'found' in contents
       ? { step: 'preview', fileName, ...contents }

@@ -1,8 +1,10 @@
 import { sql, type Generated } from 'kysely';
+import { withCacheFor } from '@/db/cache';
 import { followCreators } from '@/db/follows';
-import { appendToPlaylist, createPlaylist } from '@/db/playlists';
+import { addPackedItems, createPlaylist } from '@/db/playlists';
 import type { Scope } from '@/db/user-store';
 import type { Creator } from '@/domain/video';
+import { packingOf } from './packing';
 import { stemOf, type FoundPlaylist, type PlaylistLink } from './readers/found';
 
 declare module '@/db/schema' {
@@ -30,11 +32,6 @@ export interface ImportPlan {
   links: readonly PlaylistLink[];
 }
 
-/** Progress is reported after each batch. */
-const BATCH_SIZE = 10_000;
-/** What a song's rows and index entries take, with room to spare. */
-const KIBIBYTES_PER_SONG = 0.5;
-
 export function nameOf({ name, fileName }: FoundPlaylist): string {
   return name ?? stemOf(fileName);
 }
@@ -45,17 +42,6 @@ export function sizeOf({ videos, tracks }: FoundPlaylist): number {
 
 export function songsIn(playlists: readonly FoundPlaylist[]): number {
   return playlists.reduce((sum, playlist) => sum + sizeOf(playlist), 0);
-}
-
-/** The same for the same songs in the same order, however the file was saved or renamed. */
-function fingerprintOf(playlist: FoundPlaylist): string {
-  const { videos, tracks, name } = playlist;
-  const parts = [...videos.map(({ videoId }) => videoId), ...tracks.map(({ title }) => title)];
-  const text = parts.length > 0 ? parts.join() : (name ?? '');
-  // FNV-1a
-  let hash = 0x811c9dc5;
-  for (let at = 0; at < text.length; at++) hash = Math.imul(hash ^ text.charCodeAt(at), 0x01000193);
-  return `${parts.length}:${hash >>> 0}`;
 }
 
 /** Those of the playlists that were imported before and are still in the library. */
@@ -69,7 +55,9 @@ export async function alreadyImported(
     .where('user_id', '=', userId)
     .execute();
   const known = new Set(rows.map(({ fingerprint }) => fingerprint));
-  return known.size === 0 ? [] : playlists.filter((playlist) => known.has(fingerprintOf(playlist)));
+  return known.size === 0
+    ? []
+    : playlists.filter((playlist) => known.has(packingOf(playlist).fingerprint()));
 }
 
 async function storePlaylist(
@@ -78,46 +66,25 @@ async function storePlaylist(
   onStored: (count: number) => void,
 ): Promise<string> {
   const { db, userId } = scope;
-  const { videos, tracks } = playlist;
+  const { videos, tracks, fingerprint } = packingOf(playlist);
   const id = await createPlaylist(scope, { name: nameOf(playlist) });
   await db
     .insertInto('imported_playlists')
-    .values({ playlist_id: id, user_id: userId, fingerprint: fingerprintOf(playlist) })
+    .values({ playlist_id: id, user_id: userId, fingerprint: fingerprint() })
     .execute();
-  for (let start = 0; start < videos.length; start += BATCH_SIZE) {
-    const batch = videos.slice(start, start + BATCH_SIZE);
-    await appendToPlaylist(scope, id, batch);
-    onStored(batch.length);
+  for (const { size, pack } of videos) {
+    await addPackedItems(scope, id, pack());
+    onStored(size);
   }
-  if (tracks.length > 0) {
-    const rows = tracks.map(({ title, artist, durationSec }) => [title, artist, durationSec]);
+  for (const { size, pack } of tracks) {
     await sql`
       insert into import_tracks (user_id, playlist_id, title, artist, duration_sec, state)
       select ${userId}, ${id}, value ->> 0, value ->> 1, value ->> 2, 'waiting'
-      from jsonb_each(${JSON.stringify(rows)})
+      from jsonb_each(${pack()})
     `.execute(db);
-    onStored(tracks.length);
+    onStored(size);
   }
   return id;
-}
-
-/**
- * Ids arrive in no order, so every batch touches the whole of each index. Once those outgrow
- * SQLite's cache, every batch writes them all again, and the time grows with the square.
- */
-async function withCacheFor(
-  { db }: Scope,
-  songs: number,
-  store: () => Promise<void>,
-): Promise<void> {
-  if (songs <= BATCH_SIZE) return store();
-  const { rows } = await sql<{ cache_size: number }>`select * from pragma_cache_size`.execute(db);
-  // A negative size is in kibibytes.
-  const usual = rows[0]?.cache_size ?? 0;
-  const resize = (size: number): Promise<unknown> =>
-    sql.raw(`pragma cache_size = ${size}`).execute(db);
-  await resize(-Math.abs(usual) - Math.ceil(songs * KIBIBYTES_PER_SONG));
-  await store().finally(() => resize(usual));
 }
 
 /** Stores all of an import in file order, with no network. */

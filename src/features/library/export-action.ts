@@ -1,22 +1,73 @@
+import { sql } from 'kysely';
 import FileMusic from 'lucide-react-native/icons/file-music';
 import Share from 'lucide-react-native/icons/share';
 import type { Session } from '@/core/session';
+import type { Scope } from '@/db/user-store';
+import type { OnProgress } from '@/domain/progress';
 import { shareFile } from '@/services/files/share-file';
 import { showActions, type SheetAction } from '@/ui/dialogs';
-import { readEntries, videosOf } from './data/entries';
+import { withMeter } from '@/ui/Toast';
 import type { ListSource } from './data/sources';
-import { EXPORT_FORMATS } from './export-formats';
+import { EXPORT_FORMATS, startFile, type ExportedVideo } from './export-formats';
+
+const PAGE_SIZE = 4000;
+
+/** One read for all the pages, so that no change comes between them. */
+export async function readToExport(
+  { db, userId }: Scope,
+  source: ListSource,
+  onPage: (videos: ExportedVideo[]) => void,
+  onProgress: OnProgress,
+): Promise<void> {
+  const counted = await sql<{ count: number }>`${source.countOf(userId)}`.execute(db);
+  const total = counted.rows[0]?.count ?? 0;
+  for (let first = 0; first < total; first += PAGE_SIZE) {
+    if (first > 0) onProgress(first / total);
+    // The innermost query skips along the index alone, and only its rows are joined.
+    const keys = sql`(
+      select ${source.key} from ${source.table} where ${source.rowsOf(userId)}
+      order by ${source.order} limit ${PAGE_SIZE} offset ${first}
+    )`;
+    const { rows } = await sql<{ json: string }>`
+      select json_group_array(json_array(video_id, title, creator_name, duration_sec)) as json
+      from (
+        select video_id, title, creator_name, duration_sec
+        from ${source.table} cross join videos using (user_id, video_id)
+        where ${source.withKeys(userId, keys)} order by ${source.order}
+      )`.execute(db);
+    const page = JSON.parse(rows[0]?.json ?? '[]') as [string, string, string, number | null][];
+    onPage(
+      page.map(([videoId, title, creatorName, durationSec]) => ({
+        videoId,
+        title,
+        creatorName,
+        durationSec,
+      })),
+    );
+  }
+}
 
 /** It exports the whole list in its own order, however it is shown. */
-export function exportAction(session: Session, source: ListSource, name: string): SheetAction {
-  const actions = Object.entries(EXPORT_FORMATS).map(([extension, { label, mimeType, write }]) => ({
-    label,
+export function exportAction(
+  { store, clock }: Session,
+  source: ListSource,
+  name: string,
+): SheetAction {
+  const actions = Object.entries(EXPORT_FORMATS).map(([extension, format]) => ({
+    label: format.label,
     icon: FileMusic,
-    async run(): Promise<void> {
-      const videos = videosOf(await session.store.read(readEntries, source));
-      const text = write({ name, videos, now: session.clock() });
-      await shareFile({ name: `${name}.${extension}`, mimeType, text });
-    },
+    run: () =>
+      shareFile({
+        name: `${name}.${extension}`,
+        mimeType: format.mimeType,
+        async write(append) {
+          const { add, end } = startFile(format, { name, now: clock() }, append);
+          await withMeter('Exporting', (onProgress) =>
+            store.read(readToExport, source, add, onProgress),
+          );
+          end();
+        },
+      }),
   }));
   const run = (): void => showActions({ title: 'Export as', subtitle: name, actions });
   return { label: 'Export', icon: Share, run };

@@ -1,5 +1,5 @@
 import { song } from '@test/library';
-import { readImport } from '@test/read-import';
+import { exportText, readImport } from '@test/read-import';
 import Papa from 'papaparse';
 import { EXPORT_FORMATS } from './export-formats';
 
@@ -7,7 +7,7 @@ const { json, csv, m3u } = EXPORT_FORMATS;
 const list = (...videos: ReturnType<typeof song>[]) => ({ name: 'Night', videos, now: 86_400_000 });
 
 test('the JSON holds a name, a time and three fields of each item, and nothing else', () => {
-  expect(JSON.parse(json.write(list(song('A', { videoId: 'aaaaaaaaaaa' }))))).toStrictEqual({
+  expect(JSON.parse(exportText(json, list(song('A', { videoId: 'aaaaaaaaaaa' }))))).toStrictEqual({
     name: 'Night',
     exportedAt: '1970-01-02T00:00:00.000Z',
     items: [{ videoId: 'aaaaaaaaaaa', title: 'A', creatorName: 'Band' }],
@@ -17,7 +17,10 @@ test('the JSON holds a name, a time and three fields of each item, and nothing e
 test('no CSV cell can be a formula or leave its column', () => {
   const formulas = ['=1+1', '+1', '-1', '@SUM(A1)', '\t=1', ' =1', '＝1'];
   const plain = ['a,"b";c', 'two\r\nlines', '夜に駆ける'];
-  const text = csv.write(list(...[...formulas, ...plain].map((t) => song(t, { creatorName: t }))));
+  const text = exportText(
+    csv,
+    list(...[...formulas, ...plain].map((t) => song(t, { creatorName: t }))),
+  );
   const { data } = Papa.parse<string[]>(text, { skipEmptyLines: true });
   const expected = ['Title', ...formulas.map((title) => `'${title}`), ...plain];
   expect(data.map(([title]) => title)).toEqual(expected);
@@ -27,7 +30,7 @@ test('no CSV cell can be a formula or leave its column', () => {
 
 test('a title cannot add lines to an M3U', () => {
   const video = song('A\nfile.mp3', { videoId: 'aaaaaaaaaaa', durationSec: null });
-  expect(m3u.write(list(video)).split('\n')).toEqual([
+  expect(exportText(m3u, list(video)).split('\n')).toEqual([
     '#EXTM3U',
     '#PLAYLIST:Night',
     '#EXTINF:-1,Band - A file.mp3',
@@ -44,7 +47,10 @@ test.each(Object.entries(EXPORT_FORMATS))(
       song('a, "b"', { videoId: '-aaaaaaaaaa' }),
       song('夜に駆ける'),
     ];
-    const { playlists } = await readImport(format.write(list(...videos)), `Night.${extension}`);
+    const { playlists } = await readImport(
+      exportText(format, list(...videos)),
+      `Night.${extension}`,
+    );
     expect(playlists).toMatchObject([
       {
         videos: videos.map(({ videoId, title, creatorName }) => ({ videoId, title, creatorName })),

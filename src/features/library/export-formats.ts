@@ -1,25 +1,27 @@
 import { videoLink } from '@/domain/links';
 import { displayTitle, type Video } from '@/domain/video';
+import type { Append } from '@/services/files/files';
 
-interface Exported {
-  name: string;
-  videos: readonly Video[];
-  now: number;
-}
+export type ExportedVideo = Pick<Video, 'videoId' | 'title' | 'creatorName' | 'durationSec'>;
 
-interface Format {
+/** A file is its head, its entries with `between` between them, and its foot. */
+export interface ExportFormat {
   label: string;
   mimeType: string;
-  write(list: Exported): string;
+  head(name: string, now: number): string;
+  entry(video: ExportedVideo): string;
+  between?: string;
+  foot?: string;
 }
 
 /** A spreadsheet would run a cell that starts with one of these as a formula. */
 const FORMULA_START = /^(\s*[=+\-@＝＋－＠]|[\t\r\n])/;
 
 function csvRow(cells: string[]): string {
-  return cells
+  const row = cells
     .map((cell) => `"${FORMULA_START.test(cell) ? "'" : ''}${cell.replaceAll('"', '""')}"`)
     .join(',');
+  return `${row}\r\n`;
 }
 
 /** A line break in a title would start an entry of its own. */
@@ -32,33 +34,42 @@ export const EXPORT_FORMATS = {
   json: {
     label: 'JSON, for this app',
     mimeType: 'application/json',
-    write: ({ name, videos, now }) =>
-      JSON.stringify({
-        name,
-        exportedAt: new Date(now).toISOString(),
-        items: videos.map(({ videoId, title, creatorName }) => ({ videoId, title, creatorName })),
-      }),
+    head: (name, now) =>
+      `{"name":${JSON.stringify(name)},"exportedAt":"${new Date(now).toISOString()}","items":[`,
+    entry: ({ videoId, title, creatorName }) => JSON.stringify({ videoId, title, creatorName }),
+    between: ',',
+    foot: ']}',
   },
   csv: {
     label: 'CSV, for spreadsheets',
     mimeType: 'text/csv',
-    write({ videos }) {
-      const rows = videos.map(({ title, creatorName, durationSec, videoId }) =>
-        csvRow([title, creatorName, String(durationSec ?? ''), videoLink(videoId)]),
-      );
-      // Without the byte order mark, Excel does not read it as UTF-8.
-      return `\ufeff${[csvRow(['Title', 'Creator', 'Seconds', 'URL']), ...rows].join('\r\n')}\r\n`;
-    },
+    // Without the byte order mark, Excel does not read it as UTF-8.
+    head: () => `\ufeff${csvRow(['Title', 'Creator', 'Seconds', 'URL'])}`,
+    entry: ({ title, creatorName, durationSec, videoId }) =>
+      csvRow([title, creatorName, String(durationSec ?? ''), videoLink(videoId)]),
   },
   m3u: {
     label: 'M3U, for other players',
     mimeType: 'audio/x-mpegurl',
-    write({ name, videos }) {
-      const entries = videos.map((video) => {
-        const label = [video.creatorName, displayTitle(video)].filter(Boolean).join(' - ');
-        return `#EXTINF:${video.durationSec ?? -1},${oneLine(label)}\n${videoLink(video.videoId)}\n`;
-      });
-      return `#EXTM3U\n#PLAYLIST:${oneLine(name)}\n${entries.join('')}`;
+    head: (name) => `#EXTM3U\n#PLAYLIST:${oneLine(name)}\n`,
+    entry(video) {
+      const label = [video.creatorName, displayTitle(video)].filter(Boolean).join(' - ');
+      return `#EXTINF:${video.durationSec ?? -1},${oneLine(label)}\n${videoLink(video.videoId)}\n`;
     },
   },
-} satisfies Record<string, Format>;
+} satisfies Record<string, ExportFormat>;
+
+/** Writes the head at once, and then takes the list's videos in as many parts as suits. */
+export function startFile(
+  { head, entry, between = '', foot = '' }: ExportFormat,
+  { name, now }: { name: string; now: number },
+  append: Append,
+): { add(videos: readonly ExportedVideo[]): void; end(): void } {
+  let count = 0;
+  append(head(name, now));
+  return {
+    add: (videos) =>
+      append(videos.map((video) => (count++ > 0 ? between : '') + entry(video)).join('')),
+    end: () => append(foot),
+  };
+}

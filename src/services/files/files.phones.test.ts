@@ -2,14 +2,15 @@ import { willPick } from '@test/fakes/expo-document-picker';
 import { filesUnder, Paths } from '@test/fakes/expo-file-system';
 import { sharedFiles } from '@test/fakes/expo-sharing';
 import { Platform } from 'react-native';
-import { safeFileName } from './files';
+import { safeFileName, type Append } from './files';
 import { removeLeftovers } from './leftovers';
 import { pickFile } from './pick-file';
 import { shareFile } from './share-file';
 
 test('a shared file is removed, but on Android not before the receiver can read it', async () => {
-  await shareFile({ name: 'AC/DC.json', mimeType: 'application/json', text: '夜' });
-  expect(sharedFiles).toEqual([{ name: 'AC_DC.json', mimeType: 'application/json', text: '夜' }]);
+  const write = async (append: Append) => ['夜', 'に'].forEach((text) => append(text));
+  await shareFile({ name: 'AC/DC.json', mimeType: 'application/json', write });
+  expect(sharedFiles).toEqual([{ name: 'AC_DC.json', mimeType: 'application/json', text: '夜に' }]);
   expect(filesUnder(Paths.cache)).toEqual(Platform.OS === 'android' ? ['AC_DC.json'] : []);
   removeLeftovers();
   expect(filesUnder(Paths.cache)).toEqual([]);

@@ -6,11 +6,21 @@ export interface PickedFile {
   bytes(): Promise<Uint8Array>;
 }
 
+/** Takes the next piece of a file's text. */
+export type Append = (text: string) => void;
+
 export interface OutgoingFile {
   /** Any text, with the extension. It is made safe for a file system. */
   name: string;
   mimeType: string;
-  text: string;
+  /** Gives the text piece by piece. Nothing is shared if it fails. */
+  write(append: Append): Promise<void>;
+}
+
+export async function wholeText(write: OutgoingFile['write']): Promise<string> {
+  const pieces: string[] = [];
+  await write((text) => pieces.push(text));
+  return pieces.join('');
 }
 
 /** File systems allow 255 bytes, and a character takes up to four. */

@@ -1,11 +1,12 @@
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
-import { safeFileName, type OutgoingFile } from './files';
+import { safeFileName, wholeText, type OutgoingFile } from './files';
 import { outbox, removeLeftovers } from './leftovers.native';
 
 /** Opens the system's share sheet with the text as a file. */
-export async function shareFile({ name, mimeType, text }: OutgoingFile): Promise<void> {
+export async function shareFile({ name, mimeType, write }: OutgoingFile): Promise<void> {
+  const text = await wholeText(write);
   removeLeftovers();
   const file = new File(outbox(), safeFileName(name));
   file.create({ intermediates: true });

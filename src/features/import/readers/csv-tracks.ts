@@ -27,7 +27,11 @@ function findBlock(rows: Row[], uriColumn: number): Block | null {
 }
 
 /** Exportify's two layouts. One translates its header, so the Spotify URIs give the columns too. */
-export function readTrackTable(rows: Row[], fileName: string, found: Found): boolean {
+export async function readTrackTable(
+  rows: Row[],
+  fileName: string,
+  found: Found,
+): Promise<boolean> {
   const uriColumn = bestColumn(rows, (cell) => TRACK_URI.test(cell));
   const block = findBlock(rows, uriColumn);
   if (!block || block.header.length === 1) return false;
@@ -41,18 +45,18 @@ export function readTrackTable(rows: Row[], fileName: string, found: Found): boo
   );
   const lengthColumn = labelled(header, /\(ms\)|[ _]ms$/i, -1);
 
-  const tracks = body.flatMap((row): Track[] => {
+  const tracks = await found.progress.collect(body, (row): Track | null => {
     const [title, artists] = [row[titleColumn], row[artistColumn]];
     if (!title || !artists || [title, artists].some((cell) => cell.startsWith('spotify:'))) {
       found.leaveOut(describeRow(row), 'It has no title or no artist');
-      return [];
+      return null;
     }
     // The layout with artist URIs joins names with commas, and escapes those inside a name.
     const artist = artistUriColumn < 0 ? artists.replace(/; ?/g, ', ') : artists;
     // A whole number, however a spreadsheet has grouped its digits.
     const milliseconds = Number(row[lengthColumn]?.replace(/[.,]\d\d?$|\D/g, ''));
     const durationSec = secondsOf(milliseconds / 1000);
-    return [{ title, artist: artist.replaceAll('\\,', ','), durationSec }];
+    return { title, artist: artist.replaceAll('\\,', ','), durationSec };
   });
   found.addPlaylist({ fileName, tracks });
   return true;

@@ -1,3 +1,4 @@
+import type { Progress } from '@/domain/progress';
 import { createVideo, type Video } from '@/domain/video';
 import { NOT_A_VIDEO, type Found, type FoundPlaylist } from './found';
 import {
@@ -33,7 +34,7 @@ export function titleColumnOf(header: Row): number {
 }
 
 /** Titles can look like ids, so bare ids count only in the first column or under a fitting label. */
-function videoColumnOf(rows: Row[]): number {
+async function videoColumnOf(rows: Row[], progress: Progress): Promise<number> {
   const top = rows.slice(0, TOP_ROWS);
   const labelled = bestColumn(top, (cell) => VIDEO_ID_LABEL.test(cell));
   if (labelled >= 0) return labelled;
@@ -45,7 +46,7 @@ function videoColumnOf(rows: Row[]): number {
   if (bestColumn(rows, isChannelAddress) >= 0) return -1;
   const startsWithVideo = ([id = '', time = '']: Row): boolean =>
     isSurelyVideo(id) || (videoIdOf(id) !== null && isTimestamp(time));
-  return rows.some(startsWithVideo) ? 0 : -1;
+  return (await progress.some(rows, startsWithVideo)) ? 0 : -1;
 }
 
 /** The one row with a playlist's id, if a narrower header follows it. Otherwise -1. */
@@ -58,16 +59,20 @@ function aboutRowOf(rows: Row[]): number {
 }
 
 /** The table of videos among a file's rows, whatever the language of its header. */
-export function findVideoTable(allRows: Row[]): VideoTable | null {
+export async function findVideoTable(
+  allRows: Row[],
+  progress: Progress,
+): Promise<VideoTable | null> {
   // Takeout's comments and live chats name videos too.
-  if (allRows.some(([id = '']) => /^Ug[\w.-]{18,}$/.test(id))) return null;
+  const isComment = (row: Row): boolean => /^Ug[\w.-]{18,}$/.test(row[0] ?? '');
+  if (await progress.stage(0.3, () => progress.some(allRows, isComment))) return null;
   if (allRows.every((row) => row.length === 1)) return null;
   const aboutAt = aboutRowOf(allRows);
   const [aboutHeader, aboutRow] = [allRows[aboutAt - 1], allRows[aboutAt]];
   const about = aboutHeader && aboutRow ? { header: aboutHeader, row: aboutRow } : null;
   const rows = allRows.slice(aboutAt + 1);
 
-  const column = Math.max(videoColumnOf(rows), about && rows.length === 1 ? 0 : -1);
+  const column = Math.max(await videoColumnOf(rows, progress), about && rows.length === 1 ? 0 : -1);
   if (column < 0) return null;
   const first = rows.findIndex((row, at) => {
     const cell = row[column] ?? '';
@@ -119,25 +124,25 @@ function textIn(cell = ''): string {
   return cell.replace(/^'(?=\s*[=+\-@＝＋－＠])/, '');
 }
 
-export function readVideoTable(
+export async function readVideoTable(
   table: VideoTable,
   naming: Pick<FoundPlaylist, 'name' | 'fileName'>,
   found: Found,
-): void {
+): Promise<void> {
   const { title, creators } = detailColumns(table);
   const seconds = table.header.findIndex((label) => /^seconds$/i.test(label));
-  const videos = table.body.flatMap((row): Video[] => {
+  const videos = await found.progress.collect(table.body, (row): Video | null => {
     const videoId = videoIdOf(row[table.column] ?? '') ?? row.map(linkedVideoId).find(Boolean);
     if (!videoId) {
       found.leaveOut(describeRow(row), NOT_A_VIDEO);
-      return [];
+      return null;
     }
     const creatorName = creators
       .map((column) => textIn(row[column]))
       .filter(Boolean)
       .join(', ');
     const durationSec = secondsOf(row[seconds]);
-    return [createVideo({ videoId, title: textIn(row[title]), creatorName, durationSec })];
+    return createVideo({ videoId, title: textIn(row[title]), creatorName, durationSec });
   });
   found.addPlaylist({ ...naming, videos });
 }

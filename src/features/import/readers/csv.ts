@@ -15,14 +15,21 @@ function isLooseLinks(rows: Row[]): boolean {
 }
 
 /** False if the text is no table that this app knows. */
-export function readCsv(text: string, fileName: string, found: Found): boolean {
-  const table = parseTable(text);
+export async function readCsv(text: string, fileName: string, found: Found): Promise<boolean> {
+  const { progress } = found;
+  const table = await progress.stage(0.5, () => parseTable(text, progress));
   const { rows } = table;
   if (isLooseLinks(rows)) return false;
-  const videos = findVideoTable(rows);
-  if (videos) readVideoTable(videos, { name: takeoutName(videos, fileName), fileName }, found);
-  else if (!readSubscriptionTable(rows, found) && !readTrackTable(rows, fileName, found))
+  const videos = await progress.stage(0.1, () => findVideoTable(rows, progress));
+  if (videos) {
+    const name = await progress.stage(0.1, () => takeoutName(videos, fileName));
+    await readVideoTable(videos, { name, fileName }, found);
+  } else if (
+    !(await readSubscriptionTable(rows, found)) &&
+    !(await readTrackTable(rows, fileName, found))
+  ) {
     return false;
+  }
   requireWhole(table);
   return true;
 }

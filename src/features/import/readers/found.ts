@@ -1,4 +1,5 @@
 import { Failure } from '@/domain/failure';
+import { Progress, type OnProgress } from '@/domain/progress';
 import { countOf } from '@/domain/text';
 import type { Track } from '@/domain/track';
 import type { Creator, Video } from '@/domain/video';
@@ -78,7 +79,13 @@ export class Found {
   readonly creators = new Map<string, Creator>();
   readonly links = new Map<string, PlaylistLink>();
   readonly leftOut: LeftOut[] = [];
+  /** Readers do their long work through this. */
+  readonly progress: Progress;
   private itemCount = 0;
+
+  constructor(onProgress?: OnProgress) {
+    this.progress = new Progress(onProgress);
+  }
 
   addPlaylist(facts: Pick<FoundPlaylist, 'fileName'> & Partial<FoundPlaylist>): void {
     const { name, fileName, videos = [], tracks = [] } = facts;

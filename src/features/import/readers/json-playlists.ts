@@ -3,7 +3,8 @@ import { isPlaylistId } from '@/domain/links';
 import { createVideo, type Video } from '@/domain/video';
 import { NOT_A_PLAYLIST, NOT_A_VIDEO, requireCount, type Found } from './found';
 import { creatorIdsOf, videoIdOf } from './ids';
-import { Detail, listAt, Seconds } from './json-fields';
+import { Detail, listAt } from './json-fields';
+import { secondsOf, textOf } from './text';
 
 const PlaylistSchema = v.object({
   /** Piped and LibreTube's export. */
@@ -14,56 +15,42 @@ const PlaylistSchema = v.object({
   playlistName: Detail,
   /** LibreTube's full backup. */
   playlist: v.fallback(v.object({ name: Detail }), { name: '' }),
-  videos: v.array(v.unknown()),
-});
-
-/** FreeTube says author and lengthSeconds, where LibreTube says uploader and duration. */
-const VideoSchema = v.object({
-  videoId: Detail,
-  url: Detail,
-  title: Detail,
-  author: Detail,
-  authorId: Detail,
-  lengthSeconds: Seconds,
-  uploader: Detail,
-  uploaderUrl: Detail,
-  duration: Seconds,
+  videos: v.custom<unknown[]>(Array.isArray),
 });
 
 const BookmarkSchema = v.object({ playlistId: Detail, playlistName: Detail });
 
-function readVideo(entry: unknown, found: Found): Video[] {
-  if (typeof entry === 'string') {
-    const videoId = videoIdOf(entry);
-    if (!videoId) found.leaveOut(entry, NOT_A_VIDEO);
-    return videoId ? [createVideo({ videoId })] : [];
-  }
-  const facts = v.parse(VideoSchema, Object(entry));
-  const videoId = videoIdOf(facts.videoId || facts.url);
+/**
+ * FreeTube says author and lengthSeconds, where LibreTube says uploader and duration. A schema for
+ * each row would take most of the time.
+ */
+function readVideo(entry: unknown, found: Found): Video | null {
+  const facts: Record<string, unknown> = typeof entry === 'string' ? { url: entry } : Object(entry);
+  const address = textOf(facts.videoId) || textOf(facts.url);
+  const title = textOf(facts.title);
+  const videoId = videoIdOf(address);
   if (!videoId) {
-    found.leaveOut(facts.title || facts.videoId || facts.url, NOT_A_VIDEO);
-    return [];
+    found.leaveOut(title || address, NOT_A_VIDEO);
+    return null;
   }
-  return [
-    createVideo({
-      videoId,
-      title: facts.title,
-      creatorName: facts.author || facts.uploader,
-      creatorIds: creatorIdsOf(facts.authorId || facts.uploaderUrl),
-      durationSec: facts.lengthSeconds || facts.duration,
-    }),
-  ];
+  return createVideo({
+    videoId,
+    title,
+    creatorName: textOf(facts.author) || textOf(facts.uploader),
+    creatorIds: creatorIdsOf(textOf(facts.authorId) || textOf(facts.uploaderUrl)),
+    durationSec: secondsOf(facts.lengthSeconds) ?? secondsOf(facts.duration),
+  });
 }
 
 /** Playlists of Piped, LibreTube, Invidious and FreeTube: each is a name and a list of `videos`. */
-export function readJsonPlaylists(
+export async function readJsonPlaylists(
   record: Record<string, unknown>,
   fileName: string,
   found: Found,
-): void {
+): Promise<void> {
   const entries =
     'playlistName' in record ? [record] : listAt(record, 'playlists', 'localPlaylists');
-  entries.forEach((entry, index) => {
+  await found.progress.stages(entries, async (entry, index) => {
     const parsed = v.safeParse(PlaylistSchema, entry);
     if (!parsed.success) return found.leaveOut(`Playlist ${index + 1}`, 'It has no list of videos');
     const { name, title, playlistName, playlist, videos } = parsed.output;
@@ -71,7 +58,7 @@ export function readJsonPlaylists(
     found.addPlaylist({
       name: name || title || playlistName || playlist.name,
       fileName,
-      videos: videos.flatMap((video) => readVideo(video, found)),
+      videos: await found.progress.collect(videos, (video) => readVideo(video, found)),
     });
   });
 

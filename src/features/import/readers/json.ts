@@ -10,12 +10,12 @@ function latestOf(records: Record<string, unknown>[]): Record<string, unknown>[]
   return [...byId.values()].filter((record) => !record.$$deleted);
 }
 
-export function readJson(json: unknown, fileName: string, found: Found): void {
+export async function readJson(json: unknown, fileName: string, found: Found): Promise<void> {
   const records = latestOf([json].flat().filter(isRecord));
   if (records.length === 0) throw new Refusal('foreign', 'It is JSON of another kind.');
-  readTakeoutJson(records, fileName, found);
-  for (const record of records) {
-    readJsonPlaylists(record, fileName, found);
-    readJsonSubscriptions(record, found);
-  }
+  await readTakeoutJson(records, fileName, found);
+  await found.progress.stages(records, async (record) => {
+    await readJsonPlaylists(record, fileName, found);
+    await readJsonSubscriptions(record, found);
+  });
 }

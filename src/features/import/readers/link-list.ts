@@ -3,16 +3,16 @@ import { createVideo, isCreatorId, type Video } from '@/domain/video';
 import { NOT_A_VIDEO, requireCount, type Found } from './found';
 import { isSurelyVideo, linkedVideoId, videoIdOf } from './ids';
 import { KEY_LABEL } from './table';
-import { linesOf } from './text';
+import { eachLine } from './text';
 
 /** NewPipe's "share with titles": the playlist's name, then `- title: address` rows. */
 const TITLED_ROW = /^- (.*): (https?:\S+)$/;
 
 /** Links to videos, playlists and channels, or bare ids, among any other text. */
-export function readLinkList(text: string, fileName: string, found: Found): void {
-  const lines = linesOf(text)
-    .map((line) => line.trim())
-    .filter(Boolean);
+export async function readLinkList(text: string, fileName: string, found: Found): Promise<void> {
+  const { progress } = found;
+  const lines: string[] = [];
+  await progress.stage(0.1, () => eachLine(text, progress, (line) => lines.push(line.trim())));
   requireCount(lines.length - 1, 'items');
   const [first = '', second = ''] = lines;
   const name = TITLED_ROW.test(second) && !first.includes('://') ? first : null;
@@ -47,13 +47,13 @@ export function readLinkList(text: string, fileName: string, found: Found): void
     return true;
   }
 
-  for (const line of name === null ? lines : lines.slice(1)) {
+  await progress.each(name === null ? lines : lines.slice(1), (line) => {
     const [, title, address] = TITLED_ROW.exec(line) ?? [];
     const words = address ? [address] : line.split(/[\s,;|"<>()[\]]+/).filter(Boolean);
     const hasLink = words.filter((word) => take(word, title)).length > 0;
-    if (hasLink || takeIds(words) || words.length === 0) continue;
+    if (hasLink || takeIds(words) || words.length === 0) return;
     const isHeader = videos.length === 0 && !line.includes('/') && KEY_LABEL.test(line);
     if (!isHeader) found.leaveOut(line, NOT_A_VIDEO);
-  }
+  });
   if (videos.length > 0) found.addPlaylist({ name, fileName, videos });
 }

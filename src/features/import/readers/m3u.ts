@@ -1,7 +1,7 @@
 import { createVideo, displayTitle, type Video } from '@/domain/video';
 import { NOT_A_VIDEO, requireCount, type Found } from './found';
 import { videoIdOf } from './ids';
-import { linesOf, secondsOf } from './text';
+import { eachLine, secondsOf } from './text';
 
 /** `#EXTINF:seconds attributes,Artist - Title`, where a quoted attribute may hold commas. */
 const INFO = /^#EXTINF:\s*(-?[\d.]+)?(?:"[^"]*"|[^",])*,?(.*)$/i;
@@ -17,7 +17,7 @@ function detailsOf(info: string): Pick<Video, 'title' | 'creatorName' | 'duratio
 }
 
 /** Extended M3U. Meld writes no addresses, and puts each id in a `#YTM:` comment. */
-export function readM3u(text: string, fileName: string, found: Found): void {
+export async function readM3u(text: string, fileName: string, found: Found): Promise<void> {
   const videos: Video[] = [];
   let name: string | null = null;
   let info = '';
@@ -34,7 +34,8 @@ export function readM3u(text: string, fileName: string, found: Found): void {
     info = '';
   }
 
-  for (const line of linesOf(text).map((raw) => raw.trim())) {
+  await eachLine(text, found.progress, (raw) => {
+    const line = raw.trim();
     if (/^#PLAYLIST:/i.test(line)) {
       name = line.slice('#PLAYLIST:'.length);
     } else if (/^#EXTINF/i.test(line)) {
@@ -44,11 +45,11 @@ export function readM3u(text: string, fileName: string, found: Found): void {
     } else if (line.startsWith('#YTM:')) {
       take(line.slice('#YTM:'.length));
       wasTakenFromComment = true;
-    } else if (line && !line.startsWith('#')) {
+    } else if (!line.startsWith('#')) {
       if (!wasTakenFromComment) take(line);
       wasTakenFromComment = false;
     }
-  }
+  });
   if (info) take('');
   const isEmptyList = found.leftOut.length === 0 && name !== null;
   if (videos.length > 0 || isEmptyList) found.addPlaylist({ name, fileName, videos });

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { batchesOf } from '@/domain/batches';
 import { parseLink } from '@/domain/links';
 import { createVideo, type Video } from '@/domain/video';
 import {
@@ -10,7 +11,8 @@ import {
   type Found,
 } from './found';
 import { creatorIdOf, creatorIdsOf, linkedVideoId } from './ids';
-import { Detail, Seconds } from './json-fields';
+import { Detail } from './json-fields';
+import { secondsOf, textOf } from './text';
 
 /** The part of expo-sqlite's database that reading needs. */
 interface ForeignDatabase {
@@ -21,14 +23,34 @@ interface ForeignDatabase {
 export type OpenSqlite = (bytes: Uint8Array) => Promise<ForeignDatabase>;
 
 const NamedSchema = v.object({ name: Detail, url: Detail, uid: v.optional(v.number(), 0) });
-const StreamSchema = v.object({
-  playlist_id: v.number(),
-  url: Detail,
-  title: Detail,
-  uploader: Detail,
-  uploader_url: Detail,
-  duration: Seconds,
-});
+const JsonSchema = v.tuple([v.object({ json: v.string() })]);
+
+const STREAM_COLUMNS = ['url', 'title', 'uploader', 'uploader_url', 'duration'];
+const PAGE_SIZE = 4000;
+
+/** One JSON text crosses from SQLite far more quickly than rows do. */
+async function listOf<Item>(db: ForeignDatabase, item: string, rows: string): Promise<Item[]> {
+  const reply = await db.getAllAsync(`SELECT json_group_array(${item}) json FROM ${rows}`);
+  return JSON.parse(v.parse(JsonSchema, reply)[0].json) as Item[];
+}
+
+function readVideo(
+  [url, title, uploader, uploaderUrl, duration]: unknown[],
+  found: Found,
+): Video | null {
+  const videoId = linkedVideoId(textOf(url));
+  if (!videoId) {
+    found.leaveOut(textOf(title) || textOf(url), NOT_A_VIDEO);
+    return null;
+  }
+  return createVideo({
+    videoId,
+    title: textOf(title),
+    creatorName: textOf(uploader),
+    creatorIds: creatorIdsOf(textOf(uploaderUrl)),
+    durationSec: secondsOf(duration),
+  });
+}
 
 async function readTables(db: ForeignDatabase, found: Found): Promise<void> {
   const all = async <Row>(schema: v.GenericSchema<unknown, Row>, source: string): Promise<Row[]> =>
@@ -49,19 +71,30 @@ async function readTables(db: ForeignDatabase, found: Found): Promise<void> {
 
   const playlists = await all(NamedSchema, 'SELECT uid, name FROM playlists ORDER BY uid');
   const videosOf = new Map(playlists.map(({ uid }): [number, Video[]] => [uid, []]));
-  // Older versions have no uploader_url, so no column is named.
-  const streams = await all(
-    StreamSchema,
-    `SELECT item.playlist_id, streams.* FROM playlist_stream_join item
-     LEFT JOIN streams ON streams.uid = item.stream_id ORDER BY item.playlist_id, item.join_index`,
+  // Older versions have no uploader_url.
+  const present = await all(NamedSchema, 'PRAGMA table_info(streams)');
+  const columns = STREAM_COLUMNS.map((column) =>
+    present.some(({ name }) => name === column) ? column : 'NULL',
   );
-  for (const { playlist_id, url, title, uploader, uploader_url, duration } of streams) {
-    const videoId = linkedVideoId(url);
-    const details = { title, creatorName: uploader, creatorIds: creatorIdsOf(uploader_url) };
-    if (!videoId) found.leaveOut(title || url, NOT_A_VIDEO);
-    else
-      videosOf.get(playlist_id)?.push(createVideo({ videoId, ...details, durationSec: duration }));
-  }
+  const order = await listOf<number>(
+    db,
+    'id',
+    '(SELECT rowid id FROM playlist_stream_join ORDER BY playlist_id, join_index)',
+  );
+  const readPage = (ids: number[]): Promise<unknown[][]> =>
+    listOf(
+      db,
+      `json_array(item.playlist_id, ${columns.join()})`,
+      `json_each('[${ids.join()}]') page CROSS JOIN playlist_stream_join item ON item.rowid = page.value
+       LEFT JOIN streams ON streams.uid = item.stream_id`,
+    );
+  await found.progress.stages(batchesOf(order, PAGE_SIZE), async (ids) =>
+    found.progress.each(await readPage(ids), ([playlistId, ...stream]) => {
+      if (typeof playlistId !== 'number') throw new Error('An item is in no playlist');
+      const video = readVideo(stream, found);
+      if (video) videosOf.get(playlistId)?.push(video);
+    }),
+  );
   for (const { uid, name } of playlists) {
     found.addPlaylist({ name, fileName: 'NewPipe', videos: videosOf.get(uid) });
   }

@@ -6,11 +6,15 @@ import { isRecord, textOf } from './text';
  * This app's playlist export: `{name, exportedAt, items: [{videoId, title, creatorName}]}`. It is
  * checked by hand, in one pass, because it is the import that has to be instant.
  */
-export function readOwnExport(json: unknown, fileName: string, found: Found): boolean {
+export async function readOwnExport(
+  json: unknown,
+  fileName: string,
+  found: Found,
+): Promise<boolean> {
   if (!isRecord(json) || typeof json.name !== 'string' || !Array.isArray(json.items)) return false;
   requireCount(json.items.length, 'items');
   const videos: Video[] = [];
-  json.items.forEach((item: unknown, index) => {
+  await found.progress.each(json.items, (item: unknown, index) => {
     const { videoId, title, creatorName } = isRecord(item) ? item : {};
     if (typeof videoId === 'string' && isVideoId(videoId)) {
       videos.push(createVideo({ videoId, title: textOf(title), creatorName: textOf(creatorName) }));

@@ -8,7 +8,7 @@ import {
   watchUrl,
   zip,
 } from '@e2e/support/import-files';
-import { readImport, summaryOf } from '@test/read-import';
+import { exportText, readImport, summaryOf } from '@test/read-import';
 import fc from 'fast-check';
 import { createVideo } from '@/domain/video';
 import { EXPORT_FORMATS } from '@/features/library/export-formats';
@@ -196,7 +196,9 @@ test.each(Object.entries(EXPORT_FORMATS))(
   (extension, format) =>
     fc.assert(
       fc.asyncProperty(name, fc.array(ownVideo, { minLength: 1 }), async (listName, list) => {
-        const found = await readImport(format.write({ name: listName, videos: list, now: 0 }));
+        const found = await readImport(
+          exportText(format, { name: listName, videos: list, now: 0 }),
+        );
         // The JSON export holds no lengths, and the CSV export no name.
         const kept = list.map((video) =>
           extension === 'json' ? createVideo({ ...video, durationSec: null }) : video,

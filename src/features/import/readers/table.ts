@@ -1,5 +1,7 @@
 import Papa from 'papaparse';
+import type { Progress } from '@/domain/progress';
 import { Refusal, requireCount } from './found';
+import { piecesOf } from './text';
 
 export type Row = string[];
 
@@ -25,26 +27,47 @@ function delimiterOf(text: string): string {
   return DELIMITERS[splitRows.indexOf(Math.max(...splitRows))] ?? ',';
 }
 
-export function parseTable(source: string): Table {
-  // Papa takes one kind of line end, and an edited file may mix them.
-  const text = source.replace(/\r\n?/g, '\n');
+// Papa takes one kind of line end, and an edited file may mix them.
+const withOneLineEnd = (text: string): string => text.replace(/\r\n?/g, '\n');
+
+/** Papa's parser, given a piece at a time as its own streams do. A row may span pieces. */
+function eachRow(
+  text: string,
+  progress: Progress,
+  visit: (row: Row, isBroken: boolean) => void,
+): Promise<void> {
+  const pieces = piecesOf(text.replace(/^\ufeff/, ''));
+  const delimiter = delimiterOf(withOneLineEnd(pieces[0] ?? ''));
+  let unfinished = '';
+  return progress.stages(pieces, (piece, at) => {
+    const input = unfinished + withOneLineEnd(piece);
+    const hasMore = at < pieces.length - 1;
+    const { data, errors, meta }: Papa.ParseResult<Row> = new Papa.Parser({
+      delimiter,
+      newline: '\n',
+    }).parse(input, 0, hasMore);
+    const broken = new Set(errors.map(({ row }) => row));
+    data.forEach((row, index) => visit(row, broken.has(index)));
+    unfinished = input.slice(meta.cursor);
+  });
+}
+
+export async function parseTable(text: string, progress: Progress): Promise<Table> {
   const rows: Row[] = [];
   let brokenRow: number | null = null;
   let rowNumber = 0;
   let [left, right] = [Infinity, 0];
-  Papa.parse<Row>(text, {
-    delimiter: delimiterOf(text),
-    step({ data, errors }) {
-      rowNumber++;
-      if (errors.length > 0) brokenRow ??= rowNumber;
-      const row = data.map((cell) => cell.trim());
-      if (!row.some(Boolean)) return;
-      left = Math.min(left, row.findIndex(Boolean));
-      right = Math.max(right, row.findLastIndex(Boolean) + 1);
-      requireCount(rows.push(row) - ROWS_BESIDES_ITEMS, 'items');
-    },
-  });
-  return { rows: rows.map((row) => row.slice(left, right)), brokenRow };
+  function take(cells: Row, isBroken: boolean): void {
+    rowNumber++;
+    if (isBroken) brokenRow ??= rowNumber;
+    const row = cells.map((cell) => cell.trim());
+    if (!row.some(Boolean)) return;
+    left = Math.min(left, row.findIndex(Boolean));
+    right = Math.max(right, row.findLastIndex(Boolean) + 1);
+    requireCount(rows.push(row) - ROWS_BESIDES_ITEMS, 'items');
+  }
+  await progress.stage(0.9, () => eachRow(text, progress, take));
+  return { rows: await progress.collect(rows, (row) => row.slice(left, right)), brokenRow };
 }
 
 export function requireWhole({ brokenRow }: Table): void {

@@ -13,14 +13,14 @@ const ResourceSchema = v.object({
 });
 
 /** Takeout up to 2020 wrote the Data API's subscriptions and playlist items. */
-export function readTakeoutJson(
+export async function readTakeoutJson(
   records: Record<string, unknown>[],
   fileName: string,
   found: Found,
-): void {
+): Promise<void> {
   if (!records.some((record) => v.is(ResourceSchema, record))) return;
   const videos: Video[] = [];
-  records.forEach((record, index) => {
+  await found.progress.each(records, (record, index) => {
     const parsed = v.safeParse(ResourceSchema, record);
     if (!parsed.success)
       return found.leaveOut(`Entry ${index + 1}`, 'It names no video or channel');

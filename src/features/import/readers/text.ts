@@ -1,6 +1,21 @@
+import type { Progress } from '@/domain/progress';
 import { Refusal, requireSize } from './found';
 
-export function decode(bytes: Uint8Array): string {
+export interface FileText {
+  text: string;
+  /** Undefined unless the text is JSON. */
+  json: unknown;
+}
+
+/** Characters that a library or a pattern gets through well within a slice. */
+const PIECE_LENGTH = 50_000;
+
+export async function toText(bytes: Uint8Array, progress: Progress): Promise<FileText> {
+  const text = await progress.stage(0.3, () => decode(bytes));
+  return { text, json: await progress.stage(1, () => parseJson(text, progress)) };
+}
+
+function decode(bytes: Uint8Array): string {
   requireSize(bytes.length, 'unpackedBytes');
   try {
     return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
@@ -10,24 +25,42 @@ export function decode(bytes: Uint8Array): string {
   }
 }
 
-export function linesOf(text: string): string[] {
-  return text.split(/\r\n?|\n/);
+/** The text in pieces of whole lines. */
+export function piecesOf(text: string): string[] {
+  const pieces: string[] = [];
+  const lineEnd = /\r\n?|\n/g;
+  for (let start = 0; start < text.length;) {
+    lineEnd.lastIndex = start + PIECE_LENGTH;
+    const end = lineEnd.test(text) ? lineEnd.lastIndex : text.length;
+    pieces.push(text.slice(start, end));
+    start = end;
+  }
+  return pieces;
+}
+
+/** Visits the lines that are not blank. */
+export function eachLine(
+  text: string,
+  progress: Progress,
+  visit: (line: string) => void,
+): Promise<void> {
+  return progress.stages(piecesOf(text), (piece) => {
+    for (const line of piece.split(/\r\n?|\n/)) if (line.trim()) visit(line);
+  });
 }
 
 /** The value of a JSON file, or a list for one object a line. Undefined for other text. */
-export function parseJson(source: string): unknown {
+async function parseJson(source: string, progress: Progress): Promise<unknown> {
   // Pasting and editing leave a code fence or a comment around it.
-  const text = source
-    .replace(/^\s*(?:(?:```|\/\/).*[\r\n]+){1,20}/, '')
-    .trimEnd()
-    .replace(/```$/, '');
+  const unopened = source.replace(/^\s*(?:(?:```|\/\/).*[\r\n]+){1,20}/, '').trimEnd();
+  const text = unopened.endsWith('```') ? unopened.slice(0, -3) : unopened;
   if (!/^\s*(\{\s*["}]|\[\s*[[{"\]])/.test(text)) return undefined;
   try {
     return JSON.parse(text);
   } catch {
-    return linesOf(text)
-      .filter((line) => line.trim())
-      .map(parseLine);
+    const values: unknown[] = [];
+    await eachLine(text, progress, (line) => values.push(parseLine(line)));
+    return values;
   }
 }
 

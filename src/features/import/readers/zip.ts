@@ -3,7 +3,7 @@ import { readNewPipeDatabase, type OpenSqlite } from './newpipe-database';
 import { readOwnExport } from './own-export';
 import { readText } from './read-text';
 import { isTakeoutPath, mattersInTakeout, readTakeout } from './takeout-zip';
-import { decode, parseJson } from './text';
+import { toText } from './text';
 import { unzip } from './unzip';
 
 const isNewPipeDatabase = (path: string): boolean => /(?:^|\/)newpipe\.db$/i.test(path);
@@ -18,13 +18,12 @@ function choose(allPaths: string[]): string[] {
 }
 
 /** A zip of separate exports, as Exportify's "Export All" makes. Other files in it are reported. */
-function readLooseFile(name: string, bytes: Uint8Array, found: Found): void {
+async function readLooseFile(name: string, bytes: Uint8Array, found: Found): Promise<void> {
   const size = (): number => found.playlists.length + found.creators.size + found.links.size;
   const [before, leftOutBefore] = [size(), found.leftOut.length];
   try {
-    const text = decode(bytes);
-    const json = parseJson(text);
-    if (!readOwnExport(json, name, found)) readText({ name, text, json }, found);
+    const { text, json } = await found.progress.stage(0.3, () => toText(bytes, found.progress));
+    if (!(await readOwnExport(json, name, found))) await readText({ name, text, json }, found);
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;
     if (error.why !== 'foreign') throw new Refusal(error.why, `${name}: ${error.detail}`, error);
@@ -39,10 +38,12 @@ export async function readZip(
   openSqlite: OpenSqlite,
   found: Found,
 ): Promise<void> {
-  const entries = unzip(zip, choose);
+  const { progress } = found;
+  const entries = await progress.stage(0.35, () => unzip(zip, choose, progress));
   if (entries.some(([path]) => isTakeoutPath(path))) return readTakeout(entries, found);
-  for (const [path, bytes] of entries) {
-    if (isNewPipeDatabase(path)) await readNewPipeDatabase(bytes, openSqlite, found);
-    else readLooseFile(path, bytes, found);
-  }
+  await progress.stages(entries, ([path, bytes]) =>
+    isNewPipeDatabase(path)
+      ? readNewPipeDatabase(bytes, openSqlite, found)
+      : readLooseFile(path, bytes, found),
+  );
 }

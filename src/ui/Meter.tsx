@@ -1,28 +1,37 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { countOf } from '@/domain/text';
-import { Text } from '@/ui/Text';
-import { radius, space, themedStyles } from '@/ui/theme';
+import { Text } from './Text';
+import { radius, space, themedStyles } from './theme';
 
 interface Props {
   label: string;
-  done: number;
-  total: number;
+  /** From 0 to 1. */
+  share: number;
+  /** In place of the percentage. */
+  figures?: string;
 }
 
-/** How many songs of a long job are done. */
-export function Meter({ label, done, total }: Props): ReactElement {
-  const styles = useStyles();
+/** A meter's share and figures, for a job that counts songs. */
+export function songsDone(done: number, total: number): Omit<Props, 'label'> {
   const figures = `${countOf(done, 'of', 'of')} ${countOf(total, 'song')}`;
+  return { share: done / Math.max(total, 1), figures };
+}
+
+/** How much of a long job is done. */
+export function Meter({ label, share, figures }: Props): ReactElement {
+  const styles = useStyles();
+  const percent = Math.round(100 * share);
+  const text = figures ?? `${percent}%`;
   return (
     <View
       accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}
-      aria-valuemax={total}
-      aria-valuenow={done}
-      aria-valuetext={figures}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      aria-valuetext={text}
       style={styles.meter}
     >
       <View style={styles.texts}>
@@ -30,11 +39,11 @@ export function Meter({ label, done, total }: Props): ReactElement {
           {label}
         </Text>
         <Text variant="figure" tone="muted">
-          {figures}
+          {text}
         </Text>
       </View>
       <View style={styles.track}>
-        <View style={[styles.lit, { width: `${(100 * done) / Math.max(total, 1)}%` }]} />
+        <View style={[styles.lit, { width: `${percent}%` }]} />
       </View>
     </View>
   );

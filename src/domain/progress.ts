@@ -1,0 +1,79 @@
+import { batchesOf } from './batches';
+import { Pacer } from './pacer';
+
+/** Is told how much of a job is done, from 0 to 1. */
+export type OnProgress = (share: number) => void;
+
+/** So many light steps take less time than a slice. */
+const BATCH_SIZE = 250;
+
+/**
+ * Paces a job whose stages follow one another and nest, and reports at each pause. A stage need
+ * not know how large a part of the whole job it is.
+ */
+export class Progress {
+  private readonly pacer = new Pacer();
+  private readonly onProgress: OnProgress | undefined;
+  private done = 0;
+  /** Where the running stage ends. */
+  private end = 1;
+
+  constructor(onProgress?: OnProgress) {
+    this.onProgress = onProgress;
+  }
+
+  /** Runs `work` as this share of what the running stage has left. */
+  async stage<Result>(share: number, work: () => Result | Promise<Result>): Promise<Result> {
+    if (this.pacer.isDue) {
+      this.onProgress?.(this.done);
+      await this.pacer.pause();
+    }
+    const outerEnd = this.end;
+    const end = (this.end = this.done + (outerEnd - this.done) * share);
+    try {
+      return await work();
+    } finally {
+      this.done = end;
+      this.end = outerEnd;
+    }
+  }
+
+  /** Fills the running stage with one stage for each item. */
+  async stages<Item>(
+    items: readonly Item[],
+    work: (item: Item, index: number) => unknown,
+  ): Promise<void> {
+    for (const [index, item] of items.entries())
+      await this.stage(1 / (items.length - index), () => work(item, index));
+  }
+
+  /** The same for many light steps, which cannot wait for anything. */
+  async each<Item>(
+    items: readonly Item[],
+    step: (item: Item, index: number) => void,
+  ): Promise<void> {
+    await this.stages(batchesOf(items, BATCH_SIZE), (batch, at) =>
+      batch.forEach((item, index) => step(item, at * BATCH_SIZE + index)),
+    );
+  }
+
+  /** Whether any item passes a light test. */
+  async some<Item>(items: readonly Item[], test: (item: Item) => boolean): Promise<boolean> {
+    let isFound = false;
+    await this.each(items, (item) => (isFound ||= test(item)));
+    return isFound;
+  }
+
+  /** What light steps make of the items, less the nulls. */
+  async collect<Item, Result>(
+    items: readonly Item[],
+    step: (item: Item) => Result | null,
+  ): Promise<Result[]> {
+    const results: Result[] = [];
+    await this.each(items, (item) => {
+      const result = step(item);
+      if (result !== null) results.push(result);
+    });
+    return results;
+  }
+}

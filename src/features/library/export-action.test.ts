@@ -1,0 +1,20 @@
+import { addPlaylist, songs } from '@test/library';
+import { openStore } from '@test/store';
+import { playlistSource } from './data/sources';
+import { readToExport } from './export-action';
+
+test.each([
+  [0, []],
+  [3, []],
+  [10_000, [0.4, 0.8]],
+])('%d songs are read in order, with progress if there are pages', async (count, shares) => {
+  const store = await openStore();
+  const videos = songs(count);
+  const source = playlistSource(await addPlaylist(store, 'Mix', videos));
+  const [onPage, onProgress] = [jest.fn(), jest.fn()];
+  await store.read(readToExport, source, onPage, onProgress);
+  expect(onPage.mock.calls.flat(2)).toEqual(
+    videos.map(({ videoId, title }) => ({ videoId, title, creatorName: 'Band', durationSec: 180 })),
+  );
+  expect(onProgress.mock.calls.flat()).toEqual(shares);
+});

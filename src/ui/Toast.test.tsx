@@ -1,0 +1,27 @@
+import { renderApp } from '@test/app';
+import { act, screen } from '@testing-library/react-native';
+import type { OnProgress } from '@/domain/progress';
+import { showToast, withMeter } from './Toast';
+
+test('a meter shows from a job’s first report until its end, beside any toast', async () => {
+  await renderApp();
+  const meter = () => screen.queryByRole('progressbar', { name: 'Exporting' });
+  let report: OnProgress;
+  let fail: (error: Error) => void;
+  const job = withMeter('Exporting', (onProgress) => {
+    report = onProgress;
+    return new Promise((_, reject) => (fail = reject));
+  });
+  expect(meter()).toBeNull();
+
+  await act(() => report(0.4));
+  await act(() => showToast('Added'));
+  expect(meter()).toHaveAccessibilityValue({ now: 40, text: '40%' });
+  expect(screen.getByText('Added')).toBeTruthy();
+
+  await act(async () => {
+    fail(new Error('No room'));
+    await expect(job).rejects.toThrow('No room');
+  });
+  expect(meter()).toBeNull();
+});
