@@ -59,6 +59,36 @@ test('a playlist opens on the start-up scripts alone, and Home waits until it is
   await expect(app.button('Settings')).toBeVisible();
 });
 
+test('a playlist is drawn once and whole, and the screen under it is out of reach', async ({
+  app,
+  page,
+}) => {
+  const library = new LibrarySteps(app);
+  await library.startWith({ Night: [VIDEOS.song] });
+  // A slow machine must not run out of patience with the database.
+  await page.clock.install();
+  await page.reload();
+  await library.entry('Night').waitFor();
+  await page.clock.pauseAt(Date.now() + 1000);
+  const firstDrawn = await page.evaluateHandle(() => ({
+    text: new Promise((resolve) =>
+      new MutationObserver(() => {
+        const screens = document.querySelectorAll<HTMLElement>(
+          '[aria-hidden="true"] + [aria-hidden="true"] + [aria-hidden="false"]',
+        );
+        if (screens.length > 0) resolve(screens[0].textContent);
+      }).observe(document, { childList: true, subtree: true }),
+    ),
+  }));
+  await library.entry('Night').click();
+  expect(await firstDrawn.evaluate(({ text }) => text)).toContain(VIDEOS.song.title);
+  await page.clock.resume();
+  const search = page.locator('[aria-label="Search your library"]');
+  await expect(search).toBeHidden();
+  await search.focus();
+  await expect(search).not.toBeFocused();
+});
+
 test('code that could not be fetched is fetched at the next try', async ({
   app,
   page,

@@ -19,16 +19,23 @@ export class Database {
   /** Damage deep in the file shows only when a query reaches it. */
   readonly damage = new Emitter<Failure>();
   private readonly db: Db;
+  private unfinished = 0;
 
   constructor(db: Db) {
     this.db = db;
   }
 
+  get isBusy(): boolean {
+    return this.unfinished > 0;
+  }
+
   read<Result>(query: (db: Db) => Promise<Result>, tracker = new TableTracker()): Promise<Result> {
+    this.unfinished++;
     return this.db
       .withPlugin(tracker)
       .connection()
       .execute(query)
+      .finally(() => this.unfinished--)
       .catch((error: unknown) => {
         const failure = storageFailure(error);
         if (failure instanceof Failure && failure.kind === 'damaged-library')

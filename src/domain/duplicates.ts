@@ -36,35 +36,48 @@ class Index<Item> {
   }
 }
 
-/** Groups a list's repeats. It yields its progress, from 0 to 1, so that a caller can pause. */
+/** Each video's places in a list. */
+export function copiesById(videos: readonly Facts[]): Copies[] {
+  const byId = new Map<string, Copies>();
+  videos.forEach(({ videoId }, place) => {
+    if (!byId.get(videoId)?.push(place)) byId.set(videoId, [place]);
+  });
+  return [...byId.values()];
+}
+
+/** Does something to each item, and yields a progress between `start` and `end` as it goes. */
+function* inSteps<Item>(
+  items: readonly Item[],
+  [start, end]: [number, number],
+  visit: (item: Item) => void,
+): Generator<number> {
+  for (let from = 0; from < items.length; from += STEP) {
+    yield start + ((end - start) * from) / items.length;
+    items.slice(from, from + STEP).forEach(visit);
+  }
+}
+
+/** Groups a list's duplicates. It yields its progress, from 0 to 1, so that a caller can pause. */
 export function* findDuplicates(videos: readonly Facts[]): Generator<number, Family[]> {
   const census = new Census();
-  for (let from = 0; from < videos.length; from += STEP) {
-    yield (READING_SHARE * from) / videos.length;
-    videos.slice(from, from + STEP).forEach((video, offset) => census.add(video, from + offset));
-  }
+  yield* inSteps(copiesById(videos), [0, READING_SHARE], (copies) =>
+    census.add(videos[copies[0] as number] as Facts, copies),
+  );
+  yield* inSteps(census.songs, [READING_SHARE, READING_SHARE], (song) => census.reverse(song));
   const { suspects, others } = census.sort();
   const families = new Families();
-  for (let from = 0; from < suspects.length; from += STEP) {
-    yield READING_SHARE + ((1 - READING_SHARE) * from) / suspects.length;
-    suspects.slice(from, from + STEP).forEach((song) => families.add(song));
-  }
+  yield* inSteps(suspects, [READING_SHARE, 1], (song) => families.add(song));
   return inListOrder(families.all.concat(others.map((song) => [song])));
 }
 
 /** Finds the few songs that share their name with another. The rest need no closer look. */
 class Census {
-  private readonly byId = new Map<string, Song>();
+  readonly songs: Song[] = [];
   private readonly firstByName = new Map<string, Song>();
 
-  add(video: Facts, place: number): void {
-    const known = this.byId.get(video.videoId);
-    if (known) {
-      known.copies.push(place);
-      return;
-    }
-    const song = { print: new Fingerprint(video), copies: [place], isSuspect: false };
-    this.byId.set(video.videoId, song);
+  add(video: Facts, copies: Copies): void {
+    const song = { print: new Fingerprint(video), copies, isSuspect: false };
+    this.songs.push(song);
     for (const name of song.print.names) {
       if (!this.suspect(song, name)) this.firstByName.set(name, song);
     }
@@ -73,10 +86,14 @@ class Census {
     if (openings[0]) this.firstByName.set(openings[0], song);
   }
 
+  /** Once all are added, reads a title whose order is in doubt the other way round. */
+  reverse(song: Song): void {
+    this.suspect(song, song.print.reversedName);
+  }
+
   /** `others` are repeated by id alone. */
   sort(): { suspects: Song[]; others: Song[] } {
-    const songs = [...this.byId.values()];
-    for (const song of songs) this.suspect(song, song.print.reversedName);
+    const { songs } = this;
     const suspects = songs.filter(({ isSuspect }) => isSuspect);
     return {
       // A title whose order is in doubt is compared with the sure ones, both ways round.

@@ -1,17 +1,17 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { useObservable } from '@/core/hooks';
 import type { ScreenProps } from '@/core/navigation';
 import { useSession } from '@/core/session';
+import { Observable } from '@/domain/emitter';
 import { toFailure, type Failure } from '@/domain/failure';
 import { Screen } from '@/ui/Screen';
-import { Inset } from '@/ui/Section';
 import { FailureState } from '@/ui/states';
-import { Text } from '@/ui/Text';
-import { themedStyles } from '@/ui/theme';
+import { space, themedStyles } from '@/ui/theme';
 import { checkPlaylists, type Report } from './check';
 import { Findings } from './Findings';
 
-type State = { share: number } | { report: Report } | { failure: Failure };
+const NOTHING_YET: Report = { lists: [], findings: [], isComplete: false };
 
 export function DuplicatesScreen({ route }: ScreenProps<'Duplicates'>): ReactElement {
   const [tries, setTries] = useState(0);
@@ -35,49 +35,63 @@ function Check({
   onRetry(): void;
 }): ReactElement {
   const { store } = useSession();
-  const [state, setState] = useState<State>({ share: 0 });
+  const [progress] = useState(() => new Observable(0));
+  const [report, setReport] = useState(NOTHING_YET);
+  const [failure, setFailure] = useState<Failure | null>(null);
   useEffect(() => {
     const abort = new AbortController();
     checkPlaylists(store, playlistId, {
       signal: abort.signal,
-      onProgress: (share) => setState({ share }),
+      onProgress: (share) => progress.set(Math.round(share * 100)),
+      onFound: setReport,
     }).then(
-      (report) => report && setState({ report }),
-      (error: unknown) => setState({ failure: toFailure(error) }),
+      (whole) => whole && setReport(whole),
+      (error: unknown) => setFailure(toFailure(error)),
     );
     return () => abort.abort();
-  }, [store, playlistId]);
+  }, [store, playlistId, progress]);
 
-  if ('report' in state) return <Findings report={state.report} />;
-  if ('share' in state) return <Progress percent={Math.round(state.share * 100)} />;
+  if (failure) {
+    return (
+      <FailureState failure={failure} onRetry={failure.kind === 'gone' ? undefined : onRetry} />
+    );
+  }
   return (
-    <FailureState
-      failure={state.failure}
-      onRetry={state.failure.kind === 'gone' ? undefined : onRetry}
-    />
+    <>
+      <ProgressLine percent={progress} isDone={report.isComplete} />
+      <Findings report={report} />
+    </>
   );
 }
 
-function Progress({ percent }: { percent: number }): ReactElement {
+/** It keeps its room when done, so that nothing below it moves. */
+function ProgressLine({
+  percent,
+  isDone,
+}: {
+  percent: Observable<number>;
+  isDone: boolean;
+}): ReactElement {
   const styles = useStyles();
+  const now = useObservable(percent);
+  if (isDone) return <View style={styles.line} />;
   return (
-    <Inset>
-      <Text tone="muted">Checking for duplicates…</Text>
-      <View
-        role="progressbar"
-        aria-label="Checking for duplicates"
-        aria-valuemin={0}
-        aria-valuemax={100}
-        aria-valuenow={percent}
-        style={styles.track}
-      >
-        <View style={[styles.done, { width: `${percent}%` }]} />
-      </View>
-    </Inset>
+    <View
+      accessible
+      role="progressbar"
+      aria-label="Checking for duplicates"
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={now}
+      style={[styles.line, styles.track]}
+    >
+      <View style={[styles.done, { width: `${now}%` }]} />
+    </View>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
-  track: { height: 4, backgroundColor: colors.well },
+  line: { height: 4, marginHorizontal: space.lg, marginBottom: space.xs },
+  track: { backgroundColor: colors.well },
   done: { height: 4, backgroundColor: colors.accentText },
 }));

@@ -2,19 +2,19 @@ import { FlashList } from '@shopify/flash-list';
 import CopyCheck from 'lucide-react-native/icons/copy-check';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useQuery } from '@/core/hooks';
+import { useQuery, useQueryInFocus } from '@/core/hooks';
 import { useSession } from '@/core/session';
 import { countOf } from '@/domain/text';
 import { Button } from '@/ui/Button';
 import { Inset, Section } from '@/ui/Section';
-import { EmptyState, FailureState, SkeletonRows } from '@/ui/states';
+import { EmptyState, FailureState } from '@/ui/states';
 import { Text } from '@/ui/Text';
 import { attempt } from '@/ui/Toast';
 import { removeDuplicates } from './actions';
 import type { Report } from './check';
 import { GroupHeader, OptionRow } from './GroupRows';
 import { keep, openGroups, type Group } from './groups';
-import { existingItems, forgetVerdicts, readVerdicts } from './queries';
+import { forgetVerdicts, goneItems, NONE_GONE, readVerdicts } from './queries';
 
 type Line = { key: string } & (
   | { kind: Group['tier']; groups: Group[] }
@@ -34,34 +34,43 @@ function addLines(lines: Line[], tier: Group['tier'], groups: Group[]): void {
 }
 
 /** Follows removals, Undo and verdicts as they are stored, without checking again. */
-export function Findings({ report: { lists, findings } }: { report: Report }): ReactElement {
+export function Findings({ report }: { report: Report }): ReactElement {
+  const { lists, findings, isComplete } = report;
   const { store } = useSession();
   const itemIds = useMemo(
     () => findings.flatMap(({ songs }) => songs.flat().map(({ id }) => id)),
     [findings],
   );
-  const existing = useQuery(existingItems, itemIds);
+  // The last result still holds while a longer report's is read.
+  const { data: gone = NONE_GONE, failure: goneFailure } = useQueryInFocus(goneItems, itemIds);
   const verdicts = useQuery(readVerdicts);
   const lines = useMemo(() => {
-    if (!existing.data || !verdicts.data) return null;
-    const { same, probable } = openGroups(findings, existing.data, verdicts.data);
+    if (!verdicts.data) return null;
+    const { same, probable } = openGroups(findings, gone, verdicts.data);
     const all: Line[] = [];
     addLines(all, 'same', same);
     addLines(all, 'probable', probable);
     return all;
-  }, [findings, existing.data, verdicts.data]);
+  }, [findings, gone, verdicts.data]);
 
-  const failure = existing.failure ?? verdicts.failure;
+  const failure = goneFailure ?? verdicts.failure;
   if (failure) return <FailureState failure={failure} />;
-  if (!lines) return <SkeletonRows count={4} />;
   const checked = countOf(
     lists.reduce((sum, { size }) => sum + size, 0),
     'song',
   );
   const place = lists.length === 1 ? `“${lists[0]?.name}”` : 'your library';
+  const status =
+    isComplete && lines ? `Checked ${checked} in ${place}.` : 'Checking for duplicates…';
+  const header = (
+    <Inset>
+      <Text tone="muted">{status}</Text>
+    </Inset>
+  );
+  if (!lines || (lines.length === 0 && !isComplete)) return header;
   if (lines.length === 0) {
     return (
-      <EmptyState icon={CopyCheck} title="No duplicates" hint={`Checked ${checked} in ${place}.`}>
+      <EmptyState icon={CopyCheck} title="No duplicates" hint={status}>
         {Boolean(verdicts.data?.size) && (
           <Button
             label="Show dismissed groups again"
@@ -74,15 +83,12 @@ export function Findings({ report: { lists, findings } }: { report: Report }): R
   return (
     <FlashList
       data={lines}
+      drawDistance={120}
       keyExtractor={({ key }) => key}
       getItemType={({ kind }) => kind}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.list}
-      ListHeaderComponent={
-        <Inset>
-          <Text tone="muted">{`Checked ${checked} in ${place}.`}</Text>
-        </Inset>
-      }
+      ListHeaderComponent={header}
       renderItem={({ item }) => {
         if (item.kind === 'option') return <OptionRow group={item.group} index={item.index} />;
         if (item.kind === 'group')

@@ -1,7 +1,7 @@
 import { openStore } from '@test/store';
 import { appendToPlaylist, createPlaylist } from '@/db/playlists';
 import { createVideo } from '@/domain/video';
-import { checkPlaylists } from './check';
+import { checkPlaylists, LONG_LIST, type Report } from './check';
 import { keep, openGroups } from './groups';
 import { applyChoices, markDistinct, PAGE_SIZE, readVerdicts } from './queries';
 
@@ -15,11 +15,15 @@ async function check(
     createVideo({ videoId, title, creatorName: 'Ada' }),
   );
   await store.write(appendToPlaylist, id, videos);
-  const report = await checkPlaylists(store, id, { signal, onProgress: () => undefined });
+  const early: Report[] = [];
+  const report = await checkPlaylists(store, id, {
+    signal,
+    onProgress: () => undefined,
+    onFound: (soFar) => early.push(soFar),
+  });
   const findings = report?.findings ?? [];
-  const all = new Set(findings.flatMap(({ songs }) => songs.flat().map((copy) => copy.id)));
-  const groups = async () => openGroups(findings, all, await store.read(readVerdicts));
-  return { store, report, groups };
+  const groups = async () => openGroups(findings, new Set(), await store.read(readVerdicts));
+  return { store, report, early, groups };
 }
 
 test('a repeat is found across the pages that a long playlist is read in', async () => {
@@ -32,6 +36,38 @@ test('a repeat is found across the pages that a long playlist is read in', async
   expect(same.map(({ options }) => options.flat().map(({ number }) => number))).toEqual([
     [1, PAGE_SIZE + 1],
   ]);
+});
+
+const videoIdsIn = (report: Report | null) =>
+  report?.findings.map(({ songs }) => songs.flat().map(({ videoId }) => videoId));
+
+test('a long list reports its repeats first, and what the titles add comes after them', async () => {
+  const songs: [string, string][] = [
+    ['a', 'Glass'],
+    ['a2', 'Glass (Audio)'],
+    ['c2', 'Rain (Audio)'],
+    ['b', 'Stone'],
+    ['b', 'Stone'],
+    ['c', 'Rain'],
+    ['c', 'Rain'],
+  ];
+  const filler = Array.from({ length: LONG_LIST }, (_, at): [string, string] => [
+    `v${at}`,
+    `Song ${at}`,
+  ]);
+  const long = await check([...songs, ...filler]);
+  expect(long.early.map(videoIdsIn)).toEqual([
+    [
+      ['b', 'b'],
+      ['c', 'c'],
+    ],
+  ]);
+  expect(videoIdsIn(long.report)).toEqual([
+    ['b', 'b'],
+    ['c2', 'c', 'c'],
+    ['a', 'a2'],
+  ]);
+  expect([long.early[0].isComplete, long.report?.isComplete]).toEqual([false, true]);
 });
 
 test('videos told apart never share a group again, while their own repeats still do', async () => {

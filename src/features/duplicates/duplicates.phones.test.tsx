@@ -5,7 +5,9 @@ import { goTo } from '@/core/navigation';
 import type { Session } from '@/core/session';
 import { addFavorites } from '@/db/favorites';
 import { appendToPlaylist, createPlaylist } from '@/db/playlists';
+import { Pacer } from '@/domain/pacer';
 import { createVideo, type Video } from '@/domain/video';
+import { LONG_LIST } from './check';
 import { readItems } from './queries';
 
 const video = (videoId: string, title: string, creatorName: string) =>
@@ -73,6 +75,29 @@ test('Not duplicates holds after a restart and in other playlists, until it is t
   await act(() => goTo('Duplicates', { playlistId }));
   await press('Show dismissed groups again');
   expect(await screen.findByText('Probably the same · 1 group')).toBeOnTheScreen();
+});
+
+test('repeats removed while titles are still being compared stay gone, and the rest follows', async () => {
+  const { session } = await renderApp();
+  const filler = Array.from({ length: LONG_LIST }, (_, at) => video(`v${at}`, `Song ${at}`, 'Bo'));
+  const songs = [official, audio, other, other, ...filler];
+  const playlistId = await playlistOf(session, 'Night', songs);
+  let carryOn = () => {};
+  const held = new Promise<void>((resolve) => (carryOn = resolve));
+  const pause = jest.spyOn(Pacer.prototype, 'pause').mockReturnValue(held);
+  await act(() => goTo('Duplicates', { playlistId }));
+  await press('Keep first');
+  await screen.findByText('Removed 1 duplicate');
+  expect(screen.getByText('Checking for duplicates…')).toBeOnTheScreen();
+  expect(screen.queryByText('No duplicates')).toBeNull();
+
+  pause.mockRestore();
+  carryOn();
+  await screen.findByText('Checked 1,004 songs in “Night”.');
+  expect(screen.getByText('Same song · 1 group')).toBeOnTheScreen();
+  await press('Keep first');
+  await screen.findByText('No duplicates');
+  expect((await idsIn(session, playlistId)).slice(0, 3)).toEqual([official.videoId, 'other', 'v0']);
 });
 
 test('a deleted playlist is named as gone', async () => {

@@ -27,10 +27,10 @@ function apart(options: Copy[][], verdicts: Verdicts): Copy[][][] {
   return parts.map((part) => part.options);
 }
 
-/** What is left to decide, given the items that still exist and the user's verdicts. */
+/** What is left to decide, given the items that have gone and the user's verdicts. */
 export function openGroups(
   findings: readonly Finding[],
-  existing: ReadonlySet<ItemId>,
+  gone: ReadonlySet<ItemId>,
   verdicts: Verdicts,
 ): Record<Group['tier'], Group[]> {
   const same: Group[] = [];
@@ -38,7 +38,7 @@ export function openGroups(
   for (const { list, songs } of findings) {
     const remaining: Copy[][] = [];
     for (const song of songs) {
-      const copies = song.filter(({ id }) => existing.has(id)).map((copy) => [copy]);
+      const copies = song.filter(({ id }) => !gone.has(id)).map((copy) => [copy]);
       for (const options of apart(copies, verdicts)) {
         if (options.length > 1) same.push({ tier: 'same', list, options });
         if (options.length > 0) remaining.push(options.flat());

@@ -1,7 +1,7 @@
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import { removeFavorites, restoreFavorites, type RemovedFavorite } from '@/db/favorites';
 import { newId } from '@/db/ids';
-import { anyOf, removeItems, restoreItems, type RemovedItem } from '@/db/playlists';
+import { removeItems, restoreItems, type RemovedItem } from '@/db/playlists';
 import type { Scope } from '@/db/user-store';
 import type { Facts } from '@/domain/fingerprint';
 
@@ -51,24 +51,24 @@ export const PAGE_SIZE = 5000;
 
 type Cells = [ItemId, number, string, string, string, string, number | null];
 
-/** A page of a list, in order. Rows cross from SQLite many times faster as one JSON text. */
-export async function readItems(
-  { db, userId }: Scope,
-  listId: string,
-  after?: Item,
+function itemsOf({ userId }: Scope, listId: string): RawBuilder<unknown> {
+  return listId === FAVORITES
+    ? sql`select video_id as id, -added_at as position, user_id, video_id from favorites where user_id = ${userId}`
+    : sql`select id, position, user_id, video_id from playlist_items where playlist_id = ${listId}`;
+}
+
+/** Rows cross from SQLite many times faster as one JSON text. */
+async function selectItems(
+  { db }: Scope,
+  items: RawBuilder<unknown>,
+  clauses: RawBuilder<unknown>,
 ): Promise<Item[]> {
-  const items =
-    listId === FAVORITES
-      ? sql`select video_id as id, -added_at as position, user_id, video_id from favorites where user_id = ${userId}`
-      : sql`select id, position, user_id, video_id from playlist_items where playlist_id = ${listId}`;
   const { rows } = await sql<{ json: string }>`
     select json_group_array(json_array(
       id, position, video_id, title, creator_ids, creator_name, duration_sec)) as json
     from (
       select id, position, video_id, title, creator_ids, creator_name, duration_sec
-      from (${items}) cross join videos using (user_id, video_id)
-      ${after ? sql`where (position, id) > (${after.position}, ${after.id})` : sql``}
-      order by position, id limit ${PAGE_SIZE}
+      from (${items}) cross join videos using (user_id, video_id) ${clauses}
     )
   `.execute(db);
   return (JSON.parse(rows[0]?.json ?? '[]') as Cells[]).map((cells) => ({
@@ -82,20 +82,43 @@ export async function readItems(
   }));
 }
 
+/** A page of a list, in order. */
+export function readItems(scope: Scope, listId: string, after?: Item): Promise<Item[]> {
+  const rest = after ? sql`where (position, id) > (${after.position}, ${after.id})` : sql``;
+  const clauses = sql`${rest} order by position, id limit ${PAGE_SIZE}`;
+  return selectItems(scope, itemsOf(scope, listId), clauses);
+}
+
+/** The items whose video is in the list more than once. Their positions count up from 1. */
+export function readRepeats(scope: Scope, listId: string): Promise<Item[]> {
+  const all = itemsOf(scope, listId);
+  const repeated = sql`
+    select * from (
+      select id, row_number() over (order by position, id) as position, user_id, video_id
+      from (${all})
+    ) where video_id in (select video_id from (${all}) group by video_id having count(*) > 1)`;
+  return selectItems(scope, repeated, sql`order by position`);
+}
+
 const isInPlaylist = (id: ItemId): id is number => typeof id === 'number';
 const isFavorite = (id: ItemId): id is string => typeof id === 'string';
 
-/** Those of the items that still exist. */
-export async function existingItems({ db, userId }: Scope, ids: ItemId[]): Promise<Set<ItemId>> {
+export const NONE_GONE: ReadonlySet<ItemId> = new Set();
+
+/** Those of the items that no longer exist. */
+export async function goneItems(
+  { db, userId }: Scope,
+  ids: ItemId[],
+): Promise<ReadonlySet<ItemId>> {
+  if (ids.length === 0) return NONE_GONE;
   const { rows } = await sql<{ json: string }>`
-    select json_group_array(id) as json from (
-      select id from playlist_items where id in ${anyOf(ids.filter(isInPlaylist))}
-      union all
-      select video_id from favorites
-      where user_id = ${userId} and video_id in ${anyOf(ids.filter(isFavorite))}
-    )
+    select json_group_array(value) as json from json_each(${JSON.stringify(ids)}) as wanted
+    where not iif(wanted.type = 'text',
+      exists (select 1 from favorites where user_id = ${userId} and video_id = wanted.value),
+      exists (select 1 from playlist_items where playlist_items.id = wanted.value))
   `.execute(db);
-  return new Set(JSON.parse(rows[0]?.json ?? '[]') as ItemId[]);
+  const gone = JSON.parse(rows[0]?.json ?? '[]') as ItemId[];
+  return gone.length > 0 ? new Set(gone) : NONE_GONE;
 }
 
 export interface Choice {
@@ -110,11 +133,11 @@ interface Removed {
 
 /** A choice whose kept item has gone meanwhile is passed over, so the last copy always stays. */
 export async function applyChoices(scope: Scope, choices: Choice[]): Promise<Removed> {
-  const kept = await existingItems(
+  const gone = await goneItems(
     scope,
     choices.map(({ keepId }) => keepId),
   );
-  const ids = choices.flatMap(({ keepId, removeIds }) => (kept.has(keepId) ? removeIds : []));
+  const ids = choices.flatMap(({ keepId, removeIds }) => (gone.has(keepId) ? [] : removeIds));
   return {
     items: await removeItems(scope, ids.filter(isInPlaylist)),
     favorites: await removeFavorites(scope, ids.filter(isFavorite)),

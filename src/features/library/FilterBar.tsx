@@ -7,8 +7,8 @@ import { Text } from '@/ui/Text';
 import { space } from '@/ui/theme';
 import { attempt } from '@/ui/Toast';
 import type { Arrangement, Sort } from './data/entries';
-import { useSettledText } from './hooks';
 import { askForOrder } from './prompts';
+import { useSettledText } from './use-settled-text';
 
 const COMMON_SORTS = {
   oldest: 'First added',

@@ -7,6 +7,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useQueryInFocus } from '@/core/hooks';
 import { useSession, type Session } from '@/core/session';
 import { startImport } from '@/features/import';
 import { Button, IconButton } from '@/ui/Button';
@@ -18,12 +19,12 @@ import { EmptyState, FailureState, SkeletonRows } from '@/ui/states';
 import { space } from '@/ui/theme';
 import { attempt } from '@/ui/Toast';
 import { searchSongs } from './data/search';
-import { useQueryInFocus, useSettledText } from './hooks';
 import { foundItems, orderSetting, topItems } from './library-items';
 import { LibraryList } from './LibraryList';
 import { duplicatesAction, newFolder, newPlaylist } from './playlist-actions';
 import { askForOrder } from './prompts';
 import { useContents } from './use-contents';
+import { useSettledText } from './use-settled-text';
 
 async function chooseOrder({ settings }: Session): Promise<void> {
   const labels = { name: 'Name', recent: 'Recently changed' };

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { useQueryInFocus } from '@/core/hooks';
 import { goTo } from '@/core/navigation';
 import { useSession } from '@/core/session';
 import { countOf } from '@/domain/text';
@@ -9,7 +10,6 @@ import { Text } from '@/ui/Text';
 import { space } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
 import { listPlaylists } from './data/summaries';
-import { useQueryInFocus } from './hooks';
 import { Mosaic } from './Mosaic';
 import { openPlaylist } from './open-playlist';
 import { showPlaylistMenu } from './playlist-actions';

@@ -1,8 +1,7 @@
 import { useMemo } from 'react';
-import { useSetting } from '@/core/hooks';
+import { useQueryInFocus, useSetting } from '@/core/hooks';
 import type { QueryState } from '@/db/user-store';
 import { readContents, type Contents } from './data/summaries';
-import { useQueryInFocus } from './hooks';
 import { inLibraryOrder, orderSetting } from './library-items';
 
 /** Every folder and playlist, in the order that the user chose. */

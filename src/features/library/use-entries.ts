@@ -1,12 +1,11 @@
 import { useCallback, useMemo, useState } from 'react';
-import { useObservable } from '@/core/hooks';
+import { useObservable, useQueryInFocus } from '@/core/hooks';
 import { useSession } from '@/core/session';
 import type { LiveQuery, UserStore } from '@/db/user-store';
 import type { Failure } from '@/domain/failure';
 import type { Rows } from '@/ui/ReorderList';
 import { AS_STORED, stretchReader, type Arrangement, type Entry } from './data/entries';
 import type { ListSource } from './data/sources';
-import { useQueryInFocus } from './hooks';
 import { leavingKeys } from './leaving';
 
 /** Rows are read in whole pages, with at least one to spare on each side of the screen. */
