@@ -83,9 +83,14 @@ export function IconButton({
 }
 
 /** Opens the menu of the row or card that it is on. */
-export function MenuKey({ title, ...rest }: TouchableProps & { title: string }): ReactElement {
+export function MenuKey({
+  title,
+  style,
+  ...rest
+}: TouchableProps & { title: string }): ReactElement {
+  const styles = useStyles();
   return (
-    <Touchable aria-label={`Actions for ${title}`} style={useStyles().iconButton} {...rest}>
+    <Touchable aria-label={`Actions for ${title}`} style={[styles.iconButton, style]} {...rest}>
       <Dots shape="menu" />
     </Touchable>
   );
