@@ -1,7 +1,7 @@
 import { http, HttpResponse } from 'msw';
 import { VIDEOS } from './stand-ins/catalogue';
 import { outage } from './stand-ins/faults';
-import { ANY_STREAM, PICTURE_BYTES } from './stand-ins/media';
+import { ANY_STREAM, livePlaylistHandler, PICTURE_BYTES } from './stand-ins/media';
 import { expect, test } from './support/test';
 
 test('a guest plays a song, seeks and pauses, and the audio view fetches no picture', async ({
@@ -69,6 +69,16 @@ test('a plain audio file plays and seeks', async ({ app }) => {
   await expect.poll(async () => (await app.media()).time).toBeGreaterThan(134);
   await app.expectSound();
   expect((await app.media()).src).toContain('itag=140');
+});
+
+test('a live stream starts near its edge and follows it', async ({ app, standIns }) => {
+  standIns.use(livePlaylistHandler(20));
+  await app.enterAsGuest();
+  await app.searchAndPlay(VIDEOS.live.title);
+  await expect.poll(() => standIns.requestsTo(/gosq\/26\//)).toHaveLength(1);
+  await app.expectSound();
+  expect(standIns.requestsTo(/gosq\/2[01]\//)).toEqual([]);
+  expect(standIns.requestsTo(/\/player/)).toHaveLength(1);
 });
 
 test('a refused address is resolved once more', async ({ app, standIns }) => {

@@ -7,6 +7,7 @@ import { generatedMedia } from './generate-media';
 // As at YouTube, manifests and media are on different hosts, and the sound is a separate rendition.
 const MANIFESTS = 'https://manifest.googlevideo.com/api/manifest';
 const MEDIA = 'https://rr1---sn-test.googlevideo.com/videoplayback';
+const PLAYLIST = `${MANIFESTS}/hls_playlist/id/:id/dur/:dur/itag/:itag/playlist/index.m3u8`;
 const PICTURE_ITAG = '230';
 
 export const PICTURE_BYTES = new RegExp(`/itag/${PICTURE_ITAG}/`);
@@ -19,6 +20,9 @@ export const audioFileUrl = (id: string, seconds: number, itag = 140) =>
 
 const manifest = (body: string) =>
   new HttpResponse(body, { headers: { 'content-type': 'application/vnd.apple.mpegurl' } });
+
+const segmentUrl = ({ id, dur, itag }: Record<string, unknown>, segment: string) =>
+  `${MEDIA}/id/${id}/dur/${dur}/itag/${itag}/gosq/${segment}/file/seg.ts`;
 
 const renditionFolder = ({ itag, dur }: Record<string, unknown>) =>
   generatedMedia(itag === PICTURE_ITAG ? 'picture' : 'sound', Number(dur));
@@ -49,6 +53,18 @@ function sleeve(name: string) {
   return new HttpResponse(svg, { headers: { 'content-type': 'image/svg+xml' } });
 }
 
+/** The playlists of a live stream: a window of six segments, which moves on at each request. */
+export function livePlaylistHandler(firstSegment: number) {
+  let first = firstSegment;
+  return http.get(PLAYLIST, ({ params }) => {
+    const lines = ['#EXTM3U', '#EXT-X-TARGETDURATION:5', `#EXT-X-MEDIA-SEQUENCE:${first}`];
+    for (let segment = first; segment < first + 6; segment++)
+      lines.push('#EXTINF:5,', segmentUrl(params, String(segment)));
+    first++;
+    return manifest(`${lines.join('\n')}\n`);
+  });
+}
+
 export function mediaHandlers() {
   return [
     http.get(
@@ -74,22 +90,13 @@ export function mediaHandlers() {
         );
       },
     ),
-    http.get(
-      `${MANIFESTS}/hls_playlist/id/:id/dur/:dur/itag/:itag/playlist/index.m3u8`,
-      async ({ params }) => {
-        const playlist = await readFile(
-          path.join(await renditionFolder(params), 'index.m3u8'),
-          'utf8',
-        );
-        const { id, dur, itag } = params;
-        return manifest(
-          playlist.replace(
-            /^(\d+)\.ts$/gm,
-            `${MEDIA}/id/${id}/dur/${dur}/itag/${itag}/gosq/$1/file/seg.ts`,
-          ),
-        );
-      },
-    ),
+    http.get(PLAYLIST, async ({ params }) => {
+      const playlist = await readFile(
+        path.join(await renditionFolder(params), 'index.m3u8'),
+        'utf8',
+      );
+      return manifest(playlist.replace(/^(\d+)\.ts$/gm, segmentUrl(params, '$1')));
+    }),
     http.get(
       `${MEDIA}/id/:id/dur/:dur/itag/:itag/gosq/:segment/file/seg.ts`,
       async ({ request, params }) =>
