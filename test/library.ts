@@ -2,8 +2,9 @@ import { sql } from 'kysely';
 import { appendToPlaylist, createPlaylist } from '@/db/playlists';
 import type { UserStore } from '@/db/user-store';
 import { createVideo, type Video } from '@/domain/video';
-import { readEntries } from '@/features/library/data/entries';
+import { AS_STORED, readKeys } from '@/features/library/data/entries';
 import { playlistSource } from '@/features/library/data/sources';
+import { pagedList } from '@/features/library/data/whole-list';
 import { idFrom } from '../e2e/stand-ins/catalogue';
 
 /** A song of three minutes whose id follows from its title. */
@@ -25,13 +26,15 @@ export function addPlaylist(store: UserStore, name: string, videos: Video[], fol
 }
 
 export async function itemIdsIn(store: UserStore, playlistId: string) {
-  const entries = await store.read(readEntries, playlistSource(playlistId));
-  return entries.map(({ key }) => key as number);
+  return (await store.read(readKeys, playlistSource(playlistId), AS_STORED)) as number[];
 }
 
 export async function titlesIn(store: UserStore, playlistId: string) {
-  const entries = await store.read(readEntries, playlistSource(playlistId));
-  return entries.map(({ video }) => video.title);
+  const itemIds = await itemIdsIn(store, playlistId);
+  const videos = await pagedList(store, playlistSource(playlistId), itemIds).read([
+    ...itemIds.keys(),
+  ]);
+  return videos.map((video) => (video as Video).title);
 }
 
 /** How many rows an action writes, those of triggers included. */

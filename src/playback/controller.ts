@@ -1,19 +1,16 @@
-import { clamp } from '@/domain/numbers';
+import type { OnProgress } from '@/domain/progress';
 import type { Video } from '@/domain/video';
 import type { Cue } from './deck';
 import type { PlayerView } from './engine';
+import { ListPlayer } from './list-player';
 import type { QueueEdit } from './memory/saved-queue';
+import type { PagedList } from './paged-list';
+import type { ListOptions } from './rules/lineup';
 import * as queues from './rules/queue';
 import { createItem, type Queue, type QueueItem, type Repeat } from './rules/queue';
 import { nearestSpeed } from './rules/speed';
 import { Sequencer, type Undo } from './sequencer';
 import type { Place } from './state';
-
-export interface ListOptions {
-  startIndex?: number;
-  shuffle?: boolean;
-  sourcePlaylistId?: string;
-}
 
 interface AddOptions {
   origin?: queues.Origin;
@@ -25,6 +22,16 @@ const RESTART_AFTER_SEC = 3;
 
 /** The one owner of playback. It runs on engine events alone, so it needs no screen and no timer. */
 export class PlaybackController extends Sequencer {
+  private readonly random = this.io.random ?? Math.random;
+  private readonly lists = new ListPlayer({
+    isWanted: (item) => this.isWanted(item),
+    random: this.random,
+    replace: (edit) => this.replace(edit),
+    change: (edit) => this.change(edit),
+  });
+  /** True while the queue holds only the first page of a long list. */
+  readonly isLoadingList = this.lists.isLoading;
+
   /** Plays a video at once. What was queued stays, and follows it. */
   playNow(video: Video, { startSec }: { startSec?: number } = {}): void {
     const { items, index } = this.queue.get();
@@ -38,23 +45,12 @@ export class PlaybackController extends Sequencer {
 
   /** Replaces the queue. If that loses items queued by hand, a notice offers them back. */
   playAll(videos: readonly Video[], options: ListOptions = {}): void {
-    if (videos.length === 0) return;
-    const { random = Math.random } = this.io;
-    const items = videos.map((video) => createItem(video, 'played', options.sourcePlaylistId));
-    const choices = items.filter((item) => this.isWanted(item));
-    const first = choices[options.shuffle ? Math.floor(random() * choices.length) : 0];
-    const start = options.startIndex ?? (first ? items.indexOf(first) : 0);
-    const [before, positionSec] = [this.queue.get(), this.deck.playhead.sec];
-    const play = this.state.get().status !== 'paused';
-    this.change(
-      (queue) => {
-        const inOrder = queues.replace(queue, items, clamp(start, 0, items.length - 1));
-        return options.shuffle ? queues.shuffle(inOrder, random) : inOrder;
-      },
-      { play: true },
-    );
-    const undo = (): void => this.change(() => before, { play, startSec: positionSec });
-    if (queues.isHandBuilt(before)) this.notices.emit({ type: 'replaced', undo });
+    this.lists.playAll(videos, options);
+  }
+
+  /** The same, without waiting for the whole list. It resolves with whether anything played. */
+  playPaged(list: PagedList, options: ListOptions, onProgress: OnProgress): Promise<boolean> {
+    return this.lists.playPaged(list, options, onProgress);
   }
 
   playNext(videos: readonly Video[], options: AddOptions = {}): Undo {
@@ -120,8 +116,7 @@ export class PlaybackController extends Sequencer {
   }
 
   setShuffle(isOn: boolean): void {
-    const { random = Math.random } = this.io;
-    this.change((queue) => (isOn ? queues.shuffle(queue, random) : queues.unshuffle(queue)));
+    this.change((queue) => (isOn ? queues.shuffle(queue, this.random) : queues.unshuffle(queue)));
   }
 
   setRepeat(repeat: Repeat): void {
@@ -171,6 +166,24 @@ export class PlaybackController extends Sequencer {
   /** For when the app leaves the screen, after which it can be killed without warning. */
   savePosition(): void {
     this.deck.savePosition();
+  }
+
+  override close(): void {
+    this.lists.stopLoading();
+    super.close();
+  }
+
+  protected override change(edit: QueueEdit, cue?: Cue): void {
+    this.lists.note(edit);
+    super.change(edit, cue);
+  }
+
+  private replace(edit: QueueEdit): void {
+    const [before, positionSec] = [this.queue.get(), this.deck.playhead.sec];
+    const play = this.state.get().status !== 'paused';
+    this.change(edit, { play: true });
+    const undo = (): void => this.change(() => before, { play, startSec: positionSec });
+    if (queues.isHandBuilt(before)) this.notices.emit({ type: 'replaced', undo });
   }
 
   private add(

@@ -7,12 +7,16 @@ import ListPlus from 'lucide-react-native/icons/list-plus';
 import type { Session } from '@/core/session';
 import { removeItems, restoreItems } from '@/db/playlists';
 import { countOf } from '@/domain/text';
+import type { Video } from '@/domain/video';
 import { playList, queueList } from '@/features/queue';
+import { readWhole, type PagedList } from '@/playback/paged-list';
 import type { SheetAction } from '@/ui/dialogs';
+import { withMeter } from '@/ui/Toast';
 import { addToPlaylist } from './add-to-playlist';
-import { readEntries, readKeys, videosOf, type Arrangement, type Entry } from './data/entries';
+import { readKeys, type Arrangement, type Entry } from './data/entries';
 import { keepOrder, moveItem, moveToEnd, setPositions } from './data/order';
 import type { EntryKey, ListSource } from './data/sources';
+import { pagedList } from './data/whole-list';
 import { removeFromFavorites } from './favorite-commands';
 import { hideWhile } from './leaving';
 import { offerUndo } from './undo';
@@ -37,25 +41,24 @@ export class ListCommands {
   }
 
   async play({ from, shuffle }: { from?: EntryKey; shuffle?: boolean } = {}): Promise<void> {
-    const entries = await this.entries();
-    const startIndex =
-      from === undefined ? undefined : entries.findIndex(({ key }) => key === from);
+    const keys = await this.shownKeys();
+    const startIndex = from === undefined ? undefined : keys.indexOf(from);
     if (startIndex === -1) return;
-    await playList(this.session, videosOf(entries), {
+    await playList(this.session, this.listOf(keys), {
       startIndex,
       shuffle,
       sourcePlaylistId: this.source.playlistId,
     });
   }
 
-  async queue(entries?: Entry[]): Promise<void> {
-    await queueList(this.session, videosOf(entries ?? (await this.entries())), {
+  async queue(keys?: EntryKey[]): Promise<void> {
+    await queueList(this.session, this.listOf(keys ?? (await this.shownKeys())), {
       sourcePlaylistId: this.source.playlistId,
     });
   }
 
-  shownKeys(): Promise<EntryKey[]> {
-    return this.session.store.read(readKeys, this.source, this.arrangement);
+  shownKeys(arrangement = this.arrangement): Promise<EntryKey[]> {
+    return this.session.store.read(readKeys, this.source, arrangement);
   }
 
   async remove(keys: readonly EntryKey[]): Promise<void> {
@@ -83,21 +86,21 @@ export class ListCommands {
         icon: ListMinus,
         run: () => hideWhile(this.session, entry.key, () => this.remove([entry.key])),
       },
-      ...this.moveActions(async () => [entry]),
+      ...this.moveActions(async () => [entry.key]),
     ];
   }
 
   /** `onDone` is not called if the user backs out. */
   selectionActions(keys: ReadonlySet<EntryKey>, onDone: () => void): SheetAction[] {
     // A selection can hold rows that the filter hides now.
-    const selected = async (): Promise<Entry[]> =>
-      (await this.entries({ ...this.arrangement, filter: '' })).filter(({ key }) => keys.has(key));
+    const selected = async (): Promise<EntryKey[]> =>
+      (await this.shownKeys({ ...this.arrangement, filter: '' })).filter((key) => keys.has(key));
     const actions: SheetAction[] = [
       { label: 'Add to queue', icon: ListEnd, run: async () => this.queue(await selected()) },
       {
         label: 'Copy to playlist',
         icon: ListPlus,
-        run: async () => addToPlaylist(this.session, videosOf(await selected())),
+        run: async () => addToPlaylist(this.session, await this.videosOf(await selected())),
       },
       ...this.moveActions(selected),
     ];
@@ -107,15 +110,14 @@ export class ListCommands {
     }));
   }
 
-  private moveActions(chosen: () => Promise<Entry[]>): SheetAction[] {
+  private moveActions(chosen: () => Promise<EntryKey[]>): SheetAction[] {
     const { playlistId } = this.source;
     if (!playlistId) return [];
-    const idsOf = (entries: Entry[]): number[] => entries.map(({ key }) => key as number);
     const toEnd = (end: 'top' | 'bottom'): SheetAction => ({
       label: `Move to ${end}`,
       icon: end === 'top' ? ArrowUpToLine : ArrowDownToLine,
       run: async () => {
-        await this.session.store.write(moveToEnd, playlistId, idsOf(await chosen()), end);
+        await this.session.store.write(moveToEnd, playlistId, (await chosen()) as number[], end);
         this.onReordered();
       },
     });
@@ -123,9 +125,8 @@ export class ListCommands {
       label: 'Move to playlist',
       icon: FolderInput,
       run: async () => {
-        const entries = await chosen();
-        const origin = { playlistId, itemIds: idsOf(entries) };
-        return addToPlaylist(this.session, videosOf(entries), origin);
+        const itemIds = (await chosen()) as number[];
+        return addToPlaylist(this.session, await this.videosOf(itemIds), { playlistId, itemIds });
       },
     };
     return [
@@ -134,7 +135,14 @@ export class ListCommands {
     ];
   }
 
-  private entries(arrangement = this.arrangement): Promise<Entry[]> {
-    return this.session.store.read(readEntries, this.source, arrangement);
+  private listOf(keys: readonly EntryKey[]): PagedList {
+    return pagedList(this.session.store, this.source, keys);
+  }
+
+  private async videosOf(keys: readonly EntryKey[]): Promise<Video[]> {
+    const videos = await withMeter('Reading the songs', (onProgress) =>
+      readWhole(this.listOf(keys), onProgress),
+    );
+    return videos.filter((video) => video !== undefined);
   }
 }

@@ -15,24 +15,25 @@ import { createPlaylist } from '@/db/playlists';
 import type { Scope } from '@/db/user-store';
 import type { NamedKind } from '@/domain/library-names';
 import { countOf } from '@/domain/text';
-import type { Video } from '@/domain/video';
 import { startImport } from '@/features/import';
 import { playList, queueList } from '@/features/queue';
+import type { PagedList } from '@/playback/paged-list';
 import { ask, showActions, type SheetAction } from '@/ui/dialogs';
 import type { Playable } from '@/ui/PlayKeys';
 import { showToast } from '@/ui/Toast';
-import { readEntries, videosOf } from './data/entries';
+import { AS_STORED, readKeys } from './data/entries';
 import * as organise from './data/organise';
-import { playlistSource } from './data/sources';
+import { playlistSource, type EntryKey } from './data/sources';
 import { listFolders, type Folder, type PlaylistSummary } from './data/summaries';
+import { pagedList } from './data/whole-list';
 import { exportAction } from './export-action';
 import { askForName } from './prompts';
 import { offerUndo } from './undo';
 import { byName } from './wording';
 
-async function readVideos(scope: Scope, playlistIds: readonly string[]): Promise<Video[]> {
-  const lists: Video[][] = [];
-  for (const id of playlistIds) lists.push(videosOf(await readEntries(scope, playlistSource(id))));
+async function readItemIds(scope: Scope, playlistIds: readonly string[]): Promise<EntryKey[]> {
+  const lists: EntryKey[][] = [];
+  for (const id of playlistIds) lists.push(await readKeys(scope, playlistSource(id), AS_STORED));
   return lists.flat();
 }
 
@@ -41,9 +42,12 @@ export function playable(
   session: Session,
   playlists: readonly { id: string }[],
 ): Required<Playable> {
+  const { store } = session;
   const ids = playlists.map(({ id }) => id);
   const sourcePlaylistId = ids.length === 1 ? ids[0] : undefined;
-  const read = (): Promise<Video[]> => session.store.read(readVideos, ids);
+  // Any playlist's source finds an item by its id.
+  const read = async (): Promise<PagedList> =>
+    pagedList(store, playlistSource(ids[0] ?? ''), await store.read(readItemIds, ids));
   return {
     play: async (options) => playList(session, await read(), { ...options, sourcePlaylistId }),
     queue: async () => queueList(session, await read(), { sourcePlaylistId }),

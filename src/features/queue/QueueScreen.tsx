@@ -23,11 +23,12 @@ export function QueueScreen(): ReactElement {
   const { playback } = useSession();
   const queue = useObservable(playback.queue);
   const isRestoring = useObservable(playback.isRestoring);
+  const isPartial = useObservable(playback.isLoadingList) || isRestoring;
 
-  if (isRestoring || queue.items.length === 0) {
+  if (isPartial || queue.items.length === 0) {
     return (
       <Screen title="Queue">
-        {isRestoring ? (
+        {isPartial ? (
           <SkeletonRows />
         ) : (
           <EmptyState

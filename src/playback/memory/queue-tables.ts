@@ -1,8 +1,9 @@
 import { sql } from 'kysely';
 import type { Flag } from '@/db/schema';
 import type { Scope } from '@/db/user-store';
-import { isVideoOf, toVideo, VIDEO_COLUMNS } from '@/db/videos';
+import { batchesOf } from '@/domain/batches';
 import { createVideo } from '@/domain/video';
+import { PAGE_SIZE } from '../paged-list';
 import {
   createItem,
   currentItem,
@@ -12,6 +13,7 @@ import {
   type Repeat,
 } from '../rules/queue';
 import { saveUnknownVideos } from './mirror';
+import { selectVideos } from './video-json';
 
 declare module '@/db/schema' {
   interface Schema {
@@ -42,31 +44,35 @@ export interface QueueHead {
   savedAt: number;
 }
 
+type Cells = [
+  position: number,
+  videoId: string,
+  origin: Origin,
+  unshuffledPosition: number | null,
+  sourcePlaylistId: string | null,
+];
+
 export async function readItems(
-  { db, userId }: Scope,
+  scope: Scope,
   fromPosition: number,
   limit: number,
 ): Promise<QueueItem[]> {
-  const rows = await db
-    .selectFrom('queue_items')
-    .leftJoin('videos', (join) => join.on(isVideoOf('queue_items')))
-    .select(VIDEO_COLUMNS)
-    .select(['queue_items.video_id as queued_id', 'position', 'origin'])
-    .select(['unshuffled_position', 'source_playlist_id'])
-    .where('queue_items.user_id', '=', userId)
-    .where('position', '>=', fromPosition)
-    .orderBy('position')
-    .limit(limit)
-    .execute();
-  return rows.map((row) => {
-    const video = row.video_id
-      ? toVideo(row as Parameters<typeof toVideo>[0])
-      : createVideo({ videoId: row.queued_id });
-    const item = createItem(video, row.origin, row.source_playlist_id);
-    item.position = row.position;
-    item.unshuffledPosition = row.unshuffled_position;
-    return item;
-  });
+  const rows = await selectVideos<Cells>(
+    scope,
+    sql`json_array(position, page.video_id, origin, unshuffled_position, source_playlist_id)`,
+    sql`from (
+      select * from queue_items where user_id = ${scope.userId} and position >= ${fromPosition}
+      order by position limit ${limit}
+    ) as page left join videos using (user_id, video_id)`,
+  );
+  return rows
+    .map(([cells, video]) => {
+      const item = createItem(video ?? createVideo({ videoId: cells[1] }), cells[2], cells[4]);
+      item.position = cells[0];
+      item.unshuffledPosition = cells[3];
+      return item;
+    })
+    .sort((a, b) => a.position - b.position);
 }
 
 export async function readHead(scope: Scope): Promise<QueueHead | null> {
@@ -121,10 +127,14 @@ async function writeItems(
     const positions = sql<number>`(select value from json_each(${JSON.stringify(gone)}))`;
     await deleteRows.where('position', 'in', positions).execute();
   }
-  if (changed.length === 0) return;
-  const videos = changed.map(({ video }) => video);
+  for (const page of batchesOf(changed, PAGE_SIZE)) await insertItems(scope, page);
+}
+
+async function insertItems(scope: Scope, items: readonly QueueItem[]): Promise<void> {
+  const { db, userId } = scope;
+  const videos = items.map(({ video }) => video);
   await saveUnknownVideos(scope, videos);
-  const rows = changed.map((item) => [
+  const rows = items.map((item): Cells => [
     item.position,
     item.video.videoId,
     item.origin,

@@ -2,6 +2,11 @@ const GAP = 2 ** 20;
 /** Once neighbours must move too, they leave room for many more moves. */
 const ROOMY_GAP = 2 ** 12;
 
+/** The position of an item in a queue that is laid out afresh. */
+export function positionAt(index: number): number {
+  return (index + 1) * GAP;
+}
+
 /**
  * Gives `items[from]` up to `items[to - 1]` whole, rising positions between those of their
  * neighbours. Others keep theirs unless there is no room, so a move changes one stored row.

@@ -1,6 +1,7 @@
 import type { UnplayableReason } from '@/domain/failure';
 import type { Video } from '@/domain/video';
-import { place } from './positions';
+import { randomOrder } from './order';
+import { place, positionAt } from './positions';
 
 export type Repeat = 'off' | 'all' | 'one';
 
@@ -75,10 +76,6 @@ function withItems(queue: Queue, items: readonly QueueItem[]): Queue {
   return select({ ...queue, items, index: items.length > 0 ? 0 : -1 }, currentItem(queue)?.id);
 }
 
-export function replace(queue: Queue, items: readonly QueueItem[], index: number): Queue {
-  return { ...queue, items: place([...items]), index, isShuffled: false };
-}
-
 function insert(queue: Queue, at: number, added: readonly QueueItem[]): Queue {
   const items = queue.items.slice(0, at).concat(added, queue.items.slice(at));
   return withItems(queue, place(items, at, at + added.length));
@@ -136,15 +133,11 @@ export function putBack(queue: Queue, removed: readonly QueueItem[]): Queue {
 /** The current item goes first, and the rest follow in a random order that then stays fixed. */
 export function shuffle(queue: Queue, random: () => number): Queue {
   if (queue.isShuffled) return queue;
-  const items = queue.items.map((item) => ({ ...item, unshuffledPosition: item.position }));
-  const first = items.splice(queue.index, 1);
-  for (let end = items.length - 1; end > 0; end--) {
-    const picked = Math.floor(random() * (end + 1));
-    const item = items[picked] as (typeof items)[number];
-    items[picked] = items[end] as typeof item;
-    items[end] = item;
-  }
-  return withItems({ ...queue, isShuffled: true }, place(first.concat(items)));
+  const items = randomOrder(queue.items.length, random, queue.index).map((from, index) => {
+    const item = queue.items[from] as QueueItem;
+    return { ...item, position: positionAt(index), unshuffledPosition: item.position };
+  });
+  return withItems({ ...queue, isShuffled: true }, items);
 }
 
 export function unshuffle(queue: Queue): Queue {

@@ -6,7 +6,7 @@ import { addFavorites, removeFavorites, restoreFavorites } from '@/db/favorites'
 import { removeItems, restoreItems } from '@/db/playlists';
 import type { UserStore } from '@/db/user-store';
 import { saveVideos } from '@/db/videos';
-import { AS_STORED, readEntries, stretchReader, type Arrangement, type Entry } from './entries';
+import { AS_STORED, readKeys, stretchReader, type Arrangement, type Entry } from './entries';
 import { searchSongs } from './search';
 import { playlistSource } from './sources';
 import { listPlaylists, summariseFavorites } from './summaries';
@@ -87,7 +87,7 @@ test.each<[Partial<Arrangement>, string[]]>([
   const arrangement = { ...AS_STORED, ...change };
   const { entries } = await store.read(stretchReader(arrangement), source.playlistId, 0, 50);
   expect(titles(entries)).toEqual(expected);
-  expect(await store.read(readEntries, source, arrangement)).toEqual(entries);
+  expect(await store.read(readKeys, source, arrangement)).toEqual(entries.map(({ key }) => key));
 });
 
 test('favorites are newest first, hold a video once, and come back in place', async () => {

@@ -10,10 +10,6 @@ export interface Entry {
   video: StoredVideo;
 }
 
-export function videosOf(entries: readonly Entry[]): StoredVideo[] {
-  return entries.map(({ video }) => video);
-}
-
 // `search_text` is the folded title, then the folded creator. Unknown details go last.
 const SORTS = {
   title: `videos.title = '', substr(search_text, 1, length(videos.title)), search_text`,
@@ -65,23 +61,15 @@ async function selectEntries(
   return rows.map((row) => ({ key: row.key, video: toVideo(row) }));
 }
 
-/** The whole list, to play or export it. */
-export function readEntries(
-  scope: Scope,
-  source: ListSource,
-  arrangement = AS_STORED,
-): Promise<Entry[]> {
-  return selectEntries(scope, source, arranged(scope, source, arrangement));
-}
-
 export async function readKeys(
   scope: Scope,
   source: ListSource,
   arrangement: Arrangement,
 ): Promise<EntryKey[]> {
+  const table = isAsStored(arrangement) ? source.table : withVideos(source);
   const { rows } = await sql<{ keys: string }>`
     select json_group_array(key) as keys from (
-      select ${source.key} as key from ${withVideos(source)} ${arranged(scope, source, arrangement)}
+      select ${source.key} as key from ${table} ${arranged(scope, source, arrangement)}
     )
   `.execute(scope.db);
   return JSON.parse(rows[0]?.keys ?? '[]') as EntryKey[];

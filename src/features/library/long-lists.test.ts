@@ -1,0 +1,62 @@
+import { startHeadless } from '@test/app';
+import { addPlaylist, itemIdsIn, song, songs } from '@test/library';
+import { standIns } from '@test/stand-ins';
+import type { Session } from '@/core/session';
+import { banCreator } from '@/db/bans';
+import { addFavorites } from '@/db/favorites';
+import { removeItems } from '@/db/playlists';
+import { PAGE_SIZE } from '@/playback/paged-list';
+import { AS_STORED, type Arrangement } from './data/entries';
+import { FAVORITES_SOURCE, playlistSource, type ListSource } from './data/sources';
+import { ListCommands } from './list-commands';
+import { playable } from './playlist-actions';
+
+const LONG = songs(PAGE_SIZE + 300);
+const TITLES = LONG.map(({ title }) => title);
+
+const queued = ({ playback }: Session) =>
+  playback.queue.get().items.map(({ video }) => video.title);
+
+const commandsOf = (session: Session, source: ListSource, change?: Partial<Arrangement>) =>
+  new ListCommands(session, source, { ...AS_STORED, ...change }, () => undefined);
+
+test('a row starts its list before the rest is read, and a song removed meanwhile is left out', async () => {
+  const { session } = await startHeadless();
+  const { store, playback } = session;
+  // The stand-in knows none of these songs, so each would be passed over in turn.
+  standIns.offline = true;
+  const id = await addPlaylist(store, 'Night', LONG);
+  const itemIds = await itemIdsIn(store, id);
+  const starts: [string, number][] = [];
+  const stop = playback.queue.subscribe(({ items, index }) => {
+    stop();
+    starts.push([items[index].video.title, items.length]);
+    void store.write(removeItems, [itemIds[0]]);
+  });
+  await commandsOf(session, playlistSource(id)).play({ from: itemIds[1000] });
+  expect(starts).toEqual([['Song 1000', 250]]);
+  expect(queued(session)).toEqual(TITLES.slice(1));
+});
+
+test("a folder's playlists are queued in order, without banned songs", async () => {
+  const { session } = await startHeadless();
+  const { store } = session;
+  const banned = song('Banned', { creatorIds: ['loud'] });
+  const ids = [
+    await addPlaylist(store, 'Night', [...LONG, banned]),
+    await addPlaylist(store, 'Day', [banned, LONG[0]]),
+  ];
+  await store.write(banCreator, { creatorId: 'loud', name: 'Loud', avatarUrl: null });
+  await playable(session, [{ id: ids[0] }, { id: ids[1] }]).queue();
+  expect(queued(session)).toEqual([...TITLES, TITLES[0]]);
+});
+
+test('Favorites are queued as they are sorted and filtered', async () => {
+  const { session } = await startHeadless();
+  await session.store.write(
+    addFavorites,
+    ['Blue two', 'Red', 'Blue one'].map((title) => song(title)),
+  );
+  await commandsOf(session, FAVORITES_SOURCE, { sort: 'title', filter: 'blue' }).queue();
+  expect(queued(session)).toEqual(['Blue one', 'Blue two']);
+});

@@ -1,0 +1,27 @@
+import { startsOf } from '@/domain/batches';
+import type { OnProgress } from '@/domain/progress';
+import type { Video } from '@/domain/video';
+import { range } from './rules/order';
+
+/** A list that may be too long to read at once. */
+export interface PagedList {
+  length: number;
+  /** The videos at these indexes, with a gap for each that has gone or is left out. */
+  read(indexes: readonly number[]): Promise<(Video | undefined)[]>;
+}
+
+/** Each page is a trip to the database, during which the screen draws. That needs no timer. */
+export const PAGE_SIZE = 4000;
+
+/** A list of one page reports no progress. */
+export async function readWhole(
+  { length, read }: PagedList,
+  onProgress: OnProgress,
+): Promise<(Video | undefined)[]> {
+  const videos: (Video | undefined)[] = [];
+  for (const done of startsOf(length, PAGE_SIZE)) {
+    if (done > 0) onProgress(done / length);
+    videos.push(...(await read(range(done, Math.min(length, done + PAGE_SIZE)))));
+  }
+  return videos;
+}
