@@ -1,6 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
+import { ScrollView } from 'react-native';
 import { Section } from '@/ui/Section';
+
+/** FlashList lays its rows out several times, which costs more than it saves on so few. */
+const FEW_ROWS = 12;
 
 export interface Group {
   title: string;
@@ -28,5 +32,15 @@ export function GroupList({
   const rows = groups.flatMap(({ title, action, rows }) =>
     rows.length === 0 ? [] : [() => <Section title={title} action={action} />, ...rows],
   );
+  if (rows.length <= FEW_ROWS) {
+    return (
+      <ScrollView>
+        {header}
+        {rows.map((row, at) => (
+          <Fragment key={at}>{row()}</Fragment>
+        ))}
+      </ScrollView>
+    );
+  }
   return <FlashList data={rows} renderItem={({ item }) => item()} ListHeaderComponent={header} />;
 }

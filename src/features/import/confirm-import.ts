@@ -75,9 +75,13 @@ export async function confirmImport(session: Session): Promise<void> {
   };
   const total = songsIn(playlists);
   let done = 0;
-  const advance = (count: number): void =>
-    state.set({ ...preview, failure: undefined, progress: { done: (done += count), total } });
-  advance(0);
+  const show = (): void => state.set({ ...preview, failure: undefined, progress: { done, total } });
+  function advance(count: number): void {
+    done += count;
+    // Drawing a full meter would only hold up the commit.
+    if (done < total) show();
+  }
+  show();
   try {
     const { playlistIds, followed } = await session.store.write(storeImport, plan, advance);
     showResult(plan, playlistIds);
