@@ -45,7 +45,7 @@ interface Props<Item> {
 
 /** Rows drawn beyond each edge once the list has scrolled. */
 const SPARE_ROWS = 8;
-const HEADER_ROWS = 5;
+const HEADER_ROWS = 6;
 
 /**
  * A list whose rows can be dragged. They all have one height, so it touches only those on screen,
@@ -68,7 +68,7 @@ export function ReorderList<Item>({
   const rowHeight = Math.ceil(10 + 60 * Math.max(1, useFontScale()));
   const scroller = useRef<ComponentRef<typeof ScrollView>>(null);
   const [topRow, setTopRow] = useState(initialScrollIndex);
-  // The first frame draws only what fits under a header. The rest follows at low priority.
+  // The first frame draws only the rows that fit whole under a header. The rest follows at low priority.
   const [spare, setSpare] = useState(ListHeaderComponent ? -HEADER_ROWS : 0);
   useEffect(() => startTransition(() => setSpare((rows) => Math.max(0, rows))), []);
   const startAt = useRef(initialScrollIndex);
