@@ -1,11 +1,10 @@
-import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import History from 'lucide-react-native/icons/history';
 import Pin from 'lucide-react-native/icons/pin';
 import PinOff from 'lucide-react-native/icons/pin-off';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useSession } from '@/core/session';
-import { IconButton } from '@/ui/Button';
+import { MenuKey } from '@/ui/Button';
 import { showActions } from '@/ui/dialogs';
 import { Icon } from '@/ui/Icon';
 import { Row } from '@/ui/Row';
@@ -55,15 +54,7 @@ export function HistoryRow({ entry, onChoose }: Props): ReactElement {
         lines={1}
         onPress={() => onChoose(query)}
         onLongPress={() => attempt(togglePin)}
-        trailing={
-          <IconButton
-            label={`Actions for search ${query}`}
-            icon={EllipsisVertical}
-            size={19}
-            tone="muted"
-            onPress={showMenu}
-          />
-        }
+        trailing={<MenuKey title={`search ${query}`} onPress={showMenu} />}
       />
     </SwipeToDelete>
   );

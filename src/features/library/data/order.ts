@@ -2,24 +2,22 @@ import { sql } from 'kysely';
 import { anyOf, POSITION_STEP } from '@/db/playlists';
 import type { Scope } from '@/db/user-store';
 
-interface Place {
-  id: number;
-  position: number;
-}
+/** A JSON array of `[id, position]`, which for a whole list crosses to SQLite far faster than rows. */
+type Places = string;
 
 /** The least room to leave between items that had to be spread out. */
 const SPREAD_STEP = 2 ** 10;
 
-export async function setPositions({ db, userId }: Scope, places: readonly Place[]): Promise<void> {
+export async function setPositions({ db, userId }: Scope, places: Places): Promise<void> {
   await sql`
-    update playlist_items set position = value ->> 'position'
-    from json_each(${JSON.stringify(places)})
-    where playlist_items.id = value ->> 'id' and +user_id = ${userId}
+    update playlist_items set position = value ->> 1
+    from jsonb_each(${places})
+    where playlist_items.id = value ->> 0 and +user_id = ${userId}
   `.execute(db);
 }
 
-function spaced(ids: readonly number[], after: number, step = POSITION_STEP): Place[] {
-  return ids.map((id, index) => ({ id, position: after + (index + 1) * step }));
+function spaced(ids: readonly number[], after: number, step = POSITION_STEP): Places {
+  return JSON.stringify(ids.map((id, index) => [id, after + (index + 1) * step]));
 }
 
 /** Puts items, in the order given, before or after all others. It writes only their rows. */
@@ -73,12 +71,12 @@ export async function moveItem(
 }
 
 /** Makes this the playlist's own order. Returns what `setPositions` needs to undo it. */
-export async function keepOrder(scope: Scope, itemIds: readonly number[]): Promise<Place[]> {
-  const before = await scope.db
+export async function keepOrder(scope: Scope, itemIds: readonly number[]): Promise<Places> {
+  const { before } = await scope.db
     .selectFrom('playlist_items')
-    .select(['id', 'position'])
+    .select(sql<Places>`json_group_array(json_array(id, position))`.as('before'))
     .where('id', 'in', anyOf(itemIds))
-    .execute();
+    .executeTakeFirstOrThrow();
   await setPositions(scope, spaced(itemIds, 0));
   return before;
 }

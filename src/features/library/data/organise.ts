@@ -102,7 +102,7 @@ export async function restorePlaylists(
     await db
       .insertInto(table as TableName)
       .columns(columns as never[])
-      .expression(sql`select ${sql.join(values)} from json_each(${rows})`)
+      .expression(sql`select ${sql.join(values)} from jsonb_each(${rows})`)
       .execute();
   }
 }
