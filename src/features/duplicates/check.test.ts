@@ -1,5 +1,6 @@
+import { addPlaylist, itemIdsIn, songs as numbered } from '@test/library';
 import { openStore } from '@test/store';
-import { appendToPlaylist, createPlaylist } from '@/db/playlists';
+import { appendToPlaylist, createPlaylist, removeItems } from '@/db/playlists';
 import { createVideo } from '@/domain/video';
 import { checkPlaylists, LONG_LIST, type Report } from './check';
 import { keep, openGroups } from './groups';
@@ -68,6 +69,23 @@ test('a long list reports its repeats first, and what the titles add comes after
     ['a', 'a2'],
   ]);
   expect([long.early[0].isComplete, long.report?.isComplete]).toEqual([false, true]);
+});
+
+test('repeats removed before the list is read stay in the report, for an Undo to show again', async () => {
+  const store = await openStore();
+  const videos = numbered(LONG_LIST);
+  const id = await addPlaylist(store, 'Night', [videos[0], ...videos, videos[5]]);
+  const itemIds = await itemIdsIn(store, id);
+  const report = await checkPlaylists(store, id, {
+    signal: new AbortController().signal,
+    onProgress: () => undefined,
+    onFound: () => void store.write(removeItems, [itemIds[0], itemIds[LONG_LIST + 1]]),
+  });
+  expect(await itemIdsIn(store, id)).toHaveLength(LONG_LIST);
+  expect(report?.findings.map(({ songs }) => songs.flat().map(({ number }) => number))).toEqual([
+    [1, 2],
+    [7, LONG_LIST + 2],
+  ]);
 });
 
 test('videos told apart never share a group again, while their own repeats still do', async () => {

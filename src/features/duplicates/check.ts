@@ -44,6 +44,19 @@ async function findRepeats(store: UserStore, list: List): Promise<Finding[]> {
   }));
 }
 
+/** Puts back the repeats that were removed before their page was read, since Undo can return them. */
+function withRepeats(items: Item[], repeats: Finding[]): Item[] {
+  const missing = new Map(repeats.flatMap(({ songs }) => songs.flat()).map((c) => [c.id, c]));
+  for (const { id } of items) missing.delete(id);
+  const all: Item[] = [];
+  let at = 0;
+  for (const copy of [...missing.values()].sort((a, b) => a.number - b.number)) {
+    while (all.length < copy.number - 1 && at < items.length) all.push(items[at++] as Item);
+    all.push(copy);
+  }
+  return all.concat(items.slice(at));
+}
+
 /** Those that hold one of the repeats come first, in the order of the repeats. */
 function inOrderOf(repeats: Finding[], findings: Finding[]): Finding[] {
   const ranks = new Map(repeats.map(({ songs }, rank) => [songs[0]?.[0]?.id, rank]));
@@ -86,6 +99,7 @@ export async function checkPlaylists(
       isFull = page.length === PAGE_SIZE;
       advance((READING_SHARE * items.length) / list.size);
     }
+    if (repeats.length > 0) items = withRepeats(items, repeats);
 
     const search = findDuplicates(items);
     let step = search.next();
