@@ -169,7 +169,7 @@ export class PlaybackController extends Sequencer {
   }
 
   override close(): void {
-    this.lists.stopLoading();
+    this.lists.close();
     super.close();
   }
 

@@ -25,13 +25,16 @@ export class ListPlayer {
   private readonly owner: Dependencies;
   /** Made to that part, and to be made again on the whole. */
   private edits: QueueEdit[] | null = null;
+  /** Only the list that was chosen last may begin. */
+  private latest: Lineup | null = null;
+  private isClosed = false;
 
   constructor(owner: Dependencies) {
     this.owner = owner;
   }
 
   playAll(videos: readonly Video[], options: ListOptions): void {
-    const lineup = new Lineup(videos.length, options, this.owner.random);
+    const lineup = (this.latest = new Lineup(videos.length, options, this.owner.random));
     lineup.add(lineup.nextIndexes(videos.length).map((index) => videos[index]));
     const start = lineup.start(this.owner.isWanted);
     if (start) this.begin(lineup, start);
@@ -44,7 +47,7 @@ export class ListPlayer {
     onProgress: OnProgress,
   ): Promise<boolean> {
     const { isWanted, random, change } = this.owner;
-    const lineup = new Lineup(length, options, random);
+    const lineup = (this.latest = new Lineup(length, options, random));
     lineup.add(await read(lineup.nextIndexes(FIRST_PAGE_SIZE)));
     let start = lineup.start(isWanted);
     while (!start && !lineup.isWhole && options.startIndex === undefined) {
@@ -77,12 +80,19 @@ export class ListPlayer {
     this.edits?.push(edit);
   }
 
-  stopLoading(): void {
+  close(): void {
+    this.isClosed = true;
+    this.stopLoading();
+  }
+
+  private stopLoading(): void {
     this.edits = null;
     this.isLoading.set(false);
   }
 
   private begin(lineup: Lineup, start: QueueItem): QueueEdit[] | null {
+    if (this.isClosed || this.latest !== lineup) return null;
+    this.latest = null;
     const part = lineup.queueFrom(start);
     this.edits = null;
     this.owner.replace((queue) => ({ ...queue, ...part }));

@@ -140,6 +140,27 @@ test('a list that begins with gaps starts at its first video', async () => {
   expect([titles(player), player.state().video?.title]).toEqual([names().slice(300), '300']);
 });
 
+describe('a list that has not begun to play', () => {
+  const afterGaps = () => names().map((name, at) => (at < 300 ? undefined : song(name)));
+
+  test('gives way to one chosen later', async () => {
+    const player = await openPlayback();
+    const { finish } = await startList(player, {}, afterGaps());
+    player.playback.playAll([song('A')]);
+    await finish();
+    expect(titles(player)).toEqual(['A']);
+  });
+
+  test('stays silent after a sign-out', async () => {
+    const player = await openPlayback();
+    const { finish } = await startList(player, {}, afterGaps());
+    await player.restart();
+    await finish();
+    await startList(player, {}, [song('A')]);
+    expect([player.engine.loads.length, titles(player).length]).toEqual([0, 0]);
+  });
+});
+
 test('nothing plays if the tapped song has gone', async () => {
   const player = await openPlayback();
   const { finish } = await startList(player, { startIndex: 1 }, [song('A'), undefined]);
