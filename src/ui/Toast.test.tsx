@@ -25,3 +25,17 @@ test('a meter shows from a job’s first report until its end, beside any toast'
   });
   expect(meter()).toBeNull();
 });
+
+test('two meters keep their places as they report in turn', async () => {
+  await renderApp();
+  const end = Promise.withResolvers<null>();
+  const reports: OnProgress[] = [];
+  const jobs = ['Exporting', 'Restoring'].map((label) =>
+    withMeter(label, (onProgress) => (reports.push(onProgress), end.promise)),
+  );
+  await act(() => [0, 1, 0].forEach((index) => reports[index](0.5)));
+  const [first, second] = screen.getAllByRole('progressbar');
+  expect(first).toHaveAccessibleName('Exporting');
+  expect(second).toHaveAccessibleName('Restoring');
+  await act(() => (end.resolve(null), Promise.all(jobs)));
+});

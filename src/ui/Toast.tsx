@@ -52,7 +52,9 @@ export async function withMeter<Result>(
   const id = ++lastJobId;
   const others = (): ReturnType<typeof jobs.get> => jobs.get().filter((each) => each.id !== id);
   try {
-    return await job((share) => jobs.set([...others(), { id, label, share }]));
+    return await job((share) =>
+      jobs.set([...others(), { id, label, share }].sort((a, b) => a.id - b.id)),
+    );
   } finally {
     jobs.set(others());
   }
