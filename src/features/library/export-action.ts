@@ -7,6 +7,7 @@ import type { OnProgress } from '@/domain/progress';
 import { shareFile } from '@/services/files/share-file';
 import { showActions, type SheetAction } from '@/ui/dialogs';
 import { withMeter } from '@/ui/Toast';
+import { lengthOf, stretchClauses } from './data/entries';
 import type { ListSource } from './data/sources';
 import { EXPORT_FORMATS, startFile, type ExportedVideo } from './export-formats';
 
@@ -14,27 +15,21 @@ const PAGE_SIZE = 4000;
 
 /** One read for all the pages, so that no change comes between them. */
 export async function readToExport(
-  { db, userId }: Scope,
+  scope: Scope,
   source: ListSource,
   onPage: (videos: ExportedVideo[]) => void,
   onProgress: OnProgress,
 ): Promise<void> {
-  const counted = await sql<{ count: number }>`${source.countOf(userId)}`.execute(db);
-  const total = counted.rows[0]?.count ?? 0;
+  const total = await lengthOf(scope, source);
   for (let first = 0; first < total; first += PAGE_SIZE) {
     if (first > 0) onProgress(first / total);
-    // The innermost query skips along the index alone, and only its rows are joined.
-    const keys = sql`(
-      select ${source.key} from ${source.table} where ${source.rowsOf(userId)}
-      order by ${source.order} limit ${PAGE_SIZE} offset ${first}
-    )`;
     const { rows } = await sql<{ json: string }>`
       select json_group_array(json_array(video_id, title, creator_name, duration_sec)) as json
       from (
         select video_id, title, creator_name, duration_sec
         from ${source.table} cross join videos using (user_id, video_id)
-        where ${source.withKeys(userId, keys)} order by ${source.order}
-      )`.execute(db);
+        ${stretchClauses(scope, source, first, first + PAGE_SIZE)}
+      )`.execute(scope.db);
     const page = JSON.parse(rows[0]?.json ?? '[]') as [string, string, string, number | null][];
     onPage(
       page.map(([videoId, title, creatorName, durationSec]) => ({

@@ -63,6 +63,14 @@ test('a removal from a sorted list does not sort it again, and an undo does', as
   expect(titles((await store.read(read, id, 0, 3)).entries)).toEqual(['A', 'B', 'C']);
 });
 
+test('a sorted reader that is given another list of the same length reads that list', async () => {
+  const store = await openStore();
+  const read = stretchReader({ sort: 'title', filter: '' });
+  await store.read(read, await addPlaylist(store, 'Night', [song('A')]), 0, 3);
+  const { entries } = await store.read(read, await addPlaylist(store, 'Day', [song('B')]), 0, 3);
+  expect(titles(entries)).toEqual(['B']);
+});
+
 const MIXED = [
   song('Zebra', { creatorName: 'Édith', durationSec: 300 }),
   song('Été 100%', { creatorName: 'zed', durationSec: 100 }),

@@ -92,21 +92,30 @@ function sourceOf(playlistId: string | null): ListSource {
   return playlistId === null ? FAVORITES_SOURCE : playlistSource(playlistId);
 }
 
-async function countOf({ db, userId }: Scope, source: ListSource): Promise<number> {
+export async function lengthOf({ db, userId }: Scope, source: ListSource): Promise<number> {
   const { rows } = await sql<{ count: number }>`${source.countOf(userId)}`.execute(db);
   return rows[0]?.count ?? 0;
 }
 
-const readAsStored: StretchReader = async (scope, playlistId, first, end) => {
-  const source = sourceOf(playlistId);
+/** Picks a stretch of a list in its own order. */
+export function stretchClauses(
+  { userId }: Scope,
+  source: ListSource,
+  first: number,
+  end: number,
+): RawBuilder<unknown> {
   // The inner query skips along the index alone, and only its rows are joined.
   const keys = sql`(
-    select ${source.key} from ${source.table} where ${source.rowsOf(scope.userId)}
+    select ${source.key} from ${source.table} where ${source.rowsOf(userId)}
     order by ${source.order} limit ${end - first} offset ${first}
   )`;
-  const clauses = sql`where ${source.withKeys(scope.userId, keys)} order by ${source.order}`;
-  const entries = await selectEntries(scope, source, clauses);
-  return { length: await countOf(scope, source), first, entries };
+  return sql`where ${source.withKeys(userId, keys)} order by ${source.order}`;
+}
+
+const readAsStored: StretchReader = async (scope, playlistId, first, end) => {
+  const source = sourceOf(playlistId);
+  const entries = await selectEntries(scope, source, stretchClauses(scope, source, first, end));
+  return { length: await lengthOf(scope, source), first, entries };
 };
 
 async function readByKeys(scope: Scope, source: ListSource, keys: EntryKey[]): Promise<Entry[]> {
@@ -117,17 +126,17 @@ async function readByKeys(scope: Scope, source: ListSource, keys: EntryKey[]): P
 }
 
 /**
- * Reads one list a stretch at a time. In its own order that takes no pass over it. A sorted or
+ * Reads a list a stretch at a time. In its own order that takes no pass over it. A sorted or
  * filtered list is arranged once, as keys, and again only after a change outside the stretch.
  */
 export function stretchReader(arrangement: Arrangement): StretchReader {
   if (isAsStored(arrangement)) return readAsStored;
-  let held: { total: number; keys: EntryKey[] } | undefined;
+  let held: { playlistId: string | null; total: number; keys: EntryKey[] } | undefined;
 
   return async (scope, playlistId, first, end) => {
     const source = sourceOf(playlistId);
-    const total = await countOf(scope, source);
-    if (held) {
+    const total = await lengthOf(scope, source);
+    if (held?.playlistId === playlistId) {
       const wanted = held.keys.slice(first, end);
       const entries = await readByKeys(scope, source, wanted);
       if (held.total - (wanted.length - entries.length) === total) {
@@ -138,7 +147,7 @@ export function stretchReader(arrangement: Arrangement): StretchReader {
         return { length: held.keys.length, first, entries };
       }
     }
-    held = { total, keys: await readKeys(scope, source, arrangement) };
+    held = { playlistId, total, keys: await readKeys(scope, source, arrangement) };
     const entries = await readByKeys(scope, source, held.keys.slice(first, end));
     return { length: held.keys.length, first, entries };
   };
