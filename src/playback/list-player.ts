@@ -4,7 +4,7 @@ import type { Video } from '@/domain/video';
 import type { QueueEdit } from './memory/saved-queue';
 import { PAGE_SIZE, type PagedList } from './paged-list';
 import { Lineup, type ListOptions } from './rules/lineup';
-import { currentItem, select, type QueueItem } from './rules/queue';
+import { beginAs, currentItem, select, type QueueItem } from './rules/queue';
 
 interface Dependencies {
   isWanted(item: QueueItem): boolean;
@@ -67,7 +67,9 @@ export class ListPlayer {
       const whole = lineup.queueFrom(start);
       change((part) => {
         const edited = edits.reduce((queue, edit) => edit(queue), { ...part, ...whole });
-        return select(edited, currentItem(part)?.id);
+        const joined = select(edited, currentItem(part)?.id);
+        // A shuffle that is made again falls differently, which would pass over unheard songs.
+        return joined.isShuffled && joined.index !== part.index ? beginAs(joined, part) : joined;
       });
       return true;
     } finally {

@@ -81,6 +81,22 @@ describe('while the rest is being read', () => {
     expect(player.state()).toMatchObject({ video: { title: 'now' }, repeat: 'all' });
   });
 
+  test('a shuffle keeps what was heard behind, and passes over nothing', async () => {
+    let seed = 1;
+    const player = await openPlayback({
+      random: () => (seed = (seed * 16807) % 2147483647) / 2 ** 31,
+    });
+    const { playback } = player;
+    const { finish } = await startList(player);
+    playback.setShuffle(true);
+    playback.next();
+    playback.playNext([song('next')]);
+    const beginning = titles(player).slice(0, 3);
+    await finish();
+    expect([titles(player).slice(0, 3), playback.queue.get().index]).toEqual([beginning, 1]);
+    expect(titles(player).sort()).toEqual([...names(), 'next'].sort());
+  });
+
   test('another long list takes over, and the first is read no further', async () => {
     const player = await openPlayback();
     const first = await startList(player);

@@ -2,7 +2,7 @@ import { readFileSync, writeFileSync } from 'node:fs';
 import { press, renderApp, startHeadless } from '@test/app';
 import { filesUnder, setDiskFull, willPickFolder } from '@test/fakes/expo-file-system';
 import { databasePath } from '@test/fakes/expo-sqlite';
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { Paths } from 'expo-file-system';
 import { sql } from 'kysely';
 import { Platform } from 'react-native';
@@ -88,7 +88,8 @@ test('a restore shows at once on screens, in settings and in resume points', asy
   await act(() => void offerRestore(session, empty));
   await press('Replace');
   await screen.findByText('Backup restored');
-  expect(screen.queryByText('Night')).toBeNull();
+  // The toast can be drawn before the shelf has been read again.
+  await waitFor(() => expect(screen.queryAllByText('Night').length).toBe(0));
   expect(settings.get(themeSetting)).toBe('system');
   expect(playback.resumePositions.get('talk')).toBeUndefined();
 });

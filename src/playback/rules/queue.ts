@@ -147,6 +147,16 @@ export function unshuffle(queue: Queue): Queue {
   return withItems({ ...queue, isShuffled: false }, place(items));
 }
 
+/** Moves to the front what `other` has played, and what was put next there by hand. */
+export function beginAs(queue: Queue, other: Queue): Queue {
+  const end = other.items.findIndex(({ origin }, at) => at > other.index && origin !== 'hand');
+  const ranks = new Map(
+    other.items.slice(0, end < 0 ? undefined : end).map(({ id }, at) => [id, at]),
+  );
+  const rank = ({ id }: QueueItem): number => ranks.get(id) ?? ranks.size;
+  return withItems(queue, place([...queue.items].sort((a, b) => rank(a) - rank(b))));
+}
+
 export function withVideo(queue: Queue, id: number, video: QueuedVideo): Queue {
   return {
     ...queue,

@@ -34,10 +34,15 @@ test('moving into one gap again and again shifts a few neighbours, never the lis
 
 test.each([0, 1])('any moves keep the order when positions start %i apart', async (step) => {
   const { store, id, order, move } = await playlistOf(12);
-  await store.write(
-    setPositions,
-    order.map((item, index) => ({ id: item, position: index * step })),
+  await store.write(setPositions, JSON.stringify(order.map((item, index) => [item, index * step])));
+  const last = await store.read(({ db }) =>
+    db
+      .selectFrom('playlist_items')
+      .select('position')
+      .orderBy('position', 'desc')
+      .executeTakeFirst(),
   );
+  expect(last).toEqual({ position: 11 * step });
   for (const [from, to] of fc.sample(fc.tuple(fc.nat(11), fc.nat(11)), { seed: 3, numRuns: 80 })) {
     await move(from, to);
     expect(await itemIdsIn(store, id)).toEqual(order);
