@@ -1,3 +1,4 @@
+import { startsOf } from './batches';
 import { Fingerprint, type Facts } from './fingerprint';
 import { isProbablySame, isReworded, isSameSong } from './likeness';
 
@@ -51,7 +52,7 @@ function* inSteps<Item>(
   [start, end]: [number, number],
   visit: (item: Item) => void,
 ): Generator<number> {
-  for (let from = 0; from < items.length; from += STEP) {
+  for (const from of startsOf(items.length, STEP)) {
     yield start + ((end - start) * from) / items.length;
     items.slice(from, from + STEP).forEach(visit);
   }
